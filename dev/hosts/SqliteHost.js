@@ -1,0 +1,39 @@
+const {Database} = require('node-sqlite3-wasm');
+const fs = require('node:fs');
+
+/** The native half of expo-sqlite: real SQLite on a file in the data directory. */
+class SqliteHost {
+  constructor({paths}) {
+    this.paths = paths;
+    this.connection = null;
+  }
+
+  /** Replaces the previous connection, as a restart of the app would. */
+  open(devicePath) {
+    this.close();
+    const hostPath = this.paths.toHostPath(devicePath);
+    // node-sqlite3-wasm locks with a directory, which a killed process leaves behind.
+    fs.rmSync(`${hostPath}.lock`, {recursive: true, force: true});
+    this.connection = new Database(hostPath);
+  }
+
+  close() {
+    this.connection?.close();
+    this.connection = null;
+  }
+
+  exec(sql) {
+    this.connection.exec(sql);
+  }
+
+  run(sql, parameters) {
+    const {changes, lastInsertRowid} = this.connection.run(sql, parameters);
+    return {changes, lastInsertRowId: lastInsertRowid};
+  }
+
+  all(sql, parameters) {
+    return this.connection.all(sql, parameters);
+  }
+}
+
+module.exports = {SqliteHost};

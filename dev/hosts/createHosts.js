@@ -1,0 +1,28 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const {DevicePaths} = require('./DevicePaths');
+const {FileSystemHost} = require('./FileSystemHost');
+const {SqliteHost} = require('./SqliteHost');
+
+/**
+ * Creates the Node halves of the fakes, which keep their data in
+ * `dataDirectory`. Their methods take and return JSON values: Jest calls them
+ * directly, and the preview calls them over HTTP.
+ */
+function createHosts({
+  dataDirectory,
+  platform = 'ios',
+  isCaseSensitive = true,
+}) {
+  for (const name of ['Documents', 'Library']) {
+    fs.mkdirSync(path.join(dataDirectory, name), {recursive: true});
+  }
+  const paths = new DevicePaths({dataDirectory, isCaseSensitive});
+
+  return {
+    fileSystem: new FileSystemHost({paths, platform}),
+    sqlite: new SqliteHost({paths}),
+  };
+}
+
+module.exports = {createHosts};

@@ -1,0 +1,67 @@
+import {Buffer} from 'buffer';
+import EventEmitter from 'eventemitter3';
+import {createLazyLoader} from 'utils/createLazyLoader';
+import {openDatabase} from './database/openDatabase';
+import {Preferences} from './database/Preferences';
+import {getAppDirectories} from './files/appDirectories';
+import {DeviceStorage} from './files/DeviceStorage';
+import {ProjectService} from './projects/ProjectService';
+import {SecretStore} from './secrets/SecretStore';
+
+async function prepareStorage({fileSystem, platform}, directories) {
+  const temporaryDirectory = directories.temporary;
+  const storage = new DeviceStorage({fileSystem, platform, temporaryDirectory});
+  await storage.remove(temporaryDirectory);
+  await storage.createDirectory(directories.projects);
+  return storage;
+}
+
+/**
+ * Builds the app's services on `nativeModules`, which are the device libraries
+ * in index.js and fakes with the same API elsewhere. `serviceOverrides`
+ * replaces entries of the result. A `load...` entry imports its code on first use.
+ *
+ * `events` emits "filesChanged" with `{projectId, type, path, previousPath?}`.
+ */
+export async function createServices(nativeModules, serviceOverrides = {}) {
+  const {platform, fileSystem, sqlite, keychain, crypto} = nativeModules;
+  const events = new EventEmitter();
+  const directories = getAppDirectories(fileSystem, platform);
+  const storage = await prepareStorage(nativeModules, directories);
+  const {database, isNew, wasDamaged} = await openDatabase({
+    sqlite,
+    storage,
+    supportDirectory: directories.support,
+  });
+
+  const secrets = new SecretStore(keychain);
+  // The iOS keychain survives an uninstall; a new installation starts without secrets.
+  if (isNew && !wasDamaged) {
+    await secrets.removeAllSecrets();
+  }
+
+  const locations = {local: {directory: directories.projects, storage}};
+
+  const services = {
+    nativeModules,
+    events,
+    directories,
+    storage,
+    database,
+    wasDatabaseDamaged: wasDamaged,
+    secrets,
+    preferences: new Preferences(database),
+    projects: new ProjectService({database, locations, events}),
+
+    /** Resolves with the hexadecimal SHA-1 of `bytes`, as `storage.hashFile` does for a file. */
+    hashBytes: async bytes =>
+      Buffer.from(await crypto.digest('SHA-1', bytes)).toString('hex'),
+
+    loadHttpClient: createLazyLoader(async () => {
+      const {createHttpClient} = await import('http/createHttpClient');
+      return createHttpClient(nativeModules.fetch);
+    }),
+  };
+
+  return Object.assign(services, serviceOverrides);
+}

@@ -1,0 +1,7 @@
+import createProjects from './001-projects';
+
+/**
+ * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
+ * script is never edited. Times are Unix milliseconds, and paths are project paths.
+ */
+export const MIGRATIONS = [createProjects];

@@ -1,0 +1,239 @@
+import {Buffer} from 'buffer';
+import {AppError} from 'utils/AppError';
+import {createId} from 'utils/createId';
+import {getParentPath} from 'utils/paths';
+
+const RESERVED_DISK_BYTES = 1024 * 1024;
+
+const toEntry = item => ({
+  isDirectory: item.isDirectory(),
+  size: item.size,
+  modifiedAt: item.mtime?.getTime() ?? 0,
+});
+
+/**
+ * The storage adapter over react-native-fs. It takes absolute paths, behaves
+ * the same on iOS and Android, and throws AppError with the code NOT_FOUND,
+ * ALREADY_EXISTS, IS_DIRECTORY, NOT_DIRECTORY, DISK_FULL, READ_FAILED or
+ * WRITE_FAILED.
+ */
+export class DeviceStorage {
+  constructor({fileSystem, platform, temporaryDirectory}) {
+    this.fileSystem = fileSystem;
+    this.platform = platform;
+    this.temporaryDirectory = temporaryDirectory;
+  }
+
+  /** Returns an unused path on the projects' volume, outside every project. */
+  createTemporaryPath() {
+    return `${this.temporaryDirectory}/${createId()}`;
+  }
+
+  exists(path) {
+    return this.fileSystem.exists(path);
+  }
+
+  /**
+   * Returns `{isDirectory, size, modifiedAt}`, or null if `path` is missing.
+   * On Android `modifiedAt` is truncated to seconds here, but not in `listDirectory`.
+   */
+  async getEntry(path) {
+    try {
+      return toEntry(await this.fileSystem.stat(path));
+    } catch (nativeError) {
+      const error = await this.translateReadError(nativeError, path);
+      if (error.code === 'NOT_FOUND') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  /** Returns unsorted `{name, isDirectory, size, modifiedAt}` entries, without iOS symlinks. */
+  async listDirectory(path) {
+    try {
+      const items = await this.fileSystem.readDir(path);
+      return items
+        .filter(item => item.isFile() || item.isDirectory())
+        .map(item => ({name: item.name, ...toEntry(item)}));
+    } catch (nativeError) {
+      if ((await this.getEntry(path))?.isDirectory === false) {
+        throw new AppError('NOT_DIRECTORY', `path is a file: ${path}`);
+      }
+      throw await this.translateReadError(nativeError, path);
+    }
+  }
+
+  /** Returns a Buffer with the whole file, or with the `{offset, length}` range. */
+  async readBytes(path, range) {
+    try {
+      const base64 = range
+        ? await this.fileSystem.read(path, range.length, range.offset, 'base64')
+        : await this.fileSystem.readFile(path, 'base64');
+      return Buffer.from(base64, 'base64');
+    } catch (nativeError) {
+      throw await this.translateReadError(nativeError, path);
+    }
+  }
+
+  /** Returns the hexadecimal SHA-1 of the file, computed natively. */
+  async hashFile(path) {
+    try {
+      return await this.fileSystem.hash(path, 'sha1');
+    } catch (nativeError) {
+      throw await this.translateReadError(nativeError, path);
+    }
+  }
+
+  /** Creates or replaces a file atomically. The parent directory must exist. */
+  writeBytes(path, bytes) {
+    const buffer = Buffer.from(
+      bytes.buffer,
+      bytes.byteOffset,
+      bytes.byteLength,
+    );
+    return this.writeBase64(path, buffer.toString('base64'));
+  }
+
+  async writeBase64(path, base64) {
+    try {
+      if (this.platform === 'ios') {
+        await this.fileSystem.writeFile(path, base64, 'base64');
+      } else {
+        // Android's writeFile truncates first; its moveFile replaces atomically.
+        await this.publishTemporaryFile(path, temporaryPath =>
+          this.fileSystem.writeFile(temporaryPath, base64, 'base64'),
+        );
+      }
+    } catch (nativeError) {
+      throw await this.translateWriteError(nativeError, path, base64.length);
+    }
+  }
+
+  /** Creates `path` and its missing parents. An existing directory is not an error. */
+  async createDirectory(path) {
+    try {
+      await this.fileSystem.mkdir(path);
+    } catch (nativeError) {
+      await this.assertNotFile(path);
+      throw await this.translateWriteError(nativeError, path, 0);
+    }
+    // Android's mkdir reports success without checking the result.
+    if (this.platform === 'android' && !(await this.assertNotFile(path))) {
+      throw await this.translateWriteError(
+        new Error('mkdir had no effect'),
+        path,
+        0,
+      );
+    }
+  }
+
+  /** Moves a file or directory. It never replaces `destinationPath`. */
+  async move(sourcePath, destinationPath) {
+    await this.assertTransferable(sourcePath, destinationPath);
+    try {
+      await this.fileSystem.moveFile(sourcePath, destinationPath);
+    } catch (nativeError) {
+      throw await this.translateWriteError(nativeError, destinationPath, 0);
+    }
+  }
+
+  /** Copies one file atomically. It never replaces `destinationPath`. */
+  async copyFile(sourcePath, destinationPath) {
+    await this.assertTransferable(sourcePath, destinationPath);
+    try {
+      await this.publishTemporaryFile(destinationPath, temporaryPath =>
+        this.fileSystem.copyFile(sourcePath, temporaryPath),
+      );
+    } catch (nativeError) {
+      const sourceEntry = await this.getEntry(sourcePath);
+      throw await this.translateWriteError(
+        nativeError,
+        destinationPath,
+        sourceEntry?.size ?? 0,
+      );
+    }
+  }
+
+  /** Deletes a file, or a directory with its contents. A missing path is not an error. */
+  async remove(path) {
+    let reason = 'unlink had no effect';
+    try {
+      await this.fileSystem.unlink(path);
+    } catch (nativeError) {
+      reason = nativeError.message;
+    }
+    // Android's unlink ignores failed deletions, so the result is checked.
+    if (await this.exists(path)) {
+      throw new AppError('WRITE_FAILED', `cannot delete ${path}: ${reason}`);
+    }
+  }
+
+  async publishTemporaryFile(path, writeTemporaryFile) {
+    const temporaryPath = this.createTemporaryPath();
+    try {
+      // Android may clear the cache directory while the app runs.
+      await this.fileSystem.mkdir(this.temporaryDirectory);
+      await writeTemporaryFile(temporaryPath);
+      await this.fileSystem.moveFile(temporaryPath, path);
+    } catch (nativeError) {
+      await this.remove(temporaryPath);
+      throw nativeError;
+    }
+  }
+
+  async assertNotFile(path) {
+    const entry = await this.getEntry(path);
+    if (entry && !entry.isDirectory) {
+      throw new AppError('ALREADY_EXISTS', `path is a file: ${path}`);
+    }
+    return entry;
+  }
+
+  // Android's moveFile and copyFile overwrite an existing destination; iOS rejects it.
+  async assertTransferable(sourcePath, destinationPath) {
+    const [hasSource, hasDestination] = await Promise.all([
+      this.exists(sourcePath),
+      this.exists(destinationPath),
+    ]);
+    if (!hasSource) {
+      throw new AppError('NOT_FOUND', `sourcePath is missing: ${sourcePath}`);
+    }
+    if (hasDestination) {
+      throw new AppError(
+        'ALREADY_EXISTS',
+        `destinationPath exists: ${destinationPath}`,
+      );
+    }
+  }
+
+  // Native error codes differ by platform and method, so the cause is looked up.
+  async translateReadError(nativeError, path) {
+    const message = `cannot read ${path}: ${nativeError.message}`;
+    if (nativeError.code === 'EISDIR') {
+      return new AppError('IS_DIRECTORY', message);
+    }
+    return new AppError(
+      (await this.exists(path)) ? 'READ_FAILED' : 'NOT_FOUND',
+      message,
+    );
+  }
+
+  // iOS reports every failed write, including a full disk, as ENOENT.
+  async translateWriteError(nativeError, path, byteCount) {
+    const message = `cannot write ${path}: ${nativeError.message}`;
+    const {freeSpace} = await this.fileSystem.getFSInfo();
+    if (freeSpace < byteCount + RESERVED_DISK_BYTES) {
+      return new AppError('DISK_FULL', message);
+    }
+    const parentEntry = await this.getEntry(getParentPath(path));
+    if (!parentEntry?.isDirectory) {
+      return new AppError(parentEntry ? 'NOT_DIRECTORY' : 'NOT_FOUND', message);
+    }
+    const entry = await this.getEntry(path);
+    return new AppError(
+      entry?.isDirectory ? 'IS_DIRECTORY' : 'WRITE_FAILED',
+      message,
+    );
+  }
+}

@@ -1,0 +1,189 @@
+import {Mutex} from 'async-mutex';
+import {
+  getProjectNameError,
+  isSystemDirectoryName,
+} from 'services/files/fileNames';
+import {ProjectFiles} from 'services/files/ProjectFiles';
+import {moveEntry, publishDirectory} from 'services/files/transferEntries';
+import {AppError} from 'utils/AppError';
+import {joinPath} from 'utils/paths';
+import {ProjectRecords} from './ProjectRecords';
+
+/**
+ * The workspace: each top-level directory of a location is a project. The disk
+ * decides which projects exist, and the database adds their metadata. A record
+ * outlives a missing directory, so its drafts return if the directory does.
+ *
+ * `locations` maps a project's `storage` value to `{directory, storage}`.
+ */
+export class ProjectService {
+  constructor({database, locations, events}) {
+    this.records = new ProjectRecords(database);
+    this.locations = locations;
+    this.events = events;
+    this.filesByProjectId = new Map();
+    this.mutex = new Mutex();
+  }
+
+  /** Rescans every location and returns the projects found. */
+  listProjects() {
+    return this.mutex.runExclusive(() => this.scanLocations());
+  }
+
+  async getProject(projectId) {
+    const records = await this.records.listRecords();
+    const record = records.find(({id}) => id === projectId);
+    if (!record) {
+      throw new AppError('NOT_FOUND', `projectId has no record: ${projectId}`);
+    }
+    return this.attachFiles(record);
+  }
+
+  /** Returns the ProjectFiles of a project that this service has returned. */
+  getFiles(projectId) {
+    return this.filesByProjectId.get(projectId);
+  }
+
+  /**
+   * Creates a local project. `populate(files)` fills it outside the workspace,
+   * so a failure or cancellation leaves no partial project.
+   */
+  async createProject(name, populate) {
+    const projectName = name.normalize('NFC');
+    assertNameAvailable(projectName, await this.listProjects());
+    await this.records.deleteStaleRecord(projectName, 'local');
+
+    const {directory, storage} = this.locations.local;
+    await publishDirectory(
+      storage,
+      joinPath(directory, projectName),
+      async rootDirectory => {
+        await populate?.(
+          new ProjectFiles({storage, rootDirectory, onChange: () => {}}),
+        );
+        assertNameAvailable(projectName, await this.listProjects());
+      },
+    );
+    const projects = await this.listProjects();
+    return projects.find(project => project.name === projectName);
+  }
+
+  renameProject(projectId, name) {
+    const projectName = name.normalize('NFC');
+    return this.mutex.runExclusive(async () => {
+      const projects = await this.scanLocations();
+      assertNameAvailable(
+        projectName,
+        projects.filter(({id}) => id !== projectId),
+      );
+      const project = await this.getProject(projectId);
+      const renamedProject = {...project, name: projectName};
+      const files = this.getFiles(projectId);
+
+      return files.mutex.runExclusive(async () => {
+        await moveEntry(
+          files.storage,
+          project.rootPath,
+          this.getRootPath(renamedProject),
+        );
+        await this.records.saveLocation(projectId, renamedProject);
+        return this.attachFiles(renamedProject);
+      });
+    });
+  }
+
+  deleteProject(projectId) {
+    return this.mutex.runExclusive(async () => {
+      const {storage, rootDirectory} = this.getFiles(projectId);
+      await storage.remove(rootDirectory);
+      await this.records.deleteRecord(projectId);
+      this.filesByProjectId.delete(projectId);
+    });
+  }
+
+  async scanLocations() {
+    const records = await this.records.listRecords();
+    const projects = [];
+    for (const storageName of Object.keys(this.locations)) {
+      const locationRecords = records.filter(
+        record => record.storage === storageName,
+      );
+      projects.push(...(await this.scanLocation(storageName, locationRecords)));
+    }
+    return projects.map(record => this.attachFiles(record));
+  }
+
+  async scanLocation(storageName, records) {
+    const {directory, storage} = this.locations[storageName];
+    const entries = await storage.listDirectory(directory);
+    const names = entries
+      .filter(entry => entry.isDirectory && !isSystemDirectoryName(entry.name))
+      .map(entry => entry.name);
+    const missingRecords = new Set(
+      records.filter(record => !names.includes(record.name)),
+    );
+
+    const presentRecords = [];
+    for (const name of names) {
+      presentRecords.push(
+        records.find(record => record.name === name) ??
+          (await this.adoptRenamedRecord(name, missingRecords)) ??
+          (await this.records.insertRecord(name, storageName)),
+      );
+    }
+    return presentRecords;
+  }
+
+  /** Treats a new directory as a rename by another app if it has a missing project's open files. */
+  async adoptRenamedRecord(name, missingRecords) {
+    for (const record of missingRecords) {
+      const renamedRecord = {...record, name};
+      const {storage} = this.locations[record.storage];
+      const rootPath = this.getRootPath(renamedRecord);
+      const presenceFlags = await Promise.all(
+        record.openTabs.map(path => storage.exists(joinPath(rootPath, path))),
+      );
+      if (presenceFlags.length > 0 && presenceFlags.every(Boolean)) {
+        missingRecords.delete(record);
+        await this.records.saveLocation(record.id, renamedRecord);
+        return renamedRecord;
+      }
+    }
+    return null;
+  }
+
+  getRootPath(record) {
+    return joinPath(this.locations[record.storage].directory, record.name);
+  }
+
+  /** Points the project's one ProjectFiles at its current directory, and returns the project. */
+  attachFiles(record) {
+    const rootPath = this.getRootPath(record);
+    const location = {
+      storage: this.locations[record.storage].storage,
+      rootDirectory: rootPath,
+    };
+    const files = this.getFiles(record.id);
+    if (files) {
+      Object.assign(files, location);
+    } else {
+      const onChange = change =>
+        this.events.emit('filesChanged', {projectId: record.id, ...change});
+      this.filesByProjectId.set(
+        record.id,
+        new ProjectFiles({...location, onChange}),
+      );
+    }
+    return {...record, rootPath};
+  }
+}
+
+function assertNameAvailable(name, projects) {
+  const error = getProjectNameError(
+    name,
+    projects.map(project => project.name),
+  );
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,2 @@
+// React Native defines `self`, and browser builds of libraries rely on it.
+global.self = global;
