@@ -1,17 +1,24 @@
 import {createFileSystemFake} from './createFileSystemFake';
 import {createKeychainFake} from './createKeychainFake';
 import {createSqliteFake} from './createSqliteFake';
+import {createSystemFileFakes} from './createSystemFileFakes';
 
 /**
  * Returns the native module fakes that Jest and the preview share.
  * `callHost(hostName, methodName, args)` reaches the objects of `createHosts`.
  */
-export function createSharedFakes({callHost, platform, keychainStore}) {
+export function createSharedFakes({
+  callHost,
+  platform,
+  keychainStore,
+  systemUi,
+}) {
   return {
     platform,
     fileSystem: createFileSystemFake(callHost, platform),
     sqlite: createSqliteFake(callHost),
     keychain: createKeychainFake(keychainStore),
+    ...createSystemFileFakes({callHost, platform, systemUi}),
     crypto: {
       digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
     },

@@ -1,8 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const {DevicePaths} = require('./DevicePaths');
+const {DocumentTreesHost} = require('./DocumentTreesHost');
 const {FileSystemHost} = require('./FileSystemHost');
 const {SqliteHost} = require('./SqliteHost');
+const {SystemUiHost} = require('./SystemUiHost');
 
 /**
  * Creates the Node halves of the fakes, which keep their data in
@@ -18,9 +20,12 @@ function createHosts({
     fs.mkdirSync(path.join(dataDirectory, name), {recursive: true});
   }
   const paths = new DevicePaths({dataDirectory, isCaseSensitive});
+  const fileSystem = new FileSystemHost({paths, platform});
 
   return {
-    fileSystem: new FileSystemHost({paths, platform}),
+    fileSystem,
+    documentTrees: new DocumentTreesHost({paths, fileSystem}),
+    systemUi: new SystemUiHost({paths}),
     sqlite: new SqliteHost({paths}),
   };
 }

@@ -7,6 +7,7 @@ import {getAppDirectories} from './files/appDirectories';
 import {DeviceStorage} from './files/DeviceStorage';
 import {ProjectService} from './projects/ProjectService';
 import {SecretStore} from './secrets/SecretStore';
+import {SystemFiles} from './systemFiles/SystemFiles';
 
 async function prepareStorage({fileSystem, platform}, directories) {
   const temporaryDirectory = directories.temporary;
@@ -62,6 +63,8 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
       return createHttpClient(nativeModules.fetch);
     }),
   };
+
+  services.systemFiles = new SystemFiles(services);
 
   return Object.assign(services, serviceOverrides);
 }

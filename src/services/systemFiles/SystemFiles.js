@@ -1,0 +1,151 @@
+import {copyDirectoryContents} from 'services/files/transferEntries';
+import {AppError} from 'utils/AppError';
+import {getBaseName, getParentPath, joinPath} from 'utils/paths';
+import {copyDocumentTree} from './copyDocumentTree';
+import {encodePath, getPathFromFileUrl} from './fileUrls';
+
+/** Exchanges files with the system's directory picker, file browser and share sheet. */
+export class SystemFiles {
+  constructor(services) {
+    this.services = services;
+    this.nativeModules = services.nativeModules;
+    this.isIos = services.nativeModules.platform === 'ios';
+    this.accessedUri = null;
+  }
+
+  /**
+   * Shows the directory picker. Resolves with `{name, uri}`, or with null if
+   * the user cancels. `isPersistent` keeps the access across restarts on Android.
+   */
+  async pickDirectory({isPersistent = false} = {}) {
+    const {documentPicker, documentTrees} = this.nativeModules;
+    await this.releaseAccess();
+    try {
+      const {uri} = await documentPicker.pickDirectory({
+        requestLongTermAccess: isPersistent,
+      });
+      if (!this.isIos) {
+        return await documentTrees.getTreeRoot(uri);
+      }
+      this.accessedUri = uri;
+      return {name: getBaseName(getPathFromFileUrl(uri)), uri};
+    } catch (error) {
+      if (error.code === documentPicker.errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
+      throw new AppError(
+        'READ_FAILED',
+        `pickDirectory failed: ${error.message}`,
+      );
+    }
+  }
+
+  /**
+   * Copies a result of `pickDirectory` into a new project, and resolves with
+   * the project. `options` are `{signal, onProgress(copiedCount, totalCount)}`.
+   */
+  async importDirectory(pickedDirectory, projectName, options) {
+    const {projects, storage} = this.services;
+    const project = await projects.createProject(projectName, files =>
+      this.isIos
+        ? copyDirectoryContents(
+            storage,
+            getPathFromFileUrl(pickedDirectory.uri),
+            files.rootDirectory,
+            options,
+          )
+        : copyDocumentTree(
+            this.nativeModules.documentTrees,
+            pickedDirectory,
+            files,
+            options,
+          ),
+    );
+    await this.releaseAccess();
+    return project;
+  }
+
+  /** Opens a directory, or the directory that holds a file, in the system file browser. */
+  async revealEntry(projectId, path) {
+    const {linking, documentTrees} = this.nativeModules;
+    const files = this.services.projects.getFiles(projectId);
+    const {isDirectory} = await getExistingEntry(files, path);
+    const directory = files.resolvePath(
+      isDirectory ? path : getParentPath(path),
+    );
+    try {
+      await (this.isIos
+        ? linking.openURL(`shareddocuments://${encodePath(directory)}`)
+        : documentTrees.revealDirectory(directory));
+    } catch (error) {
+      throw new AppError(
+        'REVEAL_FAILED',
+        `cannot reveal ${directory}: ${error.message}`,
+      );
+    }
+  }
+
+  /** Opens the share sheet with a file, or with a zip of a directory. The path "" is the project. */
+  async shareEntry(projectId, path) {
+    const {projects, storage, documents} = this.services;
+    await documents?.flushDocuments();
+    const files = projects.getFiles(projectId);
+    const {isDirectory} = await getExistingEntry(files, path);
+    const sourcePath = files.resolvePath(path);
+
+    // Android shares only from the cache. The receiver may read the copy after
+    // the sheet closes, so it stays until the next launch.
+    const shareDirectory = storage.createTemporaryPath();
+    const name = getBaseName(sourcePath) + (isDirectory ? '.zip' : '');
+    const sharedPath = joinPath(shareDirectory, name);
+    await storage.createDirectory(shareDirectory);
+    if (isDirectory) {
+      const {writeArchive} = await import('./writeArchive');
+      await writeArchive({
+        files,
+        directoryPath: path,
+        archivePath: sharedPath,
+        storage,
+      });
+    } else {
+      await files.storage.copyFile(sourcePath, sharedPath);
+    }
+    await this.openShareSheet(
+      sharedPath,
+      isDirectory ? 'application/zip' : 'application/octet-stream',
+    );
+  }
+
+  async openShareSheet(path, type) {
+    try {
+      await this.nativeModules.share.open({
+        url: `file://${encodePath(path)}`,
+        type,
+        failOnCancel: false,
+      });
+    } catch (error) {
+      throw new AppError(
+        'SHARE_FAILED',
+        `cannot share ${path}: ${error.message}`,
+      );
+    }
+  }
+
+  // iOS keeps a picked directory accessible until it is released.
+  async releaseAccess() {
+    if (this.accessedUri) {
+      await this.nativeModules.documentPicker.releaseSecureAccess([
+        this.accessedUri,
+      ]);
+      this.accessedUri = null;
+    }
+  }
+}
+
+async function getExistingEntry(files, path) {
+  const entry = await files.getEntry(path);
+  if (!entry) {
+    throw new AppError('NOT_FOUND', `path is missing: ${path}`);
+  }
+  return entry;
+}
