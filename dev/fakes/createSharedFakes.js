@@ -1,5 +1,6 @@
 import {createFileSystemFake} from './createFileSystemFake';
 import {createKeychainFake} from './createKeychainFake';
+import {createNetInfoFake} from './createNetInfoFake';
 import {createSqliteFake} from './createSqliteFake';
 import {createSystemFileFakes} from './createSystemFileFakes';
 
@@ -18,6 +19,7 @@ export function createSharedFakes({
     fileSystem: createFileSystemFake(callHost, platform),
     sqlite: createSqliteFake(callHost),
     keychain: createKeychainFake(keychainStore),
+    netInfo: createNetInfoFake(),
     ...createSystemFileFakes({callHost, platform, systemUi}),
     crypto: {
       digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),

@@ -5,6 +5,7 @@ import {openDatabase} from './database/openDatabase';
 import {Preferences} from './database/Preferences';
 import {getAppDirectories} from './files/appDirectories';
 import {DeviceStorage} from './files/DeviceStorage';
+import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {SecretStore} from './secrets/SecretStore';
 import {SystemFiles} from './systemFiles/SystemFiles';
@@ -51,6 +52,7 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     database,
     wasDatabaseDamaged: wasDamaged,
     secrets,
+    network: new NetworkMonitor(nativeModules.netInfo),
     preferences: new Preferences(database),
     projects: new ProjectService({database, locations, events}),
 
@@ -61,6 +63,16 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     loadHttpClient: createLazyLoader(async () => {
       const {createHttpClient} = await import('http/createHttpClient');
       return createHttpClient(nativeModules.fetch);
+    }),
+
+    loadAiClient: createLazyLoader(async () => {
+      const {AiClient} = await import('./ai/AiClient');
+      return new AiClient(await services.loadHttpClient());
+    }),
+
+    loadAssistant: createLazyLoader(async () => {
+      const {createAssistant} = await import('./ai/createAssistant');
+      return createAssistant(services);
     }),
   };
 
