@@ -1,0 +1,4 @@
+<!-- A debug build loads its bundle from Metro over http. -->
+<network-security-config>
+  <base-config cleartextTrafficPermitted="true"/>
+</network-security-config>

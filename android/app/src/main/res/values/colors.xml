@@ -1,0 +1,4 @@
+<resources>
+  <color name="brand_background">#021526</color>
+  <color name="brand_accent">#F2522E</color>
+</resources>
