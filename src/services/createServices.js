@@ -8,6 +8,7 @@ import {DeviceStorage} from './files/DeviceStorage';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {SecretStore} from './secrets/SecretStore';
+import {CommandHistory} from './shell/CommandHistory';
 import {SystemFiles} from './systemFiles/SystemFiles';
 
 async function prepareStorage({fileSystem, platform}, directories) {
@@ -54,6 +55,7 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     secrets,
     network: new NetworkMonitor(nativeModules.netInfo),
     preferences: new Preferences(database),
+    commandHistory: new CommandHistory(database),
     projects: new ProjectService({database, locations, events}),
 
     /** Resolves with the hexadecimal SHA-1 of `bytes`, as `storage.hashFile` does for a file. */

@@ -110,6 +110,14 @@ export class DeviceStorage {
     }
   }
 
+  async setModifiedAt(path, timeMs) {
+    try {
+      await this.fileSystem.touch(path, new Date(timeMs));
+    } catch (nativeError) {
+      throw await this.translateWriteError(nativeError, path, 0);
+    }
+  }
+
   /** Creates `path` and its missing parents. An existing directory is not an error. */
   async createDirectory(path) {
     try {
