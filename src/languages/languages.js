@@ -8,6 +8,7 @@ const LANGUAGE_DEFAULTS = {
   aliases: [],
   icon: 'file-code-outline',
   color: 'comment',
+  isChecked: false,
 };
 
 export const PLAIN_TEXT = {

@@ -1,24 +1,19 @@
-import {getLanguageById, PLAIN_TEXT} from './languages';
+import {LanguageDescription} from '@codemirror/language';
+import {loadGrammar} from './grammars/loadGrammar';
+import {getLanguageById, LANGUAGES} from './languages';
 
-async function loadStockGrammar(grammarName) {
-  const {languages} = await import('@codemirror/language-data');
-  return languages.find(({name}) => name === grammarName).load();
-}
-
-const GRAMMAR_LOADERS = {
-  jsonc: () => loadStockGrammar('JSON-LD'),
-  json5: () => loadStockGrammar('JSON-LD'),
-  jsonl: () => loadStockGrammar('JSON-LD'),
-};
+// A description caches its grammar, and lets Markdown load one during a parse.
+const descriptionsById = new Map(
+  LANGUAGES.map(({id, name}) => [
+    id,
+    LanguageDescription.of({
+      name,
+      load: () => loadGrammar(getLanguageById(id), descriptionsById),
+    }),
+  ]),
+);
 
 /** Resolves with the CodeMirror LanguageSupport for language `id`, or null for plain text. */
 export async function loadLanguageSupport(id) {
-  const language = getLanguageById(id);
-  if (language === PLAIN_TEXT) {
-    return null;
-  }
-  return (
-    GRAMMAR_LOADERS[id]?.() ??
-    loadStockGrammar(language.grammarName ?? language.name)
-  );
+  return descriptionsById.get(id)?.load() ?? null;
 }

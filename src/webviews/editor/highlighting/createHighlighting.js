@@ -1,13 +1,7 @@
-import {syntaxHighlighting} from '@codemirror/language';
 import {EditorView} from '@codemirror/view';
-import {createTokenHighlighter} from 'languages/tokenHighlighter';
 import {getTokenStyle, TOKEN_STYLES} from 'languages/tokenStyles';
-
-const CLASS_PREFIX = 'token-';
-
-const tokenHighlighting = syntaxHighlighting(
-  createTokenHighlighter(CLASS_PREFIX),
-);
+import {viewportHighlighter, CLASS_PREFIX} from './viewportHighlighter';
+import {viewportParser} from './viewportParser';
 
 /** Returns the extension that colours tokens with the theme palette `colors`. */
 export function createHighlighting(colors) {
@@ -15,5 +9,9 @@ export function createHighlighting(colors) {
     `.${CLASS_PREFIX}${tokenType}`,
     getTokenStyle(tokenType, colors),
   ]);
-  return [tokenHighlighting, EditorView.theme(Object.fromEntries(rules))];
+  return [
+    viewportHighlighter,
+    viewportParser,
+    EditorView.theme(Object.fromEntries(rules)),
+  ];
 }

@@ -1,0 +1,21 @@
+export default {
+  unexpectedEnd: 'Unexpected end of file',
+  json: {
+    InvalidSymbol: 'Unexpected text. Names and strings need double quotes',
+    InvalidNumberFormat: 'Invalid number',
+    PropertyNameExpected: 'Expected a name in double quotes',
+    ValueExpected: 'Expected a value',
+    ColonExpected: 'Expected “:”',
+    CommaExpected: 'Expected “,”',
+    CloseBraceExpected: 'Expected “}”',
+    CloseBracketExpected: 'Expected “]”',
+    EndOfFileExpected: 'Expected the end of the file',
+    InvalidCommentToken: 'Comments are not allowed in JSON',
+    UnexpectedEndOfComment: 'Unterminated comment',
+    UnexpectedEndOfString: 'Unterminated string',
+    UnexpectedEndOfNumber: 'Incomplete number',
+    InvalidUnicode: 'Invalid Unicode escape',
+    InvalidEscapeCharacter: 'Invalid escape character',
+    InvalidCharacter: 'Control characters in a string must be escaped',
+  },
+};
