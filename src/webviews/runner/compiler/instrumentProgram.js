@@ -1,0 +1,148 @@
+import {fullAncestor as walkWithAncestors} from 'acorn-walk';
+import MagicString from 'magic-string';
+import {DebugHooks} from './DebugHooks';
+import {
+  findConstantNames,
+  hasDestructuring,
+  mayWriteConstant,
+} from './errorLines';
+import {markInsertion} from './insertionMarkers';
+import {
+  findEnclosingFunction,
+  getStatementRole,
+  isFunction,
+  isTopLevelCall,
+} from './nodes';
+
+/**
+ * Inserts the calls that the guest runtime relies on, without moving any line.
+ * Nodes are visited after their children, so each insertion wraps the earlier ones.
+ */
+class Instrumenter {
+  constructor({path, source, ast, hooks}) {
+    this.constantNames = findConstantNames(ast);
+    this.path = path;
+    this.output = new MagicString(source);
+    this.hooks = hooks;
+    this.usesImportMeta = false;
+  }
+
+  wrapNode({start, end}, prefix, suffix = '') {
+    this.output.prependRight(start, markInsertion(prefix));
+    this.output.appendLeft(end, markInsertion(suffix));
+  }
+
+  /** Inserts `code` at the start of a program or block, after its directives. */
+  insertPrologue(block, code) {
+    const lastDirective = block.body.findLast(({directive}) => directive);
+    const blockStart = block.type === 'Program' ? 0 : block.start + 1;
+    this.output.appendLeft(
+      lastDirective?.end ?? blockStart,
+      markInsertion(code && `;${code}`),
+    );
+  }
+
+  visitNode(node, ancestors) {
+    this.insertRuntimeCalls(node, ancestors);
+    if (isFunction(node)) {
+      this.instrumentFunction(node, ancestors);
+    } else if (node.type === 'Program') {
+      this.insertPrologue(node, this.hooks?.createProgramPrologue(node) ?? '');
+    } else if (node.type === 'BlockStatement') {
+      this.insertPrologue(node, this.hooks?.createScopeDeclaration(node) ?? '');
+    } else {
+      this.instrumentStatement(node, ancestors);
+    }
+  }
+
+  insertRuntimeCalls(node, ancestors) {
+    if (node.type === 'ThrowStatement') {
+      this.wrapNode(node.argument, '__runtime.recordThrow((', '))');
+    } else if (node.type === 'NewExpression') {
+      if (node.callee.name === 'Promise') {
+        this.wrapNode(node, '__runtime.trackPromise(', ')');
+      }
+    } else if (node.type === 'ReturnStatement' && node.argument) {
+      this.trackResult(findEnclosingFunction(ancestors), node.argument);
+    } else if (isTopLevelCall(node, ancestors.at(-2))) {
+      this.wrapNode(node.expression, '__runtime.trackCallResult(', ')');
+    } else if (mayWriteConstant(node, ancestors.at(-2), this.constantNames)) {
+      // The branch keeps the code after the write reachable.
+      this.wrapNode(node, '__runtime&&(', ')');
+    } else if (node.type === 'ImportExpression') {
+      const location = `${JSON.stringify(this.path)},${node.loc.start.line},`;
+      this.wrapNode(node.source, location);
+      this.wrapNode(node, '__runtime.');
+    } else if (node.type === 'MetaProperty') {
+      this.usesImportMeta ||= node.meta.name === 'import';
+    } else if (node.attributes?.length > 0) {
+      // The file extension decides the module type, so attributes are dropped.
+      this.removeAttributes(node);
+    }
+  }
+
+  removeAttributes({source, end, loc}) {
+    const lineBreaks = '\n'.repeat(loc.end.line - source.loc.end.line);
+    this.output.update(source.end, end, `;${lineBreaks}`);
+  }
+
+  trackResult(functionNode, resultNode) {
+    if (functionNode?.async && !functionNode.generator) {
+      this.wrapNode(resultNode, '__runtime.trackAsyncResult((', '))');
+    }
+  }
+
+  instrumentFunction(node, ancestors) {
+    let prologue = this.hooks?.createFrameDeclaration() ?? '';
+    let epilogue = '';
+    if (node.async) {
+      prologue += 'try{';
+      epilogue =
+        '}catch(__error){throw __runtime.trackAsyncThrow(__error)}' +
+        (this.hooks?.createAsyncExit() ?? '');
+    }
+    if (prologue === '') {
+      return;
+    }
+    prologue += this.hooks?.createScopeDeclaration(node) ?? '';
+
+    if (node.expression) {
+      const hook = this.hooks?.createHook(node.body, ancestors) ?? '';
+      this.trackResult(node, node.body);
+      this.wrapNode(node.body, `{${prologue}${hook}return `, `${epilogue}}`);
+    } else {
+      this.insertPrologue(node.body, prologue);
+      this.output.prependRight(node.body.end - 1, markInsertion(epilogue));
+    }
+  }
+
+  instrumentStatement(node, ancestors) {
+    const role = getStatementRole(node, ancestors.at(-2));
+    if (!role) {
+      return;
+    }
+    // Reading any variable makes QuickJS record the line.
+    const prefix =
+      this.hooks?.createHook(node, ancestors) ??
+      (hasDestructuring(node) ? '__runtime;' : '');
+    if (role === 'bareBody' && prefix !== '') {
+      this.wrapNode(node, `{${prefix}`, '}');
+    } else {
+      this.wrapNode(node, prefix);
+    }
+  }
+}
+
+/** Returns `{code, statements, usesImportMeta}`. With `hasHooks`, the code can pause at each of `statements`. */
+export function instrumentProgram(module) {
+  const hooks = module.hasHooks ? new DebugHooks(module) : null;
+  const instrumenter = new Instrumenter({...module, hooks});
+  walkWithAncestors(module.ast, (node, state, ancestors) =>
+    instrumenter.visitNode(node, ancestors),
+  );
+  return {
+    code: instrumenter.output.toString(),
+    statements: hooks?.listStatements() ?? [],
+    usesImportMeta: instrumenter.usesImportMeta,
+  };
+}

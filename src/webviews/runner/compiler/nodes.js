@@ -1,0 +1,46 @@
+const FUNCTION_TYPES = [
+  'FunctionDeclaration',
+  'FunctionExpression',
+  'ArrowFunctionExpression',
+];
+const LIST_PARENT_TYPES = [
+  'Program',
+  'BlockStatement',
+  'StaticBlock',
+  'SwitchCase',
+];
+const EXECUTABLE_TYPE_PATTERN =
+  /^(?!Block|Empty).+Statement$|^(Variable|Class)Declaration$/;
+
+export const isFunction = node => FUNCTION_TYPES.includes(node.type);
+
+export const findEnclosingFunction = ancestors =>
+  ancestors.findLast(isFunction) ?? null;
+
+export const isTopLevelCall = (node, parent) =>
+  node.type === 'ExpressionStatement' &&
+  node.expression.type === 'CallExpression' &&
+  parent.type === 'Program';
+
+function isExecutable(node) {
+  if (node.type.startsWith('Export')) {
+    return Boolean(node.declaration) && !isFunction(node.declaration);
+  }
+  return EXECUTABLE_TYPE_PATTERN.test(node.type) && !node.directive;
+}
+
+/**
+ * Returns "listItem" or "bareBody" (a body without braces) for a statement at
+ * which the program can pause, and null for any other node.
+ */
+export function getStatementRole(node, parent) {
+  // A label must stay next to its loop, so the hook goes before the label.
+  if (!isExecutable(node) || parent.type === 'LabeledStatement') {
+    return null;
+  }
+  if (LIST_PARENT_TYPES.includes(parent.type)) {
+    return 'listItem';
+  }
+  const bodies = [parent.body, parent.consequent, parent.alternate];
+  return bodies.includes(node) ? 'bareBody' : null;
+}

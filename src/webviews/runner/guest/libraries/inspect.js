@@ -1,0 +1,4 @@
+/* global exportLibrary */
+import {formatWithOptions, inspect} from 'node-inspect-extracted';
+
+exportLibrary({formatWithOptions, inspect});
