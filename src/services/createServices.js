@@ -5,6 +5,7 @@ import {openDatabase} from './database/openDatabase';
 import {Preferences} from './database/Preferences';
 import {getAppDirectories} from './files/appDirectories';
 import {DeviceStorage} from './files/DeviceStorage';
+import {GitSettings} from './git/GitSettings';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {SecretStore} from './secrets/SecretStore';
@@ -67,6 +68,11 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
       return createHttpClient(nativeModules.fetch);
     }),
 
+    loadGit: createLazyLoader(async () => {
+      const {GitService} = await import('./git/GitService');
+      return new GitService(services);
+    }),
+
     loadAiClient: createLazyLoader(async () => {
       const {AiClient} = await import('./ai/AiClient');
       return new AiClient(await services.loadHttpClient());
@@ -78,6 +84,7 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     }),
   };
 
+  services.gitSettings = new GitSettings(services);
   services.systemFiles = new SystemFiles(services);
 
   return Object.assign(services, serviceOverrides);

@@ -1,0 +1,234 @@
+import {Mutex} from 'async-mutex';
+import {normalizeProjectPath} from 'services/files/projectPaths';
+import {AppError} from 'utils/AppError';
+import * as branches from './operations/branches';
+import {commit, undoCommit} from './operations/commit';
+import {abortMerge, resolveConflict} from './operations/conflicts';
+import {getFileDiff, listChangedFiles, readBaseText} from './operations/diff';
+import {getCommit, getGraph, listCommits} from './operations/history';
+import {initRepository} from './operations/init';
+import {merge} from './operations/merge';
+import * as remotes from './operations/remotes';
+import * as staging from './operations/staging';
+import * as stash from './operations/stash';
+import {getStatus} from './operations/status';
+import {recoverTransaction} from './workingTree/transaction';
+
+const normalizePaths = paths => paths.map(path => normalizeProjectPath(path));
+
+async function rejectMissingRepository() {
+  throw new AppError('GIT_NO_REPOSITORY', 'project has no .git/HEAD');
+}
+
+async function rejectExistingRepository() {
+  throw new AppError('GIT_REPOSITORY_EXISTS', 'project has .git/HEAD');
+}
+
+/**
+ * The git repository of one project, for the Git screen and the terminal alike.
+ * Operations run one at a time; each is documented in operations/.
+ */
+export class Repository {
+  constructor({createContext, onChange}) {
+    this.createContext = createContext;
+    this.onChange = onChange;
+    this.context = null;
+    this.mutex = new Mutex();
+  }
+
+  /** Runs `task` while no git operation runs. */
+  runExclusive(task) {
+    return this.mutex.runExclusive(task);
+  }
+
+  getContext() {
+    this.context ??= this.createContext();
+    return this.context;
+  }
+
+  /** Frees the caches, unless an operation is using them. */
+  releaseCaches() {
+    if (!this.mutex.isLocked()) {
+      this.context = null;
+    }
+  }
+
+  /** Forgets what is known about the content at `path`; a move or copy can keep size and time. */
+  invalidatePath(path) {
+    this.context?.indexFile.forgetStats(path);
+  }
+
+  /** Calls `operation(context)`, or `onMissing(context)` if there is no repository. */
+  runOperation(
+    operation,
+    {onMissing = rejectMissingRepository, skipsRecovery} = {},
+  ) {
+    return this.runExclusive(async () => {
+      const context = this.getContext();
+      const {storage, rootDirectory} = context.files;
+      // A storage adapter that can be incomplete, as in the cloud, refuses here.
+      await storage.assertReadyForGit?.(rootDirectory);
+      if (!(await context.refreshState())) {
+        return onMissing(context);
+      }
+      if (!skipsRecovery) {
+        await recoverTransaction(context);
+      }
+      return operation(context);
+    });
+  }
+
+  /** Saves open documents, runs an operation, and reports a change even if it fails. */
+  async runMutation(operation, options) {
+    await this.getContext().hooks.flushDocuments();
+    try {
+      return await this.runOperation(operation, options);
+    } finally {
+      this.onChange();
+    }
+  }
+
+  getStatus() {
+    return this.runOperation(getStatus, {onMissing: () => null});
+  }
+
+  initRepository() {
+    return this.runMutation(rejectExistingRepository, {
+      onMissing: initRepository,
+    });
+  }
+
+  rebuildIndex() {
+    return this.runMutation(staging.rebuildIndex, {skipsRecovery: true});
+  }
+
+  stagePaths(paths, options) {
+    return this.runMutation(context =>
+      staging.stagePaths(context, normalizePaths(paths), options),
+    );
+  }
+
+  unstagePaths(paths) {
+    return this.runMutation(context =>
+      staging.unstagePaths(context, normalizePaths(paths)),
+    );
+  }
+
+  discardPaths(paths, options) {
+    return this.runMutation(context =>
+      staging.discardPaths(context, normalizePaths(paths), options),
+    );
+  }
+
+  commit(options) {
+    return this.runMutation(context => commit(context, options));
+  }
+
+  undoCommit() {
+    return this.runMutation(undoCommit);
+  }
+
+  getFileDiff(change) {
+    return this.runOperation(context => getFileDiff(context, change));
+  }
+
+  listChangedFiles(range) {
+    return this.runOperation(context => listChangedFiles(context, range));
+  }
+
+  readBaseText(path) {
+    return this.runOperation(context => readBaseText(context, path), {
+      onMissing: () => null,
+    });
+  }
+
+  listBranches() {
+    return this.runOperation(branches.listBranches);
+  }
+
+  createBranch(name, options) {
+    return this.runMutation(context =>
+      branches.createBranch(context, name, options),
+    );
+  }
+
+  switchBranch(target, options) {
+    return this.runMutation(context =>
+      branches.switchBranch(context, target, options),
+    );
+  }
+
+  deleteBranch(name, options) {
+    return this.runMutation(context =>
+      branches.deleteBranch(context, name, options),
+    );
+  }
+
+  merge(revision, options) {
+    return this.runMutation(context => merge(context, revision, options));
+  }
+
+  resolveConflict(path, choice) {
+    return this.runMutation(context => resolveConflict(context, path, choice));
+  }
+
+  abortMerge() {
+    return this.runMutation(abortMerge);
+  }
+
+  listStashes() {
+    return this.runOperation(stash.listStashes);
+  }
+
+  getStashFiles(index) {
+    return this.runOperation(context => stash.getStashFiles(context, index));
+  }
+
+  pushStash(options) {
+    return this.runMutation(context => stash.pushStash(context, options));
+  }
+
+  popStash(index, options) {
+    return this.runMutation(context => stash.popStash(context, index, options));
+  }
+
+  dropStash(index) {
+    return this.runMutation(context => stash.dropStash(context, index));
+  }
+
+  getGraph(options) {
+    return this.runOperation(context => getGraph(context, options));
+  }
+
+  getCommit(revision) {
+    return this.runOperation(context => getCommit(context, revision));
+  }
+
+  listCommits(options) {
+    return this.runOperation(context => listCommits(context, options));
+  }
+
+  listRemotes() {
+    return this.runOperation(remotes.listRemotes);
+  }
+
+  setRemote(url, name) {
+    return this.runMutation(context => remotes.setRemote(context, url, name));
+  }
+
+  removeRemote(name) {
+    return this.runMutation(context => remotes.removeRemote(context, name));
+  }
+
+  fetch(options) {
+    return this.runMutation(context => remotes.fetch(context, options));
+  }
+
+  pull(options) {
+    return this.runMutation(context => remotes.pull(context, options));
+  }
+
+  push(options) {
+    return this.runMutation(context => remotes.push(context, options));
+  }
+}
