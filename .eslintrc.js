@@ -27,6 +27,7 @@ const UI_IMPORTS = {
     'components/*',
     'common/*',
     'navigation/*',
+    '!navigation/routes',
     'hooks/*',
   ],
   message: 'Imports point from components to store to services.',
@@ -116,6 +117,7 @@ module.exports = {
   rules: {
     'react/react-in-jsx-scope': 'off',
     'no-bitwise': 'off',
+    'no-div-regex': 'off',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
   },
   overrides: [

@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   '@codemirror/language-data',
   'isomorphic-git',
+  'detect-indent',
   'nanoid',
   'yaml',
 ];

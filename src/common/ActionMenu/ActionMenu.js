@@ -1,0 +1,118 @@
+import {useEffect, useRef} from 'react';
+import {ScrollView, View} from 'react-native';
+import {AppText} from 'common/AppText/AppText';
+import {Icon} from 'common/Icon/Icon';
+import {Overlay} from 'common/Overlay/Overlay';
+import {Touchable} from 'common/Touchable/Touchable';
+import {useDismissKeyboard} from 'hooks/useKeyboard';
+import {useLayout} from 'hooks/useLayout';
+import {useStyles} from './styles';
+
+const POPOVER_WIDTH = 280;
+
+const MenuItem = ({item, onPress}) => {
+  const styles = useStyles();
+  const {label, icon, detail, isDestructive, isChecked, disabled} = item;
+
+  return (
+    <Touchable
+      role="menuitem"
+      label={label}
+      disabled={disabled}
+      style={styles.item}
+      onPress={onPress}>
+      {icon && (
+        <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />
+      )}
+      <AppText color={isDestructive ? 'danger' : 'text'} style={styles.text}>
+        {label}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText variant="label" color="textMuted">
+          {detail}
+        </AppText>
+      )}
+      {isChecked && <Icon name="check" size={20} color="accentText" />}
+    </Touchable>
+  );
+};
+
+/**
+ * A sheet, or a popover at `anchor`. `items` are `{label, onPress, icon?, detail?,
+ * isDestructive?, isChecked?, disabled?, startsGroup?}`; falsy items are skipped.
+ * `onPress` runs after the menu is gone, since iOS presents nothing over a closing Modal.
+ */
+export const ActionMenu = ({
+  title,
+  subtitle,
+  leading,
+  items,
+  onClose,
+  ...overlayProps
+}) => {
+  const styles = useStyles();
+  const {isCompact} = useLayout();
+  const dismissKeyboard = useDismissKeyboard();
+  const chosenItemRef = useRef(null);
+  const {isVisible} = overlayProps;
+
+  useEffect(() => {
+    if (isVisible && isCompact) {
+      dismissKeyboard();
+    }
+  }, [isVisible, isCompact, dismissKeyboard]);
+
+  const chooseItem = item => {
+    chosenItemRef.current = item;
+    onClose();
+  };
+  const runChosenItem = () => {
+    chosenItemRef.current?.onPress();
+    chosenItemRef.current = null;
+  };
+
+  return (
+    <Overlay
+      label={title}
+      width={POPOVER_WIDTH}
+      onClose={onClose}
+      onHidden={runChosenItem}
+      {...overlayProps}>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            weight="semiBold"
+            numberOfLines={1}
+            ellipsizeMode="middle">
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText
+              variant="small"
+              color="textMuted"
+              numberOfLines={1}
+              ellipsizeMode="middle">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <ScrollView
+        role="menu"
+        aria-label={title}
+        style={styles.list}
+        keyboardShouldPersistTaps="always">
+        {items.filter(Boolean).map((item, index) => (
+          <View key={item.label}>
+            {(index === 0 || item.startsGroup) && (
+              <View style={styles.separator} />
+            )}
+            <MenuItem item={item} onPress={() => chooseItem(item)} />
+          </View>
+        ))}
+      </ScrollView>
+    </Overlay>
+  );
+};

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {AppText} from 'common/AppText/AppText';
+import {Button} from 'common/Button/Button';
+import {IconButton} from 'common/Button/IconButton';
+import {Overlay} from 'common/Overlay/Overlay';
+import {useStyles} from './styles';
+
+const MAX_INLINE_ACTION_COUNT = 1;
+
+/**
+ * An Overlay with a title. With `actions` (Button props, the main one first) it
+ * adds Cancel; without, it has a Close button. The children scroll, unless
+ * `isFullHeight` says that they hold their own list.
+ */
+export const Dialog = ({
+  title,
+  message,
+  actions,
+  children,
+  ...overlayProps
+}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {onClose, isFullHeight} = overlayProps;
+  const isStacked = actions?.length > MAX_INLINE_ACTION_COUNT;
+  const buttons = actions && [
+    ...actions,
+    {label: t('common.cancel'), onPress: onClose},
+  ];
+
+  return (
+    <Overlay label={title} {...overlayProps}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={3}
+          ellipsizeMode="middle"
+          style={styles.title}>
+          {title}
+        </AppText>
+        {!actions && (
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        )}
+      </View>
+      {isFullHeight ? (
+        <View style={styles.fullHeightBody}>{children}</View>
+      ) : (
+        <ScrollView
+          style={styles.scrollView}
+          contentContainerStyle={styles.body}
+          keyboardShouldPersistTaps="always">
+          {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
+          {children}
+        </ScrollView>
+      )}
+      {buttons && (
+        <View style={[styles.actions, !isStacked && styles.inlineActions]}>
+          {buttons.map(button => (
+            <Button
+              key={button.label}
+              style={!isStacked && styles.inlineButton}
+              {...button}
+            />
+          ))}
+        </View>
+      )}
+    </Overlay>
+  );
+};

@@ -1,0 +1,20 @@
+import {createStyles} from 'theme/createStyles';
+import {TOUCH_TARGET} from 'theme/tokens';
+
+export const useStyles = createStyles(() => ({
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 4,
+    paddingLeft: 20,
+    paddingRight: 8,
+  },
+  title: {flex: 1, paddingRight: 12},
+  scrollView: {flexGrow: 0},
+  body: {gap: 16, paddingHorizontal: 20, paddingBottom: 12},
+  fullHeightBody: {flex: 1},
+  actions: {gap: 8, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 12},
+  inlineActions: {flexDirection: 'row-reverse'},
+  inlineButton: {flex: 1},
+}));

@@ -1,0 +1,156 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ToastView} from 'common/Toast/ToastView';
+import {useKeyboard} from 'hooks/useKeyboard';
+import {useLayout} from 'hooks/useLayout';
+import {MOTION_DURATION_MS} from 'theme/tokens';
+import {useTheme} from 'theme/useTheme';
+import {useStyles} from './styles';
+import {useOverlayTurn} from './useOverlayTurn';
+
+const WINDOW_MARGIN = 12;
+
+const clamp = (value, minimum, maximum) =>
+  Math.max(minimum, Math.min(value, maximum));
+
+const OverlayContent = ({
+  label,
+  anchor,
+  width,
+  isFullHeight,
+  onClose,
+  children,
+}) => {
+  const styles = useStyles();
+  const layout = useLayout();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboard();
+  const [cardHeight, setCardHeight] = useState(0);
+  const bottomInset = Math.max(keyboard.height, insets.bottom) + WINDOW_MARGIN;
+  const topInset = insets.top + WINDOW_MARGIN;
+
+  const sheetStyle = [styles.sheet, {paddingBottom: bottomInset}];
+  const dialogStyle = [styles.dialog, {width, marginBottom: bottomInset}];
+  const popoverStyle = anchor && [
+    styles.popover,
+    {
+      width,
+      maxHeight: layout.height - topInset - bottomInset,
+      left: clamp(
+        anchor.x,
+        WINDOW_MARGIN,
+        layout.width - width - WINDOW_MARGIN,
+      ),
+      top: clamp(
+        anchor.y + WINDOW_MARGIN,
+        topInset,
+        layout.height - cardHeight - bottomInset,
+      ),
+    },
+  ];
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        layout.isCompact && styles.sheetFrame,
+        {paddingTop: topInset},
+      ]}>
+      <View
+        aria-label={label}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+        style={[
+          styles.card,
+          layout.isCompact ? sheetStyle : (popoverStyle ?? dialogStyle),
+          isFullHeight &&
+            (layout.isCompact
+              ? styles.fullHeightSheet
+              : styles.fullHeightDialog),
+        ]}>
+        {layout.isCompact && <View style={styles.grabber} />}
+        {children}
+      </View>
+    </View>
+  );
+};
+
+/**
+ * A bottom sheet in the compact layout; otherwise a centred dialog, or a
+ * popover at `anchor`. Children unmount while another overlay covers this one,
+ * so form state belongs in the parent. `isFullHeight` gives a list a fixed height.
+ * `onHidden` runs once the overlay is gone, when a system sheet can be presented.
+ */
+export const Overlay = ({
+  isVisible,
+  onClose,
+  onHidden,
+  width = 440,
+  ...contentProps
+}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {isCompact} = useLayout();
+  const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+  const {phase, finishHiding} = useOverlayTurn(isVisible);
+
+  const hasAppearedRef = useRef(false);
+
+  const handleHide = () => {
+    hasAppearedRef.current = false;
+    finishHiding();
+    if (!isVisible) {
+      onHidden?.();
+    }
+  };
+
+  // A Modal that is covered before its first render never calls onModalHide.
+  useEffect(() => {
+    hasAppearedRef.current ||= phase === 'visible';
+    if (phase === 'hiding' && !hasAppearedRef.current) {
+      handleHide();
+    }
+  });
+
+  if (phase === 'hidden') {
+    return null;
+  }
+
+  const backdrop = (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      aria-label={t('common.close')}
+      style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
+      onPress={onClose}
+    />
+  );
+
+  return (
+    <Modal
+      aria-label={contentProps.label}
+      isVisible={phase === 'visible'}
+      animationIn={isCompact ? 'slideInUp' : 'fadeIn'}
+      animationOut={isCompact ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropOpacity={contentProps.anchor && !isCompact ? 0.1 : 0.5}
+      customBackdrop={backdrop}
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={styles.modal}
+      onBackButtonPress={onClose}
+      onModalHide={handleHide}>
+      <OverlayContent width={width} onClose={onClose} {...contentProps} />
+      {phase === 'visible' && <ToastView />}
+    </Modal>
+  );
+};

@@ -1,0 +1,13 @@
+import fileErrors from './fileErrors';
+
+/** The user's text for each AppError code. */
+export default {
+  UNEXPECTED: 'Something went wrong. Please try again.',
+  CANCELLED: 'Cancelled',
+  NO_CONNECTION: 'No connection',
+  DATABASE_RESET:
+    'Tabstop’s settings were damaged and have been reset. Your projects are safe.',
+  DATABASE_TOO_NEW:
+    'Your data was saved by a newer version. Update Tabstop to open it.',
+  ...fileErrors,
+};

@@ -1,0 +1,35 @@
+export default {
+  title: 'Projects',
+  search: 'Search projects',
+  newProject: 'New project',
+  namePlaceholder: 'my-project',
+  startWith: 'Start with',
+  starters: {
+    empty: 'Empty',
+    javascript: 'JavaScript',
+    typescript: 'TypeScript',
+  },
+  importFromFolder: 'Import from folder',
+  importTitle: 'Import as a project',
+  importMessage:
+    'Tabstop makes its own copy. The original folder stays as it is.',
+  import: 'Import',
+  preparingImport: 'Importing · counting files',
+  importProgress: 'Importing · {{copiedCount}} of {{totalCount}}',
+  imported: 'Imported “{{name}}”',
+  emptyTitle: 'No projects yet',
+  emptyMessage:
+    'Write, run and commit code on this device.\nYour files stay yours.',
+  noMatchTitle: 'No matching projects',
+  noMatchMessage: 'No project has “{{query}}” in its name.',
+  loadFailed: 'Projects couldn’t be listed',
+  opened: 'Opened {{time}}',
+  neverOpened: 'Not opened yet',
+  noRepository: 'No repository',
+  actionsFor: 'Actions for {{name}}',
+  renameTitle: 'Rename project',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'The project and all its files will be deleted from this device.',
+  removedByOtherApp: 'The open project was moved or deleted by another app.',
+};
