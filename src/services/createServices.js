@@ -3,14 +3,18 @@ import EventEmitter from 'eventemitter3';
 import {createLazyLoader} from 'utils/createLazyLoader';
 import {openDatabase} from './database/openDatabase';
 import {Preferences} from './database/Preferences';
+import {DocumentService} from './documents/DocumentService';
+import {EditorService} from './editor/EditorService';
 import {getAppDirectories} from './files/appDirectories';
 import {DeviceStorage} from './files/DeviceStorage';
 import {GitSettings} from './git/GitSettings';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
+import {PromptService} from './prompts/PromptService';
 import {SecretStore} from './secrets/SecretStore';
 import {CommandHistory} from './shell/CommandHistory';
 import {SystemFiles} from './systemFiles/SystemFiles';
+import {DirectoryWatcher} from './watching/DirectoryWatcher';
 
 async function prepareStorage({fileSystem, platform}, directories) {
   const temporaryDirectory = directories.temporary;
@@ -54,6 +58,8 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     database,
     wasDatabaseDamaged: wasDamaged,
     secrets,
+    prompts: new PromptService(),
+    editor: new EditorService(),
     network: new NetworkMonitor(nativeModules.netInfo),
     preferences: new Preferences(database),
     commandHistory: new CommandHistory(database),
@@ -84,6 +90,8 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     }),
   };
 
+  services.documents = new DocumentService(services);
+  services.watcher = new DirectoryWatcher(services);
   services.gitSettings = new GitSettings(services);
   services.systemFiles = new SystemFiles(services);
 

@@ -1,0 +1,66 @@
+import {Buffer} from 'buffer';
+import {isBinary} from 'services/files/isBinary';
+import {AppError} from 'utils/AppError';
+import {EMPTY_CONTENT, parseContent} from './DocumentContent';
+import {decodeText, UTF_8} from './textCodec';
+
+export const MAX_EDITABLE_BYTES = 2 * 1024 * 1024;
+export const MAX_VIEWABLE_BYTES = 50 * 1024 * 1024;
+
+// Base64 is decoded in JavaScript; one chunk of this size fits in a time slice.
+const READ_CHUNK_BYTES = 128 * 1024;
+
+async function readInChunks(files, path, firstChunk) {
+  const chunks = [firstChunk];
+  while (chunks.at(-1).length === READ_CHUNK_BYTES) {
+    const offset = chunks.length * READ_CHUNK_BYTES;
+    chunks.push(
+      await files.readBytes(path, {offset, length: READ_CHUNK_BYTES}),
+    );
+  }
+  return Buffer.concat(chunks);
+}
+
+function getTextKind(byteCount, isValid) {
+  if (byteCount > MAX_EDITABLE_BYTES) {
+    return 'largeText';
+  }
+  return isValid ? 'text' : 'invalidText';
+}
+
+/**
+ * Reads a file for the editor, and resolves with `{kind, content, hash, size}`.
+ * `kind` is "text" (editable), "largeText" or "invalidText" (read-only), or
+ * "binary" or "tooLarge" (no content, and no hash).
+ */
+export async function readDiskVersion({files, hashBytes}, path, encoding) {
+  const entry = await files.getEntry(path);
+  if (!entry || entry.isDirectory) {
+    throw new AppError('NOT_FOUND', `path is not a file: ${path}`);
+  }
+  const versionWithoutText = {
+    content: EMPTY_CONTENT,
+    hash: null,
+    size: entry.size,
+  };
+  if (entry.size > MAX_VIEWABLE_BYTES) {
+    return {...versionWithoutText, kind: 'tooLarge'};
+  }
+  const firstChunk = await files.readBytes(path, {
+    offset: 0,
+    length: READ_CHUNK_BYTES,
+  });
+  if (encoding === UTF_8 && isBinary(firstChunk)) {
+    return {...versionWithoutText, kind: 'binary'};
+  }
+
+  const bytes = await readInChunks(files, path, firstChunk);
+  const {text, isValid} = await decodeText(bytes, encoding);
+  return {
+    kind: getTextKind(bytes.length, isValid),
+    content: await parseContent(text),
+    // Hashing the bytes that were read exposes a write that happened between two chunks.
+    hash: await hashBytes(bytes),
+    size: bytes.length,
+  };
+}

@@ -1,0 +1,11 @@
+/** Returns the 1-based `{line, column}` of `offset` in a CodeMirror Text. */
+export function getTextPosition(text, offset) {
+  const line = text.lineAt(Math.min(offset, text.length));
+  return {line: line.number, column: Math.min(offset, line.to) - line.from + 1};
+}
+
+/** Returns the offset nearest to the 1-based `line` and `column` in a CodeMirror Text. */
+export function getTextOffset(text, {line, column = 1}) {
+  const {from, to} = text.line(Math.max(1, Math.min(line, text.lines)));
+  return Math.min(from + Math.max(0, column - 1), to);
+}

@@ -1,0 +1,55 @@
+import {getLanguageForFile, PLAIN_TEXT} from 'languages/languages';
+
+const BRANCH_PREFIX = 'ref: refs/heads/';
+const SHORT_HASH_LENGTH = 7;
+const SECONDARY_LANGUAGE_IDS = [
+  PLAIN_TEXT.id,
+  'json',
+  'jsonc',
+  'yaml',
+  'toml',
+  'markdown',
+];
+
+/** Resolves with the branch name, a short hash for a detached HEAD, or null without a repository. */
+export async function readBranchName(files) {
+  if (!(await files.exists('.git/HEAD'))) {
+    return null;
+  }
+  const head = (await files.readBytes('.git/HEAD')).toString().trim();
+  return head.startsWith(BRANCH_PREFIX)
+    ? head.slice(BRANCH_PREFIX.length)
+    : head.slice(0, SHORT_HASH_LENGTH);
+}
+
+/** Returns the most frequent language in the root and `src`, preferring code to data and prose. */
+async function detectMainLanguageId(files) {
+  const entries = await files.listDirectory('');
+  if (entries.some(entry => entry.isDirectory && entry.name === 'src')) {
+    entries.push(...(await files.listDirectory('src')));
+  }
+  const countsById = new Map();
+  for (const {name, isDirectory} of entries) {
+    if (!isDirectory && !name.startsWith('.')) {
+      const {id} = getLanguageForFile(name);
+      countsById.set(id, (countsById.get(id) ?? 0) + 1);
+    }
+  }
+  const ids = [...countsById.keys()].sort(
+    (first, second) => countsById.get(second) - countsById.get(first),
+  );
+  return (
+    ids.find(id => !SECONDARY_LANGUAGE_IDS.includes(id)) ??
+    ids.find(id => id !== PLAIN_TEXT.id) ??
+    null
+  );
+}
+
+/** Resolves with the `{branch, languageId}` that a project's card shows, without loading git. */
+export async function describeProject(files) {
+  const [branch, languageId] = await Promise.all([
+    readBranchName(files),
+    detectMainLanguageId(files),
+  ]);
+  return {branch, languageId};
+}

@@ -1,0 +1,48 @@
+import {closeBrackets, closeBracketsKeymap} from '@codemirror/autocomplete';
+import {defaultKeymap, history, historyKeymap} from '@codemirror/commands';
+import {bracketMatching, indentOnInput} from '@codemirror/language';
+import {EditorState} from '@codemirror/state';
+import {EditorView, keymap} from '@codemirror/view';
+import {TO_APP, TO_PAGE} from '../protocol';
+import {
+  createSecondarySelectionTheme,
+  secondarySelections,
+} from './secondarySelections';
+import {typeText} from './typeText';
+
+export const editingFeature = page => ({
+  extension: [
+    history(),
+    indentOnInput(),
+    bracketMatching(),
+    closeBrackets(),
+    EditorState.allowMultipleSelections.of(true),
+    secondarySelections,
+    keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap]),
+    EditorView.domEventObservers({
+      focus: () => page.postToApp({type: TO_APP.focusChange, hasFocus: true}),
+      blur: () => page.postToApp({type: TO_APP.focusChange, hasFocus: false}),
+    }),
+  ],
+  createThemedExtension: ({colors}) => createSecondarySelectionTheme(colors),
+  messageHandlers: {
+    [TO_PAGE.focus]: () => page.view.focus(),
+    [TO_PAGE.typeText]: ({text}) => typeText(page.view, text),
+    [TO_PAGE.revealRange]: ({anchor, head, takesFocus}) => {
+      const {view} = page;
+      const {length} = view.state.doc;
+      view.dispatch({
+        selection: {
+          anchor: Math.min(anchor, length),
+          head: Math.min(head, length),
+        },
+        effects: EditorView.scrollIntoView(Math.min(head, length), {
+          y: 'center',
+        }),
+      });
+      if (takesFocus) {
+        view.focus();
+      }
+    },
+  },
+});

@@ -1,0 +1,52 @@
+// Messages are JSON objects with a `type`. A message with a `requestId` gets one `reply`.
+// Offsets count a line break as one position.
+
+/** From the app to the page. */
+export const TO_PAGE = {
+  /** `{settings, themeName, platform, phrases}` */
+  configure: 'configure',
+  /** `{documentId, text}`: one chunk of a document that is about to open. */
+  appendText: 'appendText',
+  /** `{documentId, version, selection, options}` */
+  openDocument: 'openDocument',
+  /** `{documentId, options}` */
+  configureDocument: 'configureDocument',
+  /** `{documentId}`, which is null to show none. */
+  showDocument: 'showDocument',
+  /** `{documentId}` */
+  closeDocument: 'closeDocument',
+  /** `{documentId, editId, baseVersion, changes, selection?, keepsCursorLine?}`; replies whether it applied. */
+  applyEdit: 'applyEdit',
+  /** Replies after every earlier message from the page. */
+  sync: 'sync',
+  /** `{commandId}` of the command table. */
+  runCommand: 'runCommand',
+  /** `{text}`, handled as if typed. */
+  typeText: 'typeText',
+  /** `{anchor, head, takesFocus}`: selects the range and scrolls to it. */
+  revealRange: 'revealRange',
+  focus: 'focus',
+  /** `{pattern, options}`; an empty pattern ends the search. */
+  setFindQuery: 'setFindQuery',
+  /** `{replacement, replacesAll}` */
+  replaceMatches: 'replaceMatches',
+};
+
+/** From the page to the app. */
+export const TO_APP = {
+  ready: 'ready',
+  /** `{requestId, result}` */
+  reply: 'reply',
+  /** `{documentId, changes, selection, editId?}`; `changes` is a ChangeSet in JSON form. */
+  edit: 'edit',
+  /** `{documentId, selection}` */
+  selection: 'selection',
+  /** `{hasFocus}` */
+  focusChange: 'focusChange',
+  /** `{commandId}` of an app command whose shortcut was pressed. */
+  command: 'command',
+  /** `{matchCount, position, error?}`; `position` is 1-based, or 0 if no match is selected. */
+  findResult: 'findResult',
+  /** `{fontSize}` after a pinch. */
+  fontSize: 'fontSize',
+};
