@@ -1,0 +1,5 @@
+export const selectPanes = state => state.layout.panes;
+export const selectPaneSizes = state => state.layout.sizes;
+export const selectPreferredPosition = state => state.layout.preferredPosition;
+export const selectDestinationRequest = state =>
+  state.layout.destinationRequest;

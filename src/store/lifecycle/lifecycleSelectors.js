@@ -1,0 +1,1 @@
+export const selectIsForeground = state => state.lifecycle.isForeground;

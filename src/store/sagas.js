@@ -1,0 +1,20 @@
+import {all, fork} from 'redux-saga/effects';
+import {commandsSaga} from './commands/commandsSaga';
+import {layoutSaga} from './layout/layoutSaga';
+import {projectsSaga} from './projects/projectsSaga';
+import {settingsSaga} from './settings/settingsSaga';
+import {tabsSaga} from './tabs/tabsSaga';
+import {treeSaga} from './tree/treeSaga';
+
+const SAGAS = [
+  commandsSaga,
+  layoutSaga,
+  projectsSaga,
+  settingsSaga,
+  tabsSaga,
+  treeSaga,
+];
+
+export function* rootSaga() {
+  yield all(SAGAS.map(saga => fork(saga)));
+}

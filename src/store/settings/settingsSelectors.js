@@ -1,0 +1,2 @@
+export const selectSettings = state => state.settings;
+export const selectThemeSetting = state => state.settings.theme;
