@@ -1,0 +1,57 @@
+import {useEffect} from 'react';
+import {AppState, StatusBar, useColorScheme} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {PromptHost} from 'common/Prompt/PromptHost';
+import {ToastHost} from 'common/Toast/ToastHost';
+import {useServices} from 'hooks/useServices';
+import {RootNavigator} from 'navigation/RootNavigator';
+import {appBackgrounded, appForegrounded} from 'store/lifecycle/lifecycleSlice';
+import {selectThemeSetting} from 'store/settings/settingsSelectors';
+import {ThemeContext, THEMES} from 'theme/useTheme';
+import {AppError} from 'utils/AppError';
+import {ErrorBoundary} from './ErrorBoundary';
+
+function useAppStateActions() {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    // "inactive" counts as background: iOS can kill the app from the switcher in that state.
+    const subscription = AppState.addEventListener('change', appState =>
+      dispatch(appState === 'active' ? appForegrounded() : appBackgrounded()),
+    );
+    return () => subscription.remove();
+  }, [dispatch]);
+}
+
+/** The theme, the navigator, and the hosts that every screen shares. */
+export const AppShell = () => {
+  const {documents, prompts, nativeModules, wasDatabaseDamaged} = useServices();
+  const {KeyboardProvider} = nativeModules.keyboard;
+  const themeSetting = useSelector(selectThemeSetting);
+  const systemThemeName = useColorScheme();
+  const theme = THEMES[themeSetting] ?? THEMES[systemThemeName] ?? THEMES.light;
+  useAppStateActions();
+
+  useEffect(() => {
+    if (wasDatabaseDamaged) {
+      prompts.showError(
+        new AppError('DATABASE_RESET', 'the damaged database was replaced'),
+      );
+    }
+  }, [wasDatabaseDamaged, prompts]);
+
+  return (
+    <KeyboardProvider>
+      <ThemeContext value={theme}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <ErrorBoundary
+          onError={() =>
+            documents.runInBackground(documents.persistDocuments())
+          }>
+          <RootNavigator />
+        </ErrorBoundary>
+        <PromptHost />
+        <ToastHost />
+      </ThemeContext>
+    </KeyboardProvider>
+  );
+};

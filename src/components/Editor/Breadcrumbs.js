@@ -1,0 +1,54 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AppText} from 'common/AppText/AppText';
+import {selectOpenProject} from 'store/projects/projectsSelectors';
+import {selectActivePath} from 'store/tabs/tabsSelectors';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
+import {getBaseName, getParentPath} from 'utils/paths';
+import {useStyles} from './styles';
+
+const Crumb = props => (
+  <AppText
+    variant="label"
+    color="textMuted"
+    numberOfLines={1}
+    ellipsizeMode="middle"
+    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    {...props}
+  />
+);
+
+/** "project / path / file". The path shrinks first, then the project; the file name stays. */
+export const Breadcrumbs = () => {
+  const styles = useStyles();
+  const projectName = useSelector(state => selectOpenProject(state)?.name);
+  const path = useSelector(selectActivePath);
+  if (!path) {
+    return (
+      <Crumb color="text" weight="semiBold" style={styles.projectCrumb}>
+        {projectName}
+      </Crumb>
+    );
+  }
+
+  const parentPath = getParentPath(path);
+  return (
+    <View style={styles.breadcrumbs}>
+      <View style={styles.locationCrumbs}>
+        <Crumb style={styles.projectCrumb}>{projectName}</Crumb>
+        <Crumb style={styles.crumbSeparator}>/</Crumb>
+        {parentPath !== '' && (
+          <>
+            <Crumb style={styles.directoryCrumb}>
+              {parentPath.replaceAll('/', ' / ')}
+            </Crumb>
+            <Crumb style={styles.crumbSeparator}>/</Crumb>
+          </>
+        )}
+      </View>
+      <Crumb color="text" weight="semiBold" style={styles.fileCrumb}>
+        {getBaseName(path)}
+      </Crumb>
+    </View>
+  );
+};

@@ -1,0 +1,35 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useKeyboard} from 'hooks/useKeyboard';
+import {useLayout} from 'hooks/useLayout';
+import {selectEditorHasFocus} from 'store/tabs/tabsSelectors';
+import {BottomPanel} from './BottomPanel';
+import {ContextBar} from './ContextBar';
+import {DocumentBanner} from './DocumentBanner';
+import {EditorSurface} from './EditorSurface';
+import {FindBar} from './FindBar';
+import {GoToLineDialog} from './GoToLineDialog';
+import {StatusBar} from './StatusBar';
+import {useStyles} from './styles';
+import {TabBar} from './TabBar';
+
+export const EditorColumn = () => {
+  const styles = useStyles();
+  const {isCompact, isShort} = useLayout();
+  const keyboard = useKeyboard();
+  const hasFocus = useSelector(selectEditorHasFocus);
+  const isTypingCode = keyboard.isOnScreen && hasFocus;
+
+  return (
+    <View style={styles.column}>
+      {!(isShort && isTypingCode) && <ContextBar />}
+      {!(isShort && keyboard.isOnScreen) && <TabBar />}
+      <DocumentBanner />
+      <FindBar />
+      <EditorSurface />
+      {!isTypingCode && <BottomPanel />}
+      {!(isCompact && keyboard.isOnScreen) && <StatusBar />}
+      <GoToLineDialog />
+    </View>
+  );
+};

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {PaneDivider} from 'common/Divider/PaneDivider';
+import {Screen} from 'common/Screen/Screen';
+import {getDestination} from 'navigation/destinations';
+import {MIN_PANE_SIZES} from 'navigation/getPaneWidths';
+import {usePaneWidths} from 'navigation/usePaneWidths';
+import {selectPanes} from 'store/layout/layoutSelectors';
+import {paneResized} from 'store/layout/layoutSlice';
+import {selectOpenProjectId} from 'store/projects/projectsSelectors';
+import {EditorColumn} from './EditorColumn';
+import {EditorKeyRow} from './EditorKeyRow';
+import {useStyles} from './styles';
+
+const SidePane = ({position, width}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const {Component} = getDestination(useSelector(selectPanes)[position]);
+  const isRight = position === 'right';
+
+  return (
+    <View style={isRight ? styles.rightPaneFrame : styles.leftPaneFrame}>
+      <View style={[{width}, isRight && styles.rightPane]}>
+        <Component />
+      </View>
+      <PaneDivider
+        label={t('editor.resizePane')}
+        edge={isRight ? 'left' : 'right'}
+        size={width}
+        onResize={size =>
+          dispatch(
+            paneResized({
+              position,
+              size: Math.max(size, MIN_PANE_SIZES[position]),
+            }),
+          )
+        }
+      />
+    </View>
+  );
+};
+
+/** The editor keeps its position in this tree in every layout, so its WebView is never remounted. */
+export const EditorScreen = () => {
+  const styles = useStyles();
+  const projectId = useSelector(selectOpenProjectId);
+  const widths = usePaneWidths();
+
+  return (
+    projectId && (
+      <Screen>
+        <View key={projectId} style={styles.panes}>
+          {widths.side > 0 && <SidePane position="side" width={widths.side} />}
+          <EditorColumn />
+          {widths.right > 0 && (
+            <SidePane position="right" width={widths.right} />
+          )}
+        </View>
+        <EditorKeyRow />
+      </Screen>
+    )
+  );
+};

@@ -1,0 +1,192 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AppText} from 'common/AppText/AppText';
+import {Button} from 'common/Button/Button';
+import {IconButton} from 'common/Button/IconButton';
+import {
+  DEFAULT_MATCH_OPTIONS,
+  MatchOptions,
+} from 'common/MatchOptions/MatchOptions';
+import {TextField} from 'common/TextField/TextField';
+import {useCommandHandler} from 'hooks/useCommandHandler';
+import {useCommandItems} from 'hooks/useCommandItems';
+import {useEventListener} from 'hooks/useEventListener';
+import {useServices} from 'hooks/useServices';
+import {getErrorMessage} from 'localization/i18n';
+import {
+  selectHasActiveText,
+  selectIsActiveFileEditable,
+} from 'store/tabs/tabsSelectors';
+import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
+import {useStyles} from './styles';
+
+const MAX_SEED_LENGTH = 200;
+
+/** Returns the selected text if it is short and on one line; otherwise "". */
+function getSelectedPhrase({text, selection: {anchor, head}}) {
+  const phrase = text.sliceString(
+    Math.min(anchor, head),
+    Math.min(Math.max(anchor, head), Math.min(anchor, head) + MAX_SEED_LENGTH),
+  );
+  return phrase.includes('\n') || phrase.length === MAX_SEED_LENGTH
+    ? ''
+    : phrase;
+}
+
+const MatchCount = ({matchCount, position}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const countKey = position ? 'editor.find.position' : 'editor.find.matches';
+  return (
+    <AppText
+      aria-live="polite"
+      variant="small"
+      color={matchCount ? 'textMuted' : 'danger'}
+      style={styles.matchCount}>
+      {matchCount
+        ? t(countKey, {position, count: matchCount})
+        : t('editor.find.noMatches')}
+    </AppText>
+  );
+};
+
+const ReplaceRow = ({hasMatches}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {editor} = useServices();
+  const [replacement, setReplacement] = useState('');
+  const replaceMatches = replacesAll =>
+    editor.page.sendMessage(TO_PAGE.replaceMatches, {replacement, replacesAll});
+
+  return (
+    <View style={styles.findRow}>
+      <TextField
+        isLabelHidden
+        variant="code"
+        label={t('editor.find.replacement')}
+        placeholder={t('editor.find.replacement')}
+        submitBehavior="submit"
+        value={replacement}
+        style={styles.replaceField}
+        onChangeText={setReplacement}
+        onSubmitEditing={() => replaceMatches(false)}
+      />
+      <Button
+        variant="plain"
+        label={t('editor.find.replaceOne')}
+        disabled={!hasMatches}
+        onPress={() => replaceMatches(false)}
+      />
+      <Button
+        variant="plain"
+        label={t('editor.find.replaceAll')}
+        disabled={!hasMatches}
+        onPress={() => replaceMatches(true)}
+      />
+    </View>
+  );
+};
+
+export const FindBar = () => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {editor} = useServices();
+  const getCommandItem = useCommandItems();
+  const hasText = useSelector(selectHasActiveText);
+  const isEditable = useSelector(selectIsActiveFileEditable);
+  const inputRef = useRef(null);
+  /** "closed", "find" or "replace". */
+  const [mode, setMode] = useState('closed');
+  const [pattern, setPattern] = useState('');
+  const [options, setOptions] = useState(DEFAULT_MATCH_OPTIONS);
+  const [result, setResult] = useState({});
+  const activePattern = mode === 'closed' ? '' : pattern;
+
+  useEffect(() => {
+    const sendQuery = () =>
+      editor.page.sendMessage(TO_PAGE.setFindQuery, {
+        pattern: activePattern,
+        options,
+      });
+    sendQuery();
+    editor.page.on('connected', sendQuery);
+    return () => {
+      editor.page.off('connected', sendQuery);
+    };
+  }, [editor, activePattern, options]);
+  useEventListener(editor.page, TO_APP.findResult, setResult);
+
+  const openBar = newMode => {
+    setPattern(getSelectedPhrase(editor.activeDocument) || pattern);
+    setMode(newMode);
+    inputRef.current?.focus();
+  };
+  const closeBar = () => {
+    setMode('closed');
+    editor.focusEditor();
+  };
+  useCommandHandler('find', () => openBar('find'));
+  useCommandHandler('replace', () => openBar('replace'));
+
+  if (mode === 'closed' || !hasText) {
+    return null;
+  }
+
+  const hasMatches = result.matchCount > 0;
+  const findNext = getCommandItem('findNext');
+  return (
+    <View role="search" style={styles.findBar}>
+      <View style={styles.findRow}>
+        <TextField
+          ref={inputRef}
+          autoFocus
+          selectTextOnFocus
+          isLabelHidden
+          variant="code"
+          label={t('editor.find.query')}
+          placeholder={t('editor.find.query')}
+          enterKeyHint="search"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          value={pattern}
+          error={result.error && getErrorMessage(result.error)}
+          accessory={
+            pattern !== '' && !result.error && <MatchCount {...result} />
+          }
+          style={styles.findField}
+          onChangeText={setPattern}
+          onSubmitEditing={findNext.onPress}
+          onKeyPress={event => event.nativeEvent.key === 'Escape' && closeBar()}
+        />
+        <View style={styles.findButtons}>
+          <MatchOptions options={options} onChange={setOptions} />
+          <View style={styles.row}>
+            <IconButton
+              icon="find-replace"
+              label={t('editor.find.toggleReplace')}
+              aria-expanded={mode === 'replace'}
+              color={mode === 'replace' ? 'accentText' : 'textMuted'}
+              disabled={!isEditable}
+              onPress={() => setMode(mode === 'replace' ? 'find' : 'replace')}
+            />
+            <IconButton
+              {...getCommandItem('findPrevious')}
+              disabled={!hasMatches}
+            />
+            <IconButton {...findNext} disabled={!hasMatches} />
+            <IconButton
+              icon="close"
+              label={t('editor.find.close')}
+              onPress={closeBar}
+            />
+          </View>
+        </View>
+      </View>
+      {mode === 'replace' && isEditable && (
+        <ReplaceRow hasMatches={hasMatches} />
+      )}
+    </View>
+  );
+};

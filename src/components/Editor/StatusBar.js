@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {useLayout} from 'hooks/useLayout';
+import {getLanguageById} from 'languages/languages';
+import {getEncodingName, UTF_8} from 'services/documents/textCodec';
+import {commandRequested} from 'store/commands/commandsActions';
+import {selectSettings} from 'store/settings/settingsSelectors';
+import {
+  selectActiveStatus,
+  selectCursor,
+  selectHasActiveText,
+} from 'store/tabs/tabsSelectors';
+import {StatusItem} from './StatusItem';
+import {useStyles} from './styles';
+
+const CursorItem = () => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {isCompact} = useLayout();
+  const {line, column, selectionLength} = useSelector(selectCursor);
+  const position = t('editor.cursor', {line, column});
+  const showsSelection = selectionLength > 0 && !isCompact;
+  const label = showsSelection
+    ? `${position} ${t('editor.selectedCount', {count: selectionLength})}`
+    : position;
+  return (
+    <StatusItem
+      label={label}
+      onPress={() => dispatch(commandRequested('goToLine'))}
+    />
+  );
+};
+
+const FileItems = () => {
+  const {t} = useTranslation();
+  const {isCompact} = useLayout();
+  const {tabWidth} = useSelector(selectSettings);
+  const {indentUnit, lineEnding, hasMixedLineEndings, encoding, languageId} =
+    useSelector(selectActiveStatus);
+  const indentation =
+    indentUnit === '\t'
+      ? t('editor.tabs')
+      : t('editor.spaces', {count: indentUnit?.length ?? tabWidth});
+
+  return (
+    <>
+      <CursorItem />
+      {!isCompact && <StatusItem label={indentation} />}
+      {!isCompact && (
+        <StatusItem
+          label={
+            hasMixedLineEndings ? t('editor.mixedLineEndings') : lineEnding
+          }
+        />
+      )}
+      {encoding !== UTF_8 && <StatusItem label={getEncodingName(encoding)} />}
+      <StatusItem label={getLanguageById(languageId).name} />
+    </>
+  );
+};
+
+export const StatusBar = () => {
+  const styles = useStyles();
+  const hasText = useSelector(selectHasActiveText);
+
+  return (
+    <View style={styles.statusBar}>
+      <View style={styles.fill} />
+      {hasText && <FileItems />}
+    </View>
+  );
+};

@@ -1,0 +1,44 @@
+import {View} from 'react-native';
+import {AppText} from 'common/AppText/AppText';
+import {Icon} from 'common/Icon/Icon';
+import {Touchable} from 'common/Touchable/Touchable';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
+import {useStyles} from './styles';
+
+const HIT_SLOP = {top: 6, bottom: 6};
+
+/** One entry of the status bar; a button if it has `onPress`. `text` defaults to `label`. */
+export const StatusItem = ({
+  label,
+  text = label,
+  icon,
+  color = 'textMuted',
+  onPress,
+}) => {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.statusText}>
+        {text}
+      </AppText>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      label={label}
+      hitSlop={HIT_SLOP}
+      style={styles.statusItem}
+      onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.statusItem}>{content}</View>
+  );
+};

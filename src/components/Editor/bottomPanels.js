@@ -1,0 +1,7 @@
+/**
+ * The tabs of the panel under the editor, in order. `paneOpened({position: 'bottom', id})` shows one.
+ *
+ * Each is `{id, titleKey, Component}`, and optionally `Toolbar`, a component that
+ * fills the rest of the tab row, and `isHiddenWhenCompact`.
+ */
+export const BOTTOM_PANELS = [];

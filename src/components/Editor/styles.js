@@ -1,0 +1,116 @@
+import {StyleSheet} from 'react-native';
+import {createStyles} from 'theme/createStyles';
+import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
+
+export const useStyles = createStyles(colors => ({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  leftPaneFrame: {flexDirection: 'row', zIndex: 1},
+  rightPaneFrame: {flexDirection: 'row-reverse', zIndex: 1},
+
+  panes: {flex: 1, flexDirection: 'row'},
+  rightPane: {backgroundColor: colors.surface},
+  column: {flex: 1, minWidth: 0},
+  surface: {flex: 1, backgroundColor: colors.editorBackground},
+  placeholder: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.editorBackground,
+  },
+
+  breadcrumbs: {flex: 1, flexDirection: 'row', alignItems: 'center'},
+  locationCrumbs: {flexShrink: 1, flexDirection: 'row', overflow: 'hidden'},
+  projectCrumb: {flexShrink: 1},
+  directoryCrumb: {flexShrink: 100, minWidth: 16},
+  crumbSeparator: {flexShrink: 0, marginHorizontal: 6},
+  fileCrumb: {flexShrink: 0, maxWidth: '100%'},
+
+  tab: {flexDirection: 'row', borderTopWidth: 2, borderColor: 'transparent'},
+  activeTab: {
+    borderColor: colors.accent,
+    backgroundColor: colors.editorBackground,
+  },
+  tabLabel: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 16,
+  },
+  tabName: {maxWidth: 180},
+  deletedName: {textDecorationLine: 'line-through'},
+  tabClose: {
+    width: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -6,
+    marginLeft: -2,
+  },
+  dirtyDot: {
+    width: 8,
+    height: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+
+  findBar: {
+    gap: 4,
+    padding: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.editorBackground,
+  },
+  findRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start'},
+  findField: {flexGrow: 1000, flexShrink: 1, flexBasis: 220},
+  replaceField: {flex: 1},
+  findButtons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  matchCount: {paddingRight: 12},
+
+  panelHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  panelTab: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
+  panelTabIndicator: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.accent,
+  },
+  panelToolbar: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+
+  statusBar: {
+    flexDirection: 'row',
+    paddingHorizontal: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  statusItem: {
+    minHeight: 32,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+  },
+  statusText: {flexShrink: 1},
+}));

@@ -1,0 +1,20 @@
+import {AppearanceSettings} from './AppearanceSettings';
+import {EditorSettings} from './EditorSettings';
+
+/** The pages of Settings, in order. `destinationRequested({route, itemId})` opens one by its id. */
+export const SETTINGS_SECTIONS = [
+  {
+    id: 'appearance',
+    titleKey: 'settings.appearance',
+    icon: 'palette-outline',
+    color: 'accentText',
+    Component: AppearanceSettings,
+  },
+  {
+    id: 'editor',
+    titleKey: 'settings.editor',
+    icon: 'code-tags',
+    color: 'info',
+    Component: EditorSettings,
+  },
+];

@@ -1,0 +1,105 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {AppText} from 'common/AppText/AppText';
+import {Icon} from 'common/Icon/Icon';
+import {Logo} from 'common/Logo/Logo';
+import {Touchable} from 'common/Touchable/Touchable';
+import {useCommandHandler} from 'hooks/useCommandHandler';
+import {selectPanes} from 'store/layout/layoutSelectors';
+import {destinationRequested, paneClosed} from 'store/layout/layoutSlice';
+import {getDestination} from './destinations';
+import {ROUTES} from './routes';
+import {useStyles} from './styles';
+import {useMenuDestinations} from './useMenuDestinations';
+import {usePaneWidths} from './usePaneWidths';
+
+const RailItem = ({destination: {route, icon, Badge}, isActive, onPress}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const label = t(`navigation.${route}`);
+  const color = isActive ? 'onAccent' : 'railText';
+
+  return (
+    <Touchable
+      label={label}
+      accessibilityState={{selected: isActive}}
+      style={[styles.railItem, isActive && styles.activeItem]}
+      onPress={onPress}>
+      <Icon name={icon} size={24} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}>
+        {label}
+      </AppText>
+      {Badge && (
+        <View style={styles.railBadge}>
+          <Badge />
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+export const Rail = ({state}) => {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const groups = useMenuDestinations();
+  const panes = useSelector(selectPanes);
+  const paneWidths = usePaneWidths();
+  const currentRoute = state.routes[state.index].name;
+
+  const isPaneVisible = ({route, pane}) =>
+    currentRoute === ROUTES.editor &&
+    panes[pane] === route &&
+    paneWidths[pane] > 0;
+  const toggleDestination = destination =>
+    dispatch(
+      isPaneVisible(destination)
+        ? paneClosed(destination.pane)
+        : destinationRequested({route: destination.route}),
+    );
+
+  useCommandHandler('showFiles', () =>
+    toggleDestination(getDestination(ROUTES.files)),
+  );
+
+  const renderItem = destination => (
+    <RailItem
+      key={destination.route}
+      destination={destination}
+      isActive={
+        currentRoute === destination.route || isPaneVisible(destination)
+      }
+      onPress={() => toggleDestination(destination)}
+    />
+  );
+
+  return (
+    <ScrollView
+      role="navigation"
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={[
+        styles.rail,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom + 12,
+          paddingLeft: insets.left,
+        },
+      ]}>
+      <View style={styles.railLogo}>
+        <Logo />
+      </View>
+      {[...groups.workspace, ...groups.project]
+        .filter(({pane}) => pane !== 'bottom')
+        .map(renderItem)}
+      <View style={styles.spacer} />
+      {groups.app.map(renderItem)}
+    </ScrollView>
+  );
+};

@@ -1,0 +1,40 @@
+import {FileTree} from 'components/FileTree/FileTree';
+import {ProjectsScreen} from 'components/Projects/ProjectsScreen';
+import {SettingsScreen} from 'components/Settings/SettingsScreen';
+import {ROUTES} from './routes';
+
+/**
+ * The menu items other than the editor, in order.
+ *
+ * - `group`: "workspace" and "project" items head the rail; "app" items end it.
+ * - `needsProject`: hidden until a project is open.
+ * - `pane`: with a rail and an open project, `Component` opens at this position around the
+ *   editor ("side", "right" or "bottom") and not as a screen.
+ * - `Badge`: an optional component, such as a count.
+ */
+export const DESTINATIONS = [
+  {
+    route: ROUTES.projects,
+    icon: 'view-grid-outline',
+    group: 'workspace',
+    Component: ProjectsScreen,
+  },
+  {
+    route: ROUTES.files,
+    icon: 'file-multiple-outline',
+    group: 'project',
+    needsProject: true,
+    pane: 'side',
+    Component: FileTree,
+  },
+  {
+    route: ROUTES.settings,
+    icon: 'cog-outline',
+    group: 'app',
+    Component: SettingsScreen,
+  },
+];
+
+export function getDestination(route) {
+  return DESTINATIONS.find(destination => destination.route === route);
+}
