@@ -1,0 +1,35 @@
+import EventEmitter from 'eventemitter3';
+
+/** The part of react-native-keyboard-controller that the app uses. `setHeight` plays the system. */
+export function createKeyboardFake({onDismiss} = {}) {
+  const emitter = new EventEmitter();
+  let height = 0;
+
+  function setHeight(newHeight) {
+    if (newHeight !== height) {
+      height = newHeight;
+      emitter.emit(height > 0 ? 'keyboardWillShow' : 'keyboardWillHide', {
+        height,
+      });
+    }
+  }
+
+  return {
+    setHeight,
+    KeyboardProvider: ({children}) => children,
+    KeyboardEvents: {
+      addListener(eventName, listener) {
+        emitter.on(eventName, listener);
+        return {remove: () => emitter.off(eventName, listener)};
+      },
+    },
+    KeyboardController: {
+      isVisible: () => height > 0,
+      state: () => ({height}),
+      async dismiss() {
+        onDismiss?.();
+        setHeight(0);
+      },
+    },
+  };
+}

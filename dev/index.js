@@ -1,0 +1,43 @@
+import {AppRegistry} from 'react-native';
+import {createServices} from 'services/createServices';
+import {App} from '../src/App';
+import {createPreviewAiClient} from './createPreviewAiClient';
+import {createBrowserKeyboard} from './fakes/createBrowserKeyboard';
+import {createBrowserSystemUi} from './fakes/createBrowserSystemUi';
+import {createSharedFakes} from './fakes/createSharedFakes';
+import {createWebViewFake} from './fakes/createWebViewFake';
+import {loadFonts} from './loadFonts';
+import {callHost, fetchThroughRelay} from './serverClient';
+
+const platform = 'ios';
+const sharedFakes = createSharedFakes({
+  callHost,
+  platform,
+  keychainStore: localStorage,
+  systemUi: createBrowserSystemUi(callHost),
+});
+
+const nativeModules = {
+  ...sharedFakes,
+  clipboard: {
+    setString: text => navigator.clipboard.writeText(text),
+    getString: () => navigator.clipboard.readText(),
+  },
+  fetch: fetchThroughRelay,
+  keyboard: createBrowserKeyboard({
+    isOnScreen: new URLSearchParams(location.search).has('keyboard'),
+  }),
+  WebView: createWebViewFake(sharedFakes),
+};
+
+async function loadServices() {
+  await loadFonts();
+  return createServices(nativeModules, {
+    loadAiClient: async () => createPreviewAiClient(nativeModules.fetch),
+  });
+}
+
+AppRegistry.registerComponent('main', () => () => (
+  <App loadServices={loadServices} />
+));
+AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});

@@ -1,0 +1,3 @@
+export function formatTemperature(celsius) {
+  return `${celsius.toFixed(1)} °C`;
+}
