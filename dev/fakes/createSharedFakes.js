@@ -1,4 +1,5 @@
 import {createFileSystemFake} from './createFileSystemFake';
+import {createICloudFake} from './createICloudFake';
 import {createKeychainFake} from './createKeychainFake';
 import {createNetInfoFake} from './createNetInfoFake';
 import {createSqliteFake} from './createSqliteFake';
@@ -20,6 +21,7 @@ export function createSharedFakes({
     sqlite: createSqliteFake(callHost),
     keychain: createKeychainFake(keychainStore),
     netInfo: createNetInfoFake(),
+    iCloud: createICloudFake(callHost, platform),
     ...createSystemFileFakes({callHost, platform, systemUi}),
     crypto: {
       digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),

@@ -1,4 +1,5 @@
 import {encodePath, getPathFromFileUrl} from 'services/systemFiles/fileUrls';
+import {bindHostMethods} from './bindHostMethods';
 
 const DOCUMENT_TREE_METHODS = [
   'getTreeRoot',
@@ -12,16 +13,6 @@ const DOCUMENT_TREE_METHODS = [
 ];
 
 const FILES_APP_SCHEME = 'shareddocuments://';
-
-/** Returns an object whose `methodNames` call the same methods of a host. */
-export function bindHostMethods(callHost, hostName, methodNames) {
-  return Object.fromEntries(
-    methodNames.map(methodName => [
-      methodName,
-      (...args) => callHost(hostName, methodName, args),
-    ]),
-  );
-}
 
 function createDocumentPickerFake(systemUi, platform) {
   return {

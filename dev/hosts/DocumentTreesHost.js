@@ -37,10 +37,11 @@ class DocumentTreesHost {
   }
 
   getDocument(uri) {
-    const stats = fs.statSync(this.getHostPath(uri), {throwIfNoEntry: false});
-    if (!stats) {
+    const hostPath = this.getHostPath(uri);
+    if (!fs.existsSync(hostPath)) {
       return null;
     }
+    const stats = fs.statSync(hostPath);
     return {
       uri,
       name: path.posix.basename(toDevicePath(uri)),

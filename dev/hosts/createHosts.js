@@ -3,6 +3,7 @@ const path = require('node:path');
 const {DevicePaths} = require('./DevicePaths');
 const {DocumentTreesHost} = require('./DocumentTreesHost');
 const {FileSystemHost} = require('./FileSystemHost');
+const {ICloudHost} = require('./ICloudHost');
 const {SqliteHost} = require('./SqliteHost');
 const {SystemUiHost} = require('./SystemUiHost');
 
@@ -25,6 +26,7 @@ function createHosts({
   return {
     fileSystem,
     documentTrees: new DocumentTreesHost({paths, fileSystem}),
+    iCloud: new ICloudHost({paths, fileSystem}),
     systemUi: new SystemUiHost({paths}),
     sqlite: new SqliteHost({paths}),
   };

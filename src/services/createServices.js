@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
 import EventEmitter from 'eventemitter3';
 import {createLazyLoader} from 'utils/createLazyLoader';
+import {CloudService} from './cloud/CloudService';
 import {openDatabase} from './database/openDatabase';
 import {Preferences} from './database/Preferences';
 import {DocumentService} from './documents/DocumentService';
@@ -93,6 +94,8 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
   services.documents = new DocumentService(services);
   services.watcher = new DirectoryWatcher(services);
   services.gitSettings = new GitSettings(services);
+  services.cloud = new CloudService(services);
+  locations.cloud = services.cloud.location;
   services.systemFiles = new SystemFiles(services);
 
   return Object.assign(services, serviceOverrides);

@@ -14,7 +14,9 @@ import {ProjectRecords} from './ProjectRecords';
  * decides which projects exist, and the database adds their metadata. A record
  * outlives a missing directory, so its drafts return if the directory does.
  *
- * `locations` maps a project's `storage` value to `{directory, storage}`.
+ * `locations` maps a project's `storage` value to `{directory, storage}`. The
+ * cloud location adds `prepareScan`, `isListed` and `adoptProject`; while it
+ * cannot be listed, its projects have `isUnavailable`.
  */
 export class ProjectService {
   constructor({database, locations, events}) {
@@ -45,7 +47,7 @@ export class ProjectService {
   }
 
   /**
-   * Creates a local project. `populate(files)` fills it outside the workspace,
+   * Creates a project. `populate(files)` fills it outside the workspace,
    * so a failure or cancellation leaves no partial project.
    */
   async createProject(name, populate) {
@@ -65,7 +67,8 @@ export class ProjectService {
       },
     );
     const projects = await this.listProjects();
-    return projects.find(project => project.name === projectName);
+    const project = projects.find(entry => entry.name === projectName);
+    return this.locations.cloud.adoptProject(project);
   }
 
   renameProject(projectId, name) {
@@ -102,23 +105,30 @@ export class ProjectService {
   }
 
   async scanLocations() {
+    const isCloudListable = await this.locations.cloud.prepareScan();
     const records = await this.records.listRecords();
     const projects = [];
     for (const storageName of Object.keys(this.locations)) {
       const locationRecords = records.filter(
         record => record.storage === storageName,
       );
-      projects.push(...(await this.scanLocation(storageName, locationRecords)));
+      const listedNames = projects.map(project => project.name);
+      projects.push(
+        ...(storageName === 'cloud' && !isCloudListable
+          ? locationRecords.map(record => ({...record, isUnavailable: true}))
+          : await this.scanLocation(storageName, locationRecords, listedNames)),
+      );
     }
     return projects.map(record => this.attachFiles(record));
   }
 
-  async scanLocation(storageName, records) {
-    const {directory, storage} = this.locations[storageName];
-    const entries = await storage.listDirectory(directory);
+  async scanLocation(storageName, records, listedNames) {
+    const location = this.locations[storageName];
+    const entries = await location.storage.listDirectory(location.directory);
     const names = entries
       .filter(entry => entry.isDirectory && !isSystemDirectoryName(entry.name))
-      .map(entry => entry.name);
+      .map(entry => entry.name)
+      .filter(name => location.isListed?.(name, records, listedNames) ?? true);
     const missingRecords = new Set(
       records.filter(record => !names.includes(record.name)),
     );

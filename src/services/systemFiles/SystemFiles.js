@@ -1,3 +1,4 @@
+import {ICloudStorage} from 'services/cloud/icloud/ICloudStorage';
 import {copyDirectoryContents} from 'services/files/transferEntries';
 import {AppError} from 'utils/AppError';
 import {getBaseName, getParentPath, joinPath} from 'utils/paths';
@@ -45,11 +46,12 @@ export class SystemFiles {
    * the project. `options` are `{signal, onProgress(copiedCount, totalCount)}`.
    */
   async importDirectory(pickedDirectory, projectName, options) {
-    const {projects, storage} = this.services;
+    const {projects} = this.services;
     const project = await projects.createProject(projectName, files =>
       this.isIos
         ? copyDirectoryContents(
-            storage,
+            // The directory may be in iCloud Drive, with files that are not downloaded.
+            new ICloudStorage(this.services),
             getPathFromFileUrl(pickedDirectory.uri),
             files.rootDirectory,
             options,

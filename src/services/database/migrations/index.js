@@ -1,9 +1,15 @@
 import createProjects from './001-projects';
 import createAssistant from './002-assistant';
 import createTerminal from './003-terminal';
+import createMirror from './004-mirror';
 
 /**
  * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
  * script is never edited. Times are Unix milliseconds, and paths are project paths.
  */
-export const MIGRATIONS = [createProjects, createAssistant, createTerminal];
+export const MIGRATIONS = [
+  createProjects,
+  createAssistant,
+  createTerminal,
+  createMirror,
+];

@@ -1,0 +1,181 @@
+import {
+  copyDirectoryContents,
+  publishDirectory,
+} from 'services/files/transferEntries';
+import {AppError, throwIfCancelled} from 'utils/AppError';
+import {joinPath} from 'utils/paths';
+import {hashDirectory} from '../hashDirectory';
+import {ICloudStorage, createNotDownloadedError} from './ICloudStorage';
+import {getRealPath} from './placeholders';
+import {publishConflictVersions} from './publishConflictVersions';
+
+const DOWNLOAD_POLL_MS = 500;
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+
+const needsDownload = item => !item.isDownloaded || item.isOutdated;
+
+/** The CloudStore of iOS: the iCloud Documents container, which the system syncs. */
+export class ICloudStore {
+  constructor(services) {
+    this.services = services;
+    this.iCloud = services.nativeModules.iCloud;
+    this.storage = new ICloudStorage(services, () =>
+      this.assertContainerExists(),
+    );
+    // Until iCloud names the container, this path stands for it. It never exists.
+    this.containerPath = '/unavailable';
+    this.isContainerLocal = false;
+    this.pollIntervalMs = 3000;
+  }
+
+  async isAvailable() {
+    const containerPath = await this.iCloud.getContainerPath();
+    this.containerPath = containerPath ?? this.containerPath;
+    return containerPath !== null;
+  }
+
+  prepareContainer() {
+    return this.isAvailable();
+  }
+
+  /** The container already lists every project of the account. */
+  async listRemoteNames() {
+    return [];
+  }
+
+  async canRejoin(sourcePath, name) {
+    const cloudPath = joinPath(this.containerPath, name);
+    if (!(await this.storage.getEntry(cloudPath))?.isDirectory) {
+      return false;
+    }
+    const localHashes = await hashDirectory(this.services.storage, sourcePath);
+    const cloudHashes = await hashDirectory(this.storage, cloudPath);
+    return (
+      localHashes.size === cloudHashes.size &&
+      [...localHashes].every(([path, hash]) => cloudHashes.get(path) === hash)
+    );
+  }
+
+  async moveIn(sourcePath, name, {isRejoining}) {
+    const {storage, directories} = this.services;
+    if (isRejoining) {
+      // A move is atomic, unlike a deletion. The temporary directory is emptied at launch.
+      await storage.createDirectory(directories.temporary);
+      await storage.move(sourcePath, storage.createTemporaryPath());
+      return;
+    }
+    const cloudPath = joinPath(this.containerPath, name);
+    try {
+      await this.iCloud.setUbiquitous(sourcePath, cloudPath);
+    } catch (nativeError) {
+      throw await this.storage.translateWriteError(nativeError, cloudPath, 0);
+    }
+  }
+
+  // setUbiquitous(false) would remove the project from every device.
+  copyOut(project, destinationPath, options) {
+    return publishDirectory(
+      this.services.storage,
+      destinationPath,
+      temporaryPath =>
+        copyDirectoryContents(
+          this.storage,
+          project.rootPath,
+          temporaryPath,
+          options,
+        ),
+    );
+  }
+
+  /** The system adds and removes projects in the container by itself. */
+  async syncProjectList() {}
+
+  async syncProject(project) {
+    const files = this.services.projects.getFiles(project.id);
+    const {paths, unsyncedItems} = await this.scanProject(files);
+    for (const {path} of unsyncedItems.filter(item => item.isOutdated)) {
+      await this.iCloud.startDownload(files.resolvePath(path));
+    }
+    const conflictItems = unsyncedItems.filter(
+      item => item.hasConflicts && !item.isDirectory,
+    );
+    for (const {path} of conflictItems) {
+      await publishConflictVersions(this.iCloud, files, path);
+    }
+
+    return {
+      paths:
+        conflictItems.length > 0
+          ? (await this.scanProject(files)).paths
+          : paths,
+      placeholderPaths: unsyncedItems
+        .filter(item => !item.isDownloaded)
+        .map(item => item.path),
+      isTransferring: unsyncedItems.some(
+        item => !item.isUploaded || item.isOutdated,
+      ),
+      isOverQuota: unsyncedItems.some(item => item.isOverQuota),
+    };
+  }
+
+  /** Throws NOT_DOWNLOADED once no download has finished for DOWNLOAD_TIMEOUT_MS. */
+  async downloadProject(files, {signal} = {}) {
+    const requestedPaths = new Set();
+    let previousCount = 0;
+    let deadline = 0;
+
+    for (;;) {
+      throwIfCancelled(signal);
+      const {unsyncedItems} = await this.scanProject(files);
+      const paths = unsyncedItems.filter(needsDownload).map(item => item.path);
+      if (paths.length === 0) {
+        return;
+      }
+      if (paths.length !== previousCount) {
+        previousCount = paths.length;
+        deadline = Date.now() + DOWNLOAD_TIMEOUT_MS;
+      } else if (Date.now() >= deadline) {
+        throw createNotDownloadedError(paths[0]);
+      }
+      for (const path of paths.filter(
+        pendingPath => !requestedPaths.has(pendingPath),
+      )) {
+        requestedPaths.add(path);
+        await this.iCloud
+          .startDownload(files.resolvePath(path))
+          .catch(async error => {
+            throw await this.storage.translateReadError(
+              error,
+              files.resolvePath(path),
+            );
+          });
+      }
+      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_POLL_MS));
+    }
+  }
+
+  async scanProject({rootDirectory}) {
+    try {
+      const {paths, unsyncedItems} =
+        await this.iCloud.scanDirectory(rootDirectory);
+      return {
+        paths: paths.map(getRealPath),
+        unsyncedItems: unsyncedItems.map(item => ({
+          ...item,
+          path: getRealPath(item.path),
+        })),
+      };
+    } catch (nativeError) {
+      throw await this.storage.translateReadError(nativeError, rootDirectory);
+    }
+  }
+
+  async assertContainerExists() {
+    if (!(await this.iCloud.getItem(this.containerPath))) {
+      throw new AppError(
+        'CLOUD_UNAVAILABLE',
+        `containerPath is missing: ${this.containerPath}`,
+      );
+    }
+  }
+}

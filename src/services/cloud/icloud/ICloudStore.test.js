@@ -1,0 +1,172 @@
+import fs from 'node:fs';
+import {createSyncedProject} from 'test/cloud/createCloudDevice';
+import {writeDiskFiles} from 'test/diskFiles';
+
+async function createPlaceholderProject() {
+  const app = await createSyncedProject('ios', {'a.js': 'text'});
+  fs.renameSync(
+    app.disk.getDiskPath('a.js'),
+    app.disk.getDiskPath('.a.js.icloud'),
+  );
+  return app;
+}
+
+async function createConflictProject(versionTexts) {
+  const app = await createSyncedProject('ios', {'a.js': 'mine'});
+  writeDiskFiles(
+    `${app.device.dataDirectory}/CloudVersions/demo/a.js`,
+    versionTexts,
+  );
+  return app;
+}
+
+describe('a file that is not downloaded', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('is listed under its real name', async () => {
+    const {files} = await createPlaceholderProject();
+
+    expect(await files.listDirectory('')).toMatchObject([
+      {name: 'a.js', size: 4},
+    ]);
+  });
+
+  test('is named in the status', async () => {
+    const app = await createPlaceholderProject();
+
+    expect((await app.sync()).placeholderPaths).toEqual(['a.js']);
+  });
+
+  test('downloads when it is read', async () => {
+    const {files} = await createPlaceholderProject();
+
+    expect((await files.readBytes('a.js')).toString()).toBe('text');
+  });
+
+  test('keeps its name taken', async () => {
+    const {files} = await createPlaceholderProject();
+
+    await expect(files.createFile('a.js')).rejects.toMatchObject({
+      code: 'ALREADY_EXISTS',
+    });
+  });
+
+  test.each([
+    ['read', app => app.files.readBytes('a.js')],
+    ['share', app => app.services.systemFiles.shareEntry(app.id, 'a.js')],
+    ['project share', app => app.services.systemFiles.shareEntry(app.id, '')],
+  ])('fails a %s by name while offline', async (name, operation) => {
+    const app = await createPlaceholderProject();
+    app.cloudHost.setOnline(false);
+
+    await expect(operation(app)).rejects.toMatchObject({
+      code: 'NOT_DOWNLOADED',
+      details: {name: 'a.js'},
+    });
+  });
+
+  test('is downloaded by copyOut', async () => {
+    const app = await createPlaceholderProject();
+
+    await app.cloud.copyOut(app.id);
+
+    expect(app.getLocalDisk().readDiskFiles()).toEqual({'a.js': 'text'});
+  });
+
+  test('stops copyOut after the download timeout', async () => {
+    const app = await createPlaceholderProject();
+    app.cloudHost.setOnline(false);
+    jest.useFakeTimers();
+
+    const result = app.cloud.copyOut(app.id).catch(error => error.code);
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(await result).toBe('NOT_DOWNLOADED');
+  });
+});
+
+describe('conflict versions', () => {
+  test('become numbered siblings', async () => {
+    const app = await createConflictProject({1: 'tablet', 2: 'phone'});
+
+    await app.sync();
+
+    expect(app.disk.readDiskFiles()).toEqual({
+      'a.js': 'mine',
+      'a (conflict).js': 'tablet',
+      'a (conflict 2).js': 'phone',
+    });
+  });
+
+  test('are named in the status', async () => {
+    const app = await createConflictProject({1: 'tablet'});
+
+    expect((await app.sync()).conflictPaths).toEqual(['a (conflict).js']);
+  });
+
+  test('add no sibling when their contents are equal', async () => {
+    const app = await createConflictProject({1: 'mine'});
+
+    await app.sync();
+
+    expect(app.disk.readDiskFiles()).toEqual({'a.js': 'mine'});
+  });
+
+  test('do not return after their sibling is deleted', async () => {
+    const app = await createConflictProject({1: 'tablet'});
+    await app.sync();
+
+    await app.files.remove('a (conflict).js');
+
+    expect((await app.sync()).conflictPaths).toEqual([]);
+  });
+});
+
+describe('without iCloud', () => {
+  test('a cloud project is listed as unavailable', async () => {
+    const app = await createSyncedProject('ios', {'a.js': 'a'});
+    app.cloudHost.setAvailable(false);
+
+    await app.restart();
+
+    expect(await app.findProject()).toMatchObject({
+      id: app.id,
+      isUnavailable: true,
+    });
+  });
+
+  test.each([
+    ['getEntry', files => files.getEntry('a.js')],
+    ['listDirectory', files => files.listDirectory('')],
+    ['writeBytes', files => files.writeBytes('a.js', Buffer.from('b'))],
+  ])(
+    '%s throws CLOUD_UNAVAILABLE instead of NOT_FOUND',
+    async (name, operation) => {
+      const app = await createSyncedProject('ios', {'a.js': 'a'});
+      app.cloudHost.setAvailable(false);
+
+      await expect(operation(app.files)).rejects.toMatchObject({
+        code: 'CLOUD_UNAVAILABLE',
+      });
+    },
+  );
+
+  test('a new project is local', async () => {
+    const app = await createSyncedProject('ios', {'a.js': 'a'});
+    app.cloudHost.setAvailable(false);
+
+    expect((await app.services.projects.createProject('app')).storage).toBe(
+      'local',
+    );
+  });
+});
+
+test('copyOut to a full disk leaves the project in the cloud', async () => {
+  const app = await createSyncedProject('ios', {'a.js': 'a'});
+  app.device.hosts.fileSystem.setDiskFull(true);
+
+  await expect(app.cloud.copyOut(app.id)).rejects.toMatchObject({
+    code: 'DISK_FULL',
+  });
+  expect(await app.listProjects()).toEqual(['demo:cloud']);
+});

@@ -1,0 +1,35 @@
+import {planSync} from './planSync';
+
+const toEntries = hashesByPath =>
+  new Map(Object.entries(hashesByPath).map(([path, hash]) => [path, {hash}]));
+
+async function listChanges(localHashes, syncedHashes) {
+  const baseline = toEntries(syncedHashes);
+  const {changes} = await planSync({
+    local: toEntries(localHashes),
+    remote: baseline,
+    baseline,
+  });
+  return changes.map(({type, path}) => `${type} ${path}`);
+}
+
+test('git objects and working files are transferred before refs', async () => {
+  const changes = await listChanges(
+    {'.git/HEAD': '1', '.git/objects/ab/c': '2', 'a.js': '3'},
+    {'b.js': '4'},
+  );
+
+  expect(changes).toEqual([
+    'upload .git/objects/ab/c',
+    'upload a.js',
+    'deleteRemote b.js',
+    'upload .git/HEAD',
+  ]);
+});
+
+test('a change of letter case frees the name first', async () => {
+  expect(await listChanges({'notes.md': '1'}, {'Notes.md': '1'})).toEqual([
+    'deleteRemote Notes.md',
+    'upload notes.md',
+  ]);
+});
