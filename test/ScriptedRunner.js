@@ -73,7 +73,10 @@ export class ScriptedRunner {
       if (entry.lines) {
         this.publishLines(entry.lines.map(createLine));
       } else if (entry.pause) {
-        this.publishStatus({state: 'paused', pause: entry.pause});
+        this.publishStatus({
+          state: 'paused',
+          pause: {id: createId(), ...entry.pause},
+        });
       } else {
         this.endRun(entry);
       }

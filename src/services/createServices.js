@@ -12,6 +12,7 @@ import {GitSettings} from './git/GitSettings';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {PromptService} from './prompts/PromptService';
+import {createRunServices} from './runner/createRunServices';
 import {SecretStore} from './secrets/SecretStore';
 import {CommandHistory} from './shell/CommandHistory';
 import {SystemFiles} from './systemFiles/SystemFiles';
@@ -97,6 +98,7 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
   services.cloud = new CloudService(services);
   locations.cloud = services.cloud.location;
   services.systemFiles = new SystemFiles(services);
+  Object.assign(services, createRunServices(services));
 
   return Object.assign(services, serviceOverrides);
 }

@@ -1,6 +1,7 @@
 import layout from './layout/layoutSlice';
 import lifecycle from './lifecycle/lifecycleSlice';
 import projects from './projects/projectsSlice';
+import run from './run/runSlice';
 import settings from './settings/settingsSlice';
 import tabs from './tabs/tabsSlice';
 import tree from './tree/treeSlice';
@@ -9,6 +10,7 @@ export const REDUCERS = {
   layout,
   lifecycle,
   projects,
+  run,
   settings,
   tabs,
   tree,

@@ -2,6 +2,7 @@ import {all, fork} from 'redux-saga/effects';
 import {commandsSaga} from './commands/commandsSaga';
 import {layoutSaga} from './layout/layoutSaga';
 import {projectsSaga} from './projects/projectsSaga';
+import {runSaga} from './run/runSaga';
 import {settingsSaga} from './settings/settingsSaga';
 import {tabsSaga} from './tabs/tabsSaga';
 import {treeSaga} from './tree/treeSaga';
@@ -10,6 +11,7 @@ const SAGAS = [
   commandsSaga,
   layoutSaga,
   projectsSaga,
+  runSaga,
   settingsSaga,
   tabsSaga,
   treeSaga,

@@ -3,6 +3,7 @@ import {AppState, StatusBar, useColorScheme} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {PromptHost} from 'common/Prompt/PromptHost';
 import {ToastHost} from 'common/Toast/ToastHost';
+import {RunnerHost} from 'components/Run/RunnerHost';
 import {useServices} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {appBackgrounded, appForegrounded} from 'store/lifecycle/lifecycleSlice';
@@ -49,6 +50,7 @@ export const AppShell = () => {
           }>
           <RootNavigator />
         </ErrorBoundary>
+        <RunnerHost />
         <PromptHost />
         <ToastHost />
       </ThemeContext>

@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
+import {RunButton} from 'components/Run/RunButton';
 import {useCommandItems} from 'hooks/useCommandItems';
 import {useLayout} from 'hooks/useLayout';
 import {selectSettings} from 'store/settings/settingsSelectors';
@@ -30,6 +31,7 @@ export const ContextBar = () => {
       {!autosave && <SaveButton />}
       {!isCompact && <IconButton {...getCommandItem('find')} />}
       <EditorMenuButton />
+      <RunButton />
     </Header>
   );
 };

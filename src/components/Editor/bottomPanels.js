@@ -1,7 +1,12 @@
+import {RunPanel} from 'components/Run/RunPanel';
+import {RunToolbar} from 'components/Run/RunToolbar';
+
 /**
  * The tabs of the panel under the editor, in order. `paneOpened({position: 'bottom', id})` shows one.
  *
  * Each is `{id, titleKey, Component}`, and optionally `Toolbar`, a component that
  * fills the rest of the tab row, and `isHiddenWhenCompact`.
  */
-export const BOTTOM_PANELS = [];
+export const BOTTOM_PANELS = [
+  {id: 'run', titleKey: 'run.title', Component: RunPanel, Toolbar: RunToolbar},
+];

@@ -5,6 +5,7 @@ import errors from './errors';
 import files from './files';
 import navigation from './navigation';
 import projects from './projects';
+import run from './run';
 import settings from './settings';
 
 export default {
@@ -15,5 +16,6 @@ export default {
   files,
   navigation,
   projects,
+  run,
   settings,
 };

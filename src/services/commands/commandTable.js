@@ -4,7 +4,7 @@
  * - `id`: its label is the string `commands.<id>`.
  * - `key`: its shortcut in CodeMirror notation; "Mod" is Cmd on iOS and Ctrl on Android.
  * - `scope`: "editor" commands run in the editor page; "app" commands run in a saga or screen.
- * - `needs`: "project", "file" (a shown text) or "editableFile".
+ * - `needs`: "project", "file" (a shown text), "editableFile", "activeRun" or "pausedRun".
  */
 export const COMMANDS = [
   {
@@ -62,6 +62,50 @@ export const COMMANDS = [
     id: 'goToLine',
     key: 'Mod-l',
     icon: 'format-list-numbered',
+    scope: 'app',
+    needs: 'file',
+  },
+
+  {id: 'run', key: 'Mod-r', icon: 'play', scope: 'app', needs: 'file'},
+  {
+    id: 'stopRun',
+    key: 'Mod-Shift-r',
+    icon: 'stop',
+    scope: 'app',
+    needs: 'activeRun',
+  },
+  {
+    id: 'continueRun',
+    key: 'Mod-\\',
+    icon: 'play',
+    scope: 'app',
+    needs: 'pausedRun',
+  },
+  {
+    id: 'stepOver',
+    key: "Mod-'",
+    icon: 'debug-step-over',
+    scope: 'app',
+    needs: 'pausedRun',
+  },
+  {
+    id: 'stepInto',
+    key: 'Mod-;',
+    icon: 'debug-step-into',
+    scope: 'app',
+    needs: 'pausedRun',
+  },
+  {
+    id: 'stepOut',
+    key: 'Mod-Alt-;',
+    icon: 'debug-step-out',
+    scope: 'app',
+    needs: 'pausedRun',
+  },
+  {
+    id: 'toggleBreakpoint',
+    key: 'Mod-Shift-b',
+    icon: 'record-circle-outline',
     scope: 'app',
     needs: 'file',
   },

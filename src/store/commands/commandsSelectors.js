@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {COMMANDS} from 'services/commands/commandTable';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
+import {selectIsRunActive, selectIsRunPaused} from 'store/run/runSelectors';
 import {
   selectHasActiveText,
   selectIsActiveFileEditable,
@@ -8,12 +9,20 @@ import {
 
 /** The commands whose `needs` are met. */
 export const selectAvailableCommands = createSelector(
-  [selectOpenProjectId, selectHasActiveText, selectIsActiveFileEditable],
-  (projectId, hasText, isEditable) => {
+  [
+    selectOpenProjectId,
+    selectHasActiveText,
+    selectIsActiveFileEditable,
+    selectIsRunActive,
+    selectIsRunPaused,
+  ],
+  (projectId, hasText, isEditable, isRunActive, isRunPaused) => {
     const isMetByNeed = {
       project: projectId !== null,
       file: hasText,
       editableFile: isEditable,
+      activeRun: isRunActive,
+      pausedRun: isRunPaused,
     };
     return COMMANDS.filter(
       command => !command.needs || isMetByNeed[command.needs],

@@ -1,5 +1,6 @@
 import {appearanceFeature} from './appearance';
 import {commandsFeature} from './commands/commandsFeature';
+import {debuggingFeature} from './debugging/debuggingFeature';
 import {completionFeature} from './editing/completion';
 import {editingFeature} from './editing/editingFeature';
 import {touchFeature} from './editing/touchFeature';
@@ -21,4 +22,5 @@ export const FEATURES = [
   editingFeature,
   touchFeature,
   findFeature,
+  debuggingFeature,
 ];

@@ -8,12 +8,12 @@ const MAX_BATCH_LINE_COUNT = 500;
  * console line at once, and this class batches the lines for the app.
  */
 export class SessionWorker {
-  constructor({workerUrl, onEvent, onTerminate}) {
+  constructor({worker, onEvent, onTerminate}) {
     this.onEvent = onEvent;
     this.onTerminate = onTerminate;
     this.pendingLines = [];
     this.flushTimer = null;
-    this.worker = new Worker(workerUrl);
+    this.worker = worker;
     this.worker.onmessage = ({data}) => this.handleEvent(data);
     this.worker.onerror = ({message}) =>
       this.handleEvent({

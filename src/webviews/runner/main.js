@@ -25,15 +25,21 @@ async function startPage() {
     new Blob([workerSource], {type: 'text/javascript'}),
   );
   const workersBySessionId = new Map();
+  // A worker serves one run. The next one loads its script between runs.
+  let spareWorker = new Worker(workerUrl);
 
   listenToApp(command => {
     const {type, sessionId} = command;
     if (type === RunCommand.START) {
       const worker = new SessionWorker({
-        workerUrl,
+        worker: spareWorker ?? new Worker(workerUrl),
         onEvent: event => postToApp({...event, sessionId}),
-        onTerminate: () => workersBySessionId.delete(sessionId),
+        onTerminate: () => {
+          workersBySessionId.delete(sessionId);
+          spareWorker ??= new Worker(workerUrl);
+        },
       });
+      spareWorker = null;
       workersBySessionId.set(sessionId, worker);
       worker.postCommand({...command, engine});
     } else if (type === RunCommand.STOP) {

@@ -1,4 +1,5 @@
 import fileErrors from './fileErrors';
+import runErrors from './runErrors';
 
 /** The user's text for each AppError code. */
 export default {
@@ -10,4 +11,5 @@ export default {
   DATABASE_TOO_NEW:
     'Your data was saved by a newer version. Update Tabstop to open it.',
   ...fileErrors,
+  ...runErrors,
 };

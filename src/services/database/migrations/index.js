@@ -2,6 +2,7 @@ import createProjects from './001-projects';
 import createAssistant from './002-assistant';
 import createTerminal from './003-terminal';
 import createMirror from './004-mirror';
+import createRun from './005-run';
 
 /**
  * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
@@ -12,4 +13,5 @@ export const MIGRATIONS = [
   createAssistant,
   createTerminal,
   createMirror,
+  createRun,
 ];

@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {ActionMenu} from 'common/ActionMenu/ActionMenu';
+import {IconButton} from 'common/Button/IconButton';
+import {getEventAnchor} from 'common/Touchable/Touchable';
+import {useOverlayState} from 'hooks/useOverlayState';
+import {useServices} from 'hooks/useServices';
+import {getErrorMessage} from 'localization/i18n';
+import {selectConsoleLines, selectRunSession} from 'store/run/runSelectors';
+import {outputCleared} from 'store/run/runSlice';
+import {filterLines, getPlainText, LEVEL_APPEARANCES} from './consoleLines';
+
+const formatFailure = failure => [
+  getErrorMessage(failure),
+  ...failure.frames.map(({path, line}) => `    at ${path}:${line}`),
+];
+
+/** Filter, copy and clear. With `isCollapsed`, all three are in one menu. */
+export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {nativeModules, prompts} = useServices();
+  const menu = useOverlayState();
+  const lines = useSelector(selectConsoleLines);
+  const failure = useSelector(state => selectRunSession(state)?.failure);
+  const disabled = lines.length === 0 && !failure;
+
+  const copyOutput = () => {
+    const texts = filterLines(lines, level).map(getPlainText);
+    nativeModules.clipboard.setString(
+      [...texts, ...(failure ? formatFailure(failure) : [])].join('\n'),
+    );
+    prompts.showToast(t('run.outputCopied'));
+  };
+  const actions = [
+    {
+      label: t('run.copyOutput'),
+      icon: 'content-copy',
+      disabled,
+      onPress: copyOutput,
+    },
+    {
+      label: t('run.clearOutput'),
+      icon: 'playlist-remove',
+      disabled,
+      onPress: () => dispatch(outputCleared()),
+    },
+  ];
+  const levelItems = ['all', ...Object.keys(LEVEL_APPEARANCES)].map(value => ({
+    label: t(`run.levels.${value}`),
+    icon: LEVEL_APPEARANCES[value]?.icon ?? 'format-list-bulleted',
+    isChecked: value === level,
+    startsGroup: value === 'all',
+    onPress: () => onChangeLevel(value),
+  }));
+  const title = t(isCollapsed ? 'run.consoleOptions' : 'run.filter');
+
+  return (
+    <>
+      <IconButton
+        icon={isCollapsed ? 'dots-horizontal' : 'filter-variant'}
+        size={20}
+        color={level === 'all' ? 'textMuted' : 'accentText'}
+        label={title}
+        disabled={disabled && level === 'all'}
+        onPress={event => menu.open(getEventAnchor(event))}
+      />
+      {!isCollapsed &&
+        actions.map(action => (
+          <IconButton key={action.label} size={20} {...action} />
+        ))}
+      <ActionMenu
+        title={title}
+        items={[...(isCollapsed ? actions : []), ...levelItems]}
+        anchor={menu.subject}
+        isVisible={menu.isVisible}
+        onClose={menu.close}
+      />
+    </>
+  );
+};

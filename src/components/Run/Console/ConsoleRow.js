@@ -1,0 +1,71 @@
+import dayjs from 'dayjs';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from 'common/AppText/AppText';
+import {Icon} from 'common/Icon/Icon';
+import {formatLocation} from '../formatLocation';
+import {LocationLink} from '../LocationLink';
+import {LOCATION_HIT_SLOP, useStyles} from '../styles';
+import {ValueText} from '../ValueText';
+import {getPlainText, LEVEL_APPEARANCES} from './consoleLines';
+
+// In a narrow panel, such text needs the full width and goes under its time and location.
+const MAX_NARROW_INLINE_LENGTH = 22;
+
+export const ConsoleRow = memo(({line, isNarrow}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {icon, iconColor, textColor} = LEVEL_APPEARANCES[line.level];
+  const text = getPlainText(line);
+  const isStacked =
+    isNarrow && (text.length > MAX_NARROW_INLINE_LENGTH || text.includes('\n'));
+
+  const content = (
+    <AppText
+      selectable
+      variant="code"
+      color={textColor}
+      style={isStacked ? styles.stackedText : styles.fill}>
+      {line.isValue ? <ValueText text={text} /> : text}
+    </AppText>
+  );
+
+  return (
+    <View>
+      <View style={styles.consoleRow}>
+        <AppText variant="code" color="textMuted" style={styles.detail}>
+          {dayjs(line.ts).format('HH:mm:ss')}
+        </AppText>
+        <View
+          accessible
+          role="img"
+          aria-label={t(`run.levelNames.${line.level}`)}>
+          <Icon
+            name={icon}
+            size={16}
+            color={iconColor}
+            style={styles.levelIcon}
+          />
+        </View>
+        {isStacked ? <View style={styles.fill} /> : content}
+        {line.path !== null && (
+          <LocationLink
+            location={line}
+            hitSlop={LOCATION_HIT_SLOP}
+            style={styles.location}>
+            <AppText
+              variant="code"
+              color="textMuted"
+              numberOfLines={1}
+              ellipsizeMode="head"
+              style={styles.detail}>
+              {formatLocation(line)}
+            </AppText>
+          </LocationLink>
+        )}
+      </View>
+      {isStacked && content}
+    </View>
+  );
+});

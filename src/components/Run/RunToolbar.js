@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {IconButton} from 'common/Button/IconButton';
+import {Chip} from 'common/Chip/Chip';
+import {
+  selectIsRunActive,
+  selectLatestPause,
+  selectRunSession,
+} from 'store/run/runSelectors';
+import {runRequested} from 'store/run/runSlice';
+import {StepControls} from './Debugger/StepControls';
+import {useStyles} from './styles';
+import {useIsPanelNarrow} from './useIsPanelNarrow';
+
+const STATE_CHIPS = {
+  running: {icon: 'progress-clock', color: 'info'},
+  paused: {icon: 'pause', color: 'warning'},
+  finished: {icon: 'check', color: 'success'},
+  failed: {icon: 'alert-circle-outline', color: 'danger'},
+  stopped: {icon: 'stop', color: 'textMuted'},
+};
+
+/** The state of the run and its controls, in the panel's tab row. */
+export const RunToolbar = () => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const isNarrow = useIsPanelNarrow();
+  const session = useSelector(selectRunSession);
+  const isActive = useSelector(selectIsRunActive);
+  const pause = useSelector(selectLatestPause);
+  if (!session) {
+    return null;
+  }
+
+  return (
+    <View style={styles.toolbar}>
+      <View role="status" aria-live="polite" style={styles.shrink}>
+        <Chip
+          label={t(`run.states.${session.state}`, {
+            line: session.pause?.frames[0]?.line,
+          })}
+          {...STATE_CHIPS[session.state]}
+        />
+      </View>
+      {pause && !isNarrow && <StepControls />}
+      {!isActive && (
+        <IconButton
+          icon="replay"
+          color="success"
+          label={t('run.runAgain')}
+          onPress={() => dispatch(runRequested(session.entryPath))}
+        />
+      )}
+    </View>
+  );
+};

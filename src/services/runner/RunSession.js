@@ -1,0 +1,83 @@
+import {createId} from 'utils/createId';
+
+export const TIME_LIMIT_MS = 30_000;
+
+/** The state of one run, and its clock, which counts only while the state is "running". */
+export class RunSession {
+  id = createId();
+  /** "running", "paused", "finished", "failed" or "stopped". */
+  state = 'running';
+  startedAt = Date.now();
+  endedAt = null;
+  /** `{id, frames, scopes}` while paused. */
+  pause = null;
+  /** `{code, details, frames}` after a failure. */
+  failure = null;
+  /** Whether the page has been told to start the program. */
+  isLaunched = false;
+  remainingTimeMs = TIME_LIMIT_MS;
+
+  constructor({projectId, entryPath, onLines, onTimeLimit}) {
+    this.projectId = projectId;
+    this.entryPath = entryPath;
+    this.onLines = onLines;
+    this.onTimeLimit = onTimeLimit;
+    this.completion = new Promise(resolve => {
+      this.resolveCompletion = resolve;
+    });
+    this.startClock();
+  }
+
+  get hasEnded() {
+    return this.endedAt !== null;
+  }
+
+  /** Restarts the clock, so that loading the engine is not charged to the program. */
+  markLaunched() {
+    this.isLaunched = true;
+    clearTimeout(this.timer);
+    this.startClock();
+  }
+
+  markPaused(pause) {
+    clearTimeout(this.timer);
+    this.remainingTimeMs -= Date.now() - this.clockStartTime;
+    this.state = 'paused';
+    this.pause = pause;
+  }
+
+  markResumed() {
+    this.state = 'running';
+    this.pause = null;
+    this.startClock();
+  }
+
+  markEnded(state, failure) {
+    clearTimeout(this.timer);
+    this.state = state;
+    this.failure = failure;
+    this.pause = null;
+    this.endedAt = Date.now();
+    this.resolveCompletion();
+  }
+
+  startClock() {
+    this.clockStartTime = Date.now();
+    this.timer = setTimeout(this.onTimeLimit, this.remainingTimeMs);
+  }
+
+  getStatus() {
+    const {id, projectId, entryPath, state} = this;
+    const {startedAt, endedAt, pause, failure} = this;
+    return {
+      id,
+      projectId,
+      entryPath,
+      state,
+      startedAt,
+      endedAt,
+      pause,
+      failure,
+    };
+  }
+}

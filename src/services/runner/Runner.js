@@ -1,0 +1,231 @@
+import {AppError, serializeError} from 'utils/AppError';
+import {createId} from 'utils/createId';
+import {createFailure, RunCommand, RunEvent} from 'webviews/runner/protocol';
+import {readSourceText} from './readSourceText';
+import {assertRunnablePath} from './runnableFiles';
+import {RunSession} from './RunSession';
+
+/**
+ * Runs programs in the runner page, one at a time in each project.
+ *
+ * `services.events` gets "runChanged" with a session's status, and "runOutput"
+ * with `{projectId, sessionId, lines}`. The page is mounted on the first
+ * "runChanged", and a session waits until it has connected.
+ */
+export class Runner {
+  sessionsByProjectId = new Map();
+
+  constructor(services) {
+    this.services = services;
+    this.page = services.runnerPage;
+    this.records = services.runRecords;
+
+    this.listenToPage(RunEvent.READ_FILE, this.provideFile);
+    this.listenToPage(RunEvent.OUTPUT, this.receiveOutput);
+    this.listenToPage(RunEvent.PAUSED, this.receivePause);
+    this.listenToPage(RunEvent.ENDED, (session, {failure}) =>
+      this.endSession(session, failure ? 'failed' : 'finished', failure),
+    );
+    this.page.on('disconnected', () => this.failLaunchedSessions());
+    services.breakpoints.on('changed', ({projectId}) =>
+      this.sendBreakpoints(projectId),
+    );
+  }
+
+  /**
+   * Runs `entryPath`, and resolves with the session's status when it has ended.
+   * `onLines` gets each batch of console lines; aborting `signal` stops the run.
+   */
+  async start(projectId, entryPath, {onLines, signal} = {}) {
+    assertRunnablePath(entryPath);
+    await this.services.documents.syncPage();
+    if ((await readSourceText(this.services, projectId, entryPath)) === null) {
+      throw new AppError('NOT_FOUND', `entryPath is not a file: ${entryPath}`);
+    }
+    if (this.sessionsByProjectId.has(projectId)) {
+      throw new AppError('RUN_IN_PROGRESS', `${projectId} has an active run`);
+    }
+
+    const session = new RunSession({
+      projectId,
+      entryPath,
+      onLines,
+      onTimeLimit: () =>
+        this.failSession(
+          session,
+          session.isLaunched ? 'RUN_TIME_LIMIT' : 'RUN_ENGINE_FAILED',
+        ),
+    });
+    this.sessionsByProjectId.set(projectId, session);
+    this.publishStatus(session);
+
+    const stopSession = () => this.endSession(session, 'stopped');
+    signal?.addEventListener('abort', stopSession);
+    if (signal?.aborted) {
+      stopSession();
+    }
+    this.runForSession(session, () => this.launchSession(session));
+    await session.completion;
+    signal?.removeEventListener('abort', stopSession);
+    await this.records.saveEnd(session.getStatus());
+    return session.getStatus();
+  }
+
+  continue(projectId) {
+    this.step(projectId, null);
+  }
+
+  /** Resumes a paused run until the next statement of `stepMode`: "over", "into" or "out". */
+  step(projectId, stepMode) {
+    const session = this.getPausedSession(projectId);
+    if (session) {
+      session.markResumed();
+      this.sendCommand(session, RunCommand.RESUME, {stepMode});
+      this.publishStatus(session);
+    }
+  }
+
+  stop(projectId) {
+    const session = this.sessionsByProjectId.get(projectId);
+    if (session) {
+      this.endSession(session, 'stopped');
+    }
+  }
+
+  /** Resolves with the variables inside the value that `reference` identifies. */
+  getProperties(projectId, reference) {
+    return this.askProgram(projectId, RunCommand.GET_PROPERTIES, {reference});
+  }
+
+  /** Evaluates `expression` in the paused frame, and resolves with `{variable, isError}`. */
+  async evaluate(projectId, expression) {
+    const session = this.getPausedSession(projectId);
+    const pause = session?.pause;
+    const {scopes, ...result} = await this.askProgram(
+      projectId,
+      RunCommand.EVALUATE,
+      {expression},
+    );
+    // The expression may have assigned to a variable.
+    if (session.pause?.id === pause.id) {
+      session.pause = {...pause, scopes};
+      this.publishStatus(session);
+    }
+    return result;
+  }
+
+  getPausedSession(projectId) {
+    const session = this.sessionsByProjectId.get(projectId);
+    return session?.state === 'paused' ? session : null;
+  }
+
+  async askProgram(projectId, type, fields) {
+    const sessionId = this.getPausedSession(projectId)?.id;
+    const result =
+      sessionId && (await this.page.sendRequest(type, {...fields, sessionId}));
+    if (!result) {
+      throw new AppError(
+        'RUN_NO_REPLY',
+        `no paused program replied to ${type}`,
+      );
+    }
+    return result;
+  }
+
+  async launchSession(session) {
+    await this.records.createSession(session.getStatus());
+    await this.services.breakpoints.loadProject(session.projectId);
+    if (!this.page.isConnected) {
+      await new Promise(resolve => this.page.once('connected', resolve));
+    }
+    if (!session.hasEnded) {
+      session.markLaunched();
+      this.sendCommand(session, RunCommand.START, {
+        entryPath: session.entryPath,
+        breakpoints: this.listEnabledBreakpoints(session.projectId),
+      });
+    }
+  }
+
+  listEnabledBreakpoints(projectId) {
+    return this.services.breakpoints
+      .listBreakpoints(projectId)
+      .filter(({enabled}) => enabled);
+  }
+
+  sendBreakpoints(projectId) {
+    const session = this.sessionsByProjectId.get(projectId);
+    if (session?.isLaunched) {
+      this.sendCommand(session, RunCommand.SET_BREAKPOINTS, {
+        breakpoints: this.listEnabledBreakpoints(projectId),
+      });
+    }
+  }
+
+  sendCommand(session, type, fields) {
+    this.page.sendMessage(type, {...fields, sessionId: session.id});
+  }
+
+  /** Events of a session that has ended are dropped. */
+  listenToPage(type, handleEvent) {
+    this.page.on(type, event => {
+      const session = [...this.sessionsByProjectId.values()].find(
+        ({id}) => id === event.sessionId,
+      );
+      if (session) {
+        this.runForSession(session, () =>
+          handleEvent.call(this, session, event),
+        );
+      }
+    });
+  }
+
+  /** Fails `session` if `operation` throws. */
+  async runForSession(session, operation) {
+    try {
+      await operation();
+    } catch (error) {
+      const {code, details} = serializeError(error);
+      this.failSession(session, code, details);
+    }
+  }
+
+  async provideFile(session, {path}) {
+    const text = await readSourceText(this.services, session.projectId, path);
+    this.sendCommand(session, RunCommand.PROVIDE_FILE, {path, text});
+  }
+
+  async receiveOutput({id: sessionId, projectId, onLines}, {lines}) {
+    this.services.events.emit('runOutput', {projectId, sessionId, lines});
+    onLines?.(lines);
+    await this.records.appendLines(sessionId, lines);
+  }
+
+  receivePause(session, {frames, scopes}) {
+    session.markPaused({id: createId(), frames, scopes});
+    this.publishStatus(session);
+  }
+
+  failLaunchedSessions() {
+    [...this.sessionsByProjectId.values()]
+      .filter(session => session.isLaunched)
+      .forEach(session => this.failSession(session, 'RUN_ENGINE_TERMINATED'));
+  }
+
+  failSession(session, code, details) {
+    this.endSession(session, 'failed', createFailure(code, details));
+  }
+
+  endSession(session, state, failure = null) {
+    if (!session.hasEnded) {
+      this.sendCommand(session, RunCommand.STOP);
+      this.sessionsByProjectId.delete(session.projectId);
+      session.markEnded(state, failure);
+      this.publishStatus(session);
+    }
+  }
+
+  publishStatus(session) {
+    this.services.events.emit('runChanged', session.getStatus());
+  }
+}

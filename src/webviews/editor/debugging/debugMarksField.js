@@ -1,0 +1,107 @@
+import {RangeSet, StateEffect, StateField} from '@codemirror/state';
+import {
+  Decoration,
+  EditorView,
+  GutterMarker,
+  gutterLineClass,
+  WidgetType,
+} from '@codemirror/view';
+import {mapBreakpoints, mapRunMark} from 'services/runner/mapLineThroughEdit';
+import {getInlineValues} from './getInlineValues';
+
+export const setDebugMarks = StateEffect.define();
+
+class ClassMarker extends GutterMarker {
+  constructor(elementClass) {
+    super();
+    this.elementClass = elementClass;
+  }
+}
+
+const GUTTER_MARKERS = {
+  enabled: new ClassMarker('breakpoint'),
+  disabled: new ClassMarker('breakpoint breakpoint-disabled'),
+  paused: new ClassMarker('run-paused'),
+  error: new ClassMarker('run-error'),
+};
+
+class NoteWidget extends WidgetType {
+  constructor(text) {
+    super();
+    this.text = text;
+  }
+
+  eq(other) {
+    return other.text === this.text;
+  }
+
+  toDOM() {
+    const element = document.createElement('span');
+    element.className = 'run-note';
+    element.textContent = this.text;
+    return element;
+  }
+}
+
+// A file can be shorter than its stored lines after a change on disk.
+const isInDocument = (doc, mark) => mark !== null && mark.line <= doc.lines;
+
+function createGutterMarkers(doc, {breakpoints, runMark}) {
+  const marks = breakpoints.map(({line, enabled}) => ({
+    line,
+    kind: enabled ? 'enabled' : 'disabled',
+  }));
+  return RangeSet.of(
+    [...marks, runMark]
+      .filter(mark => isInDocument(doc, mark))
+      .map(({line, kind}) => GUTTER_MARKERS[kind].range(doc.line(line).from)),
+    true,
+  );
+}
+
+function createLineDecorations(doc, {runMark}) {
+  if (!isInDocument(doc, runMark)) {
+    return Decoration.none;
+  }
+  const {from, to, text} = doc.line(runMark.line);
+  const note =
+    runMark.kind === 'error'
+      ? runMark.message
+      : getInlineValues(text, runMark.variables);
+  return Decoration.set([
+    Decoration.line({class: `run-${runMark.kind}`}).range(from),
+    ...(note
+      ? [Decoration.widget({widget: new NoteWidget(note), side: 1}).range(to)]
+      : []),
+  ]);
+}
+
+/** The marks that the app last sent. They follow edits by the app's own rule, so both sides agree. */
+export const debugMarksField = StateField.define({
+  create: () => ({breakpoints: [], runMark: null}),
+
+  update(marks, {effects, docChanged, changes, startState, newDoc}) {
+    const effect = effects.find(candidate => candidate.is(setDebugMarks));
+    if (effect || !docChanged) {
+      return effect?.value ?? marks;
+    }
+    const edit = {
+      changeSet: changes,
+      previousText: startState.doc,
+      text: newDoc,
+    };
+    return {
+      breakpoints: mapBreakpoints(marks.breakpoints, edit),
+      runMark: mapRunMark(marks.runMark, edit),
+    };
+  },
+
+  provide: field => [
+    gutterLineClass.compute([field], state =>
+      createGutterMarkers(state.doc, state.field(field)),
+    ),
+    EditorView.decorations.compute([field], state =>
+      createLineDecorations(state.doc, state.field(field)),
+    ),
+  ],
+});
