@@ -9,6 +9,7 @@ import {
   RemoteConnection,
   translateProtocolError,
 } from '../remote/RemoteConnection';
+import {createTruncationError} from '../remote/uploadPack';
 import {parseRemoteUrl, removeCredentials} from '../remoteUrls';
 import {BRANCH_PREFIX} from '../repositorySummary';
 import {createUpstream} from '../storage/Config';
@@ -167,6 +168,7 @@ export async function push(context, options = {}) {
   const connection = await openConnection(context, url, options);
   const messages = [];
   let isUpToDate = false;
+  let hasSent = false;
   await pushRef({
     ...context.libraryOptions,
     http: connection.libraryClient,
@@ -180,9 +182,14 @@ export async function push(context, options = {}) {
       isUpToDate = remoteRef.oid === head.oid;
       await assertFastForward(context, head.oid, remoteRef.oid);
       options.onProgress?.({phase: 'sending', loaded: 0, total: null});
+      hasSent = true;
       return true;
     },
   }).catch(error => {
+    // The remote may have accepted the push; pushing again is harmless.
+    if (hasSent && error.code === 'ParseError') {
+      throw createTruncationError();
+    }
     throw translatePushError(error, connection, messages);
   });
   if (!isConfigured || previousUpstream.name !== upstream.name) {

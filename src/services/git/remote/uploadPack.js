@@ -16,7 +16,7 @@ const PROGRESS_BAND = 2;
 const ERROR_BAND = 3;
 
 export const createTruncationError = () =>
-  new AppError('NO_CONNECTION', 'response ended before the pack did', {
+  new AppError('NO_CONNECTION', 'response is incomplete', {
     isTimeout: false,
   });
 
