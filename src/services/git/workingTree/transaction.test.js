@@ -11,8 +11,7 @@ const INCOMING_FILES = {changed: 'incoming', 'new/added': 'incoming'};
 const SAVED_TEXT = 'saved edit\n';
 
 /** Answers a repeated request from memory, so that hundreds of pulls start no process. */
-function createReplayingFetch() {
-  const responses = new Map();
+function createReplayingFetch(responses) {
   return async (url, options) => {
     const key = `${url} ${options.body}`;
     if (!responses.has(key)) {
@@ -71,12 +70,14 @@ const SCENARIOS = {
     hasEdit: true,
     async createProject(platform) {
       const server = await startGitServer({files: BASE_FILES});
-      const nativeModules = {fetch: createReplayingFetch()};
+      const responses = new Map();
+      const nativeModules = {fetch: createReplayingFetch(responses)};
       const project = await cloneGitProject(server.url, {
         platform,
         nativeModules,
       });
       server.commitFiles({changed: 'incoming'});
+      responses.clear();
       project.writeDiskFile('edited', SAVED_TEXT);
       return project;
     },
@@ -107,11 +108,11 @@ async function runWithFault(device, fault, callIndex, task) {
       fault.isTarget(hostCall) && callCount++ === callIndex
         ? fault.inject(resolve)
         : null;
-    task().then(resolve, error =>
-      error instanceof AppError || error.message === 'injected failure'
-        ? resolve()
-        : reject(error),
-    );
+    task().then(resolve, error => {
+      const isReported =
+        error instanceof AppError || error.message === 'injected failure';
+      return isReported && callCount > callIndex ? resolve() : reject(error);
+    });
   });
   device.onHostCall = null;
   return callCount > callIndex;
@@ -149,6 +150,7 @@ async function verifyEveryCall(scenario, platform, fault) {
   const stateBefore = await readState(project);
   await scenario.runOperation(project.repository);
   const stateAfter = await readState(project);
+  expect(stateAfter).not.toEqual(stateBefore);
   const checkedLayouts = new Set();
 
   let callIndex = 0;
