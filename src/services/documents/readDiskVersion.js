@@ -10,7 +10,15 @@ export const MAX_VIEWABLE_BYTES = 50 * 1024 * 1024;
 // Base64 is decoded in JavaScript; one chunk of this size fits in a time slice.
 const READ_CHUNK_BYTES = 128 * 1024;
 
-async function readInChunks(files, path, firstChunk) {
+/** Resolves with the bytes of a file in `encoding`, or with null if the file is binary. */
+export async function readTextBytes(files, path, encoding) {
+  const firstChunk = await files.readBytes(path, {
+    offset: 0,
+    length: READ_CHUNK_BYTES,
+  });
+  if (encoding === UTF_8 && isBinary(firstChunk)) {
+    return null;
+  }
   const chunks = [firstChunk];
   while (chunks.at(-1).length === READ_CHUNK_BYTES) {
     const offset = chunks.length * READ_CHUNK_BYTES;
@@ -46,15 +54,11 @@ export async function readDiskVersion({files, hashBytes}, path, encoding) {
   if (entry.size > MAX_VIEWABLE_BYTES) {
     return {...versionWithoutText, kind: 'tooLarge'};
   }
-  const firstChunk = await files.readBytes(path, {
-    offset: 0,
-    length: READ_CHUNK_BYTES,
-  });
-  if (encoding === UTF_8 && isBinary(firstChunk)) {
+  const bytes = await readTextBytes(files, path, encoding);
+  if (!bytes) {
     return {...versionWithoutText, kind: 'binary'};
   }
 
-  const bytes = await readInChunks(files, path, firstChunk);
   const {text, isValid} = await decodeText(bytes, encoding);
   return {
     kind: getTextKind(bytes.length, isValid),

@@ -1,9 +1,9 @@
 import {Buffer} from 'buffer';
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {listUnignoredEntries} from 'services/files/walkUnignoredEntries';
 import {AppError} from 'utils/AppError';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getBaseName} from 'utils/paths';
-import {listArchiveEntries} from './listArchiveEntries';
 
 const MAX_ARCHIVE_MEGABYTES = 100;
 // The zip format without its 64-bit extension counts entries in 16 bits.
@@ -39,7 +39,7 @@ export async function writeArchive({
   archivePath,
   storage,
 }) {
-  const entries = await listArchiveEntries(files, directoryPath);
+  const entries = await listUnignoredEntries(files, directoryPath);
   assertWithinLimits(entries);
 
   const rootName = getBaseName(files.resolvePath(directoryPath));
