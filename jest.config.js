@@ -70,7 +70,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/{src,dev,test,scripts,modules}/**/*.test.js',
-        ...SCREEN_TESTS.map(pattern => `!${pattern}`),
+        // Jest does not expand <rootDir> in a negated pattern.
+        ...SCREEN_TESTS.map(pattern =>
+          pattern.replace('<rootDir>', `!${__dirname}`),
+        ),
       ],
       transform: {'\\.[cm]?js$': ['babel-jest', nodeBabelConfig]},
       setupFiles: ['<rootDir>/test/setUpNodeTests.js'],

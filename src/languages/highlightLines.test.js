@@ -93,6 +93,14 @@ test('a rule after the first line of Markdown is not front matter', async () => 
   expect(await markTokens('a\n\n---\nb: c', 'markdown')).toBe('a\n\n---\nb: c');
 });
 
+test('a very long Markdown line is plain, and the next is not', async () => {
+  const longLine = '*a* '.repeat(6000);
+
+  expect(await markTokens(`${longLine}\n*b*`, 'markdown')).toBe(
+    `${longLine}\n‹emphasis:*b*›`,
+  );
+});
+
 test('highlightLines keeps the text of code that spans several chunks', async () => {
   const code = 'const a = `b\n${c}`; // d\n'.repeat(500);
 

@@ -1,5 +1,6 @@
 import layout from './layout/layoutSlice';
 import lifecycle from './lifecycle/lifecycleSlice';
+import problems from './problems/problemsSlice';
 import projects from './projects/projectsSlice';
 import run from './run/runSlice';
 import settings from './settings/settingsSlice';
@@ -9,6 +10,7 @@ import tree from './tree/treeSlice';
 export const REDUCERS = {
   layout,
   lifecycle,
+  problems,
   projects,
   run,
   settings,

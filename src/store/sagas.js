@@ -1,6 +1,7 @@
 import {all, fork} from 'redux-saga/effects';
 import {commandsSaga} from './commands/commandsSaga';
 import {layoutSaga} from './layout/layoutSaga';
+import {problemsSaga} from './problems/problemsSaga';
 import {projectsSaga} from './projects/projectsSaga';
 import {runSaga} from './run/runSaga';
 import {settingsSaga} from './settings/settingsSaga';
@@ -10,6 +11,7 @@ import {treeSaga} from './tree/treeSaga';
 const SAGAS = [
   commandsSaga,
   layoutSaga,
+  problemsSaga,
   projectsSaga,
   runSaga,
   settingsSaga,

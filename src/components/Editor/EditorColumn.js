@@ -1,5 +1,7 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {FileLanguageDialog} from 'components/LanguagePicker/FileLanguageDialog';
+import {ProblemBar} from 'components/Problems/ProblemBar';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {selectEditorHasFocus} from 'store/tabs/tabsSelectors';
@@ -27,9 +29,11 @@ export const EditorColumn = () => {
       <DocumentBanner />
       <FindBar />
       <EditorSurface />
+      <ProblemBar />
       {!isTypingCode && <BottomPanel />}
       {!(isCompact && keyboard.isOnScreen) && <StatusBar />}
       <GoToLineDialog />
+      <FileLanguageDialog />
     </View>
   );
 };

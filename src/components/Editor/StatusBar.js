@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {LanguageStatusItem} from 'components/LanguagePicker/LanguageStatusItem';
+import {ProblemsStatusItem} from 'components/Problems/ProblemsStatusItem';
 import {useLayout} from 'hooks/useLayout';
-import {getLanguageById} from 'languages/languages';
 import {getEncodingName, UTF_8} from 'services/documents/textCodec';
 import {commandRequested} from 'store/commands/commandsActions';
 import {selectSettings} from 'store/settings/settingsSelectors';
@@ -36,7 +37,7 @@ const FileItems = () => {
   const {t} = useTranslation();
   const {isCompact} = useLayout();
   const {tabWidth} = useSelector(selectSettings);
-  const {indentUnit, lineEnding, hasMixedLineEndings, encoding, languageId} =
+  const {indentUnit, lineEnding, hasMixedLineEndings, encoding} =
     useSelector(selectActiveStatus);
   const indentation =
     indentUnit === '\t'
@@ -55,7 +56,7 @@ const FileItems = () => {
         />
       )}
       {encoding !== UTF_8 && <StatusItem label={getEncodingName(encoding)} />}
-      <StatusItem label={getLanguageById(languageId).name} />
+      <LanguageStatusItem />
     </>
   );
 };
@@ -66,6 +67,7 @@ export const StatusBar = () => {
 
   return (
     <View style={styles.statusBar}>
+      <ProblemsStatusItem />
       <View style={styles.fill} />
       {hasText && <FileItems />}
     </View>

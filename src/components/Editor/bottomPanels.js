@@ -1,3 +1,4 @@
+import {PROBLEMS_PANEL} from 'components/Problems/ProblemsPanel';
 import {RunPanel} from 'components/Run/RunPanel';
 import {RunToolbar} from 'components/Run/RunToolbar';
 
@@ -9,4 +10,5 @@ import {RunToolbar} from 'components/Run/RunToolbar';
  */
 export const BOTTOM_PANELS = [
   {id: 'run', titleKey: 'run.title', Component: RunPanel, Toolbar: RunToolbar},
+  PROBLEMS_PANEL,
 ];

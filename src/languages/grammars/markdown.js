@@ -33,6 +33,38 @@ const frontMatter = {
   ),
 };
 
+// Inline markup is parsed a whole paragraph at a time, on every keystroke.
+const MAX_INLINE_LINE_LENGTH = 20_000;
+
+const isLongLine = (_, line) => line.text.length > MAX_INLINE_LINE_LENGTH;
+
+function parseLongLine(context, line) {
+  if (!isLongLine(context, line)) {
+    return false;
+  }
+  const {lineStart} = context;
+  context.addElement(
+    context.elt(
+      'Paragraph',
+      lineStart + line.pos,
+      lineStart + line.text.length,
+    ),
+  );
+  context.nextLine();
+  return true;
+}
+
+const plainLongLines = {
+  parseBlock: [
+    {
+      name: 'LongLine',
+      before: 'LinkReference',
+      parse: parseLongLine,
+      endLeaf: isLongLine,
+    },
+  ],
+};
+
 // A fence in an unknown language reads better in the colour of ordinary text.
 const plainCodeBlocks = {props: [styleTags({CodeText: tags.content})]};
 
@@ -43,6 +75,6 @@ export function createMarkdownSupport(descriptionsById) {
     codeLanguages: fenceInfo =>
       descriptionsById.get(getLanguageByName(fenceInfo).id),
     htmlTagLanguage: createHtmlSupport({matchClosingTags: false}),
-    extensions: [frontMatter, plainCodeBlocks],
+    extensions: [frontMatter, plainLongLines, plainCodeBlocks],
   });
 }

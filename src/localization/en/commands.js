@@ -11,6 +11,7 @@ export default {
   find: 'Find',
   replace: 'Find and replace',
   goToLine: 'Go to line',
+  chooseLanguage: 'Change language',
   run: 'Run',
   stopRun: 'Stop',
   continueRun: 'Continue',

@@ -3,7 +3,9 @@ import common from './common';
 import editor from './editor';
 import errors from './errors';
 import files from './files';
+import languages from './languages';
 import navigation from './navigation';
+import problems from './problems';
 import projects from './projects';
 import run from './run';
 import settings from './settings';
@@ -14,7 +16,9 @@ export default {
   editor,
   errors,
   files,
+  languages,
   navigation,
+  problems,
   projects,
   run,
   settings,

@@ -1,4 +1,13 @@
 export default {
+  title: 'Problems',
+  none: 'No problems',
+  count_one: '{{count}} problem',
+  count_other: '{{count}} problems',
+  lineMessage: 'Line {{line}}: {{message}}',
+  noneMessage: 'No syntax errors were found in {{name}}.',
+  uncheckedTitle: 'Nothing to check',
+  uncheckedMessage:
+    'Open a JavaScript, TypeScript, JSON or YAML file to see its syntax errors.',
   unexpectedEnd: 'Unexpected end of file',
   json: {
     InvalidSymbol: 'Unexpected text. Names and strings need double quotes',

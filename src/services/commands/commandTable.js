@@ -65,6 +65,13 @@ export const COMMANDS = [
     scope: 'app',
     needs: 'file',
   },
+  {
+    id: 'chooseLanguage',
+    key: 'Mod-Shift-m',
+    icon: 'code-tags',
+    scope: 'app',
+    needs: 'editableFile',
+  },
 
   {id: 'run', key: 'Mod-r', icon: 'play', scope: 'app', needs: 'file'},
   {

@@ -1,6 +1,7 @@
 import {appearanceFeature} from './appearance';
 import {commandsFeature} from './commands/commandsFeature';
 import {debuggingFeature} from './debugging/debuggingFeature';
+import {diagnosticsFeature} from './diagnostics/diagnosticsFeature';
 import {completionFeature} from './editing/completion';
 import {editingFeature} from './editing/editingFeature';
 import {touchFeature} from './editing/touchFeature';
@@ -22,5 +23,6 @@ export const FEATURES = [
   editingFeature,
   touchFeature,
   findFeature,
+  diagnosticsFeature,
   debuggingFeature,
 ];

@@ -47,6 +47,8 @@ export const TO_APP = {
   command: 'command',
   /** `{matchCount, position, error?}`; `position` is 1-based, or 0 if no match is selected. */
   findResult: 'findResult',
+  /** `{path, problems}` of the shown document; a problem is `{line, column, message}`. */
+  problems: 'problems',
   /** `{fontSize}` after a pinch. */
   fontSize: 'fontSize',
 };

@@ -1,5 +1,5 @@
 import {ensureSyntaxTree, language, syntaxTree} from '@codemirror/language';
-import {Prec, RangeSetBuilder} from '@codemirror/state';
+import {Prec} from '@codemirror/state';
 import {Decoration, ViewPlugin} from '@codemirror/view';
 import {highlightTree} from '@lezer/highlight';
 import {createTokenHighlighter} from 'languages/tokenHighlighter';
@@ -10,6 +10,7 @@ export const CLASS_PREFIX = 'token-';
 // Over this distance, continuing the real parse costs about as much as a provisional one.
 const MAX_CATCH_UP_LENGTH = 10_000;
 const MAX_PROVISIONAL_LENGTH = 30_000;
+const MAX_RETOKENISED_LINE_LENGTH = 1000;
 
 const highlighter = createTokenHighlighter(CLASS_PREFIX);
 const marksByClasses = new Map();
@@ -42,13 +43,13 @@ function getRangeTree(state, {from, to}) {
   return {tree: state.facet(language).parser.parse(text), offset: from};
 }
 
-/** Returns the token decorations of `visibleRanges`, however far the parser has come. */
-export function buildTokenDecorations({state, visibleRanges}) {
-  const builder = new RangeSetBuilder();
-  for (const range of state.facet(language) ? visibleRanges : []) {
+/** Returns the decorated token ranges within `ranges`, however far the parser has come. */
+export function getTokenMarks(state, ranges) {
+  const marks = [];
+  for (const range of state.facet(language) ? ranges : []) {
     const {tree, offset} = getRangeTree(state, range);
     const addToken = (from, to, classes) =>
-      builder.add(from + offset, to + offset, getMark(classes));
+      marks.push(getMark(classes).range(from + offset, to + offset));
     highlightTree(
       tree,
       highlighter,
@@ -57,40 +58,58 @@ export function buildTokenDecorations({state, visibleRanges}) {
       range.to - offset,
     );
   }
-  return builder.finish();
+  return marks;
+}
+
+const isViewportParsed = ({state, viewport}) =>
+  syntaxTree(state).length >= viewport.to;
+
+class ViewportHighlighter {
+  constructor(view) {
+    this.highlightViewport(view);
+  }
+
+  update({view, state, startState, changes, viewportMoved, viewportChanged}) {
+    const isLanguageChanged =
+      startState.facet(language) !== state.facet(language);
+    const isScrolled = viewportMoved || (viewportChanged && changes.empty);
+    const isReparsed =
+      syntaxTree(state) !== syntaxTree(startState) && isViewportParsed(view);
+
+    if (isLanguageChanged || isScrolled || isReparsed) {
+      this.highlightViewport(view);
+    } else if (!changes.empty) {
+      // Until the parser reaches an edit, the text around it keeps its colours.
+      this.decorations = this.decorations.map(changes);
+      if (this.isProvisional) {
+        this.highlightCursorLine(state);
+      }
+    }
+  }
+
+  highlightViewport(view) {
+    this.decorations = Decoration.set(
+      getTokenMarks(view.state, view.visibleRanges),
+    );
+    this.isProvisional = !isViewportParsed(view);
+  }
+
+  highlightCursorLine(state) {
+    const line = state.doc.lineAt(state.selection.main.head);
+    if (line.length <= MAX_RETOKENISED_LINE_LENGTH) {
+      this.decorations = this.decorations.update({
+        filterFrom: line.from,
+        filterTo: line.to,
+        filter: (from, to) => from < line.from || to > line.to,
+        add: getTokenMarks(state, [line]),
+      });
+    }
+  }
 }
 
 // High precedence nests token marks inside other marks, such as search matches.
 export const viewportHighlighter = Prec.high(
-  ViewPlugin.fromClass(
-    class {
-      constructor(view) {
-        this.decorations = buildTokenDecorations(view);
-      }
-
-      update({
-        view,
-        state,
-        startState,
-        changes,
-        viewportMoved,
-        viewportChanged,
-      }) {
-        const tree = syntaxTree(state);
-        const isParsed = tree.length >= view.viewport.to;
-        const isLanguageChanged =
-          startState.facet(language) !== state.facet(language);
-        const isTreeChanged = tree !== syntaxTree(startState);
-        const isScrolled = viewportMoved || (viewportChanged && changes.empty);
-
-        if (isLanguageChanged || isScrolled || (isTreeChanged && isParsed)) {
-          this.decorations = buildTokenDecorations(view);
-        } else {
-          // An edit that the parser has not reached keeps its surrounding colours.
-          this.decorations = this.decorations.map(changes);
-        }
-      }
-    },
-    {decorations: plugin => plugin.decorations},
-  ),
+  ViewPlugin.fromClass(ViewportHighlighter, {
+    decorations: plugin => plugin.decorations,
+  }),
 );

@@ -1,20 +1,13 @@
 import {EditorState} from '@codemirror/state';
 import {loadLanguageSupport} from 'languages/loadLanguageSupport';
-import {buildTokenDecorations} from './viewportHighlighter';
+import {getTokenMarks} from './viewportHighlighter';
 
 async function getLastLineTokens(doc, languageId) {
   const extensions = (await loadLanguageSupport(languageId)) ?? [];
   const state = EditorState.create({doc, extensions});
-  const visibleRanges = [state.doc.line(state.doc.lines)];
-  const tokens = [];
-  buildTokenDecorations({state, visibleRanges}).between(
-    0,
-    doc.length,
-    (from, to, mark) => {
-      tokens.push([doc.slice(from, to), mark.spec.class]);
-    },
+  return getTokenMarks(state, [state.doc.line(state.doc.lines)]).map(
+    ({from, to, value}) => [doc.slice(from, to), value.spec.class],
   );
-  return tokens;
 }
 
 test.each([

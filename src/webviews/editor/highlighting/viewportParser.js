@@ -4,6 +4,8 @@ import {ViewPlugin} from '@codemirror/view';
 export const PARSE_SLICE_MS = 25;
 // Lets the browser paint the change before the first slice.
 const FIRST_SLICE_DELAY_MS = 60;
+// A slice between two keystrokes would delay the second.
+const TYPING_PAUSE_MS = 250;
 
 /**
  * Parses up to the end of the viewport in slices. CodeMirror's own background
@@ -19,7 +21,9 @@ export const viewportParser = ViewPlugin.fromClass(
     update({docChanged, viewportChanged, startState, state}) {
       const isLanguageChanged =
         startState.facet(language) !== state.facet(language);
-      if (docChanged || viewportChanged || isLanguageChanged) {
+      if (docChanged) {
+        this.scheduleSlice(TYPING_PAUSE_MS);
+      } else if (viewportChanged || isLanguageChanged) {
         this.scheduleSlice(FIRST_SLICE_DELAY_MS);
       }
     }

@@ -1,0 +1,5 @@
+import {findProblems} from './findProblems';
+
+self.addEventListener('message', ({data}) =>
+  self.postMessage(findProblems(data)),
+);
