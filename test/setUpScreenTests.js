@@ -1,3 +1,4 @@
+import {configure} from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
@@ -10,3 +11,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The first render of a screen transforms its modules, which is slow on a small machine.
+configure({asyncUtilTimeout: 30_000});

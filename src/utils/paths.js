@@ -40,3 +40,8 @@ export function getMovedPath(path, sourcePath, destinationPath) {
     ? destinationPath + path.slice(sourcePath.length)
     : path;
 }
+
+/** Returns the key of `path` in a plain object. A file can be named "constructor" or "__proto__". */
+export function getPathKey(path) {
+  return `/${path}`;
+}

@@ -1,3 +1,5 @@
+import {getPathKey} from 'utils/paths';
+
 const KINDS_WITH_TEXT = ['text', 'largeText', 'invalidText'];
 
 export const selectTabPaths = state => state.tabs.paths;
@@ -10,9 +12,7 @@ export const selectEditorHasFocus = state => state.tabs.hasFocus;
 
 /** Returns `TextDocument.getStatus()` for the tab, or null until it has loaded. */
 export const selectTabStatus = (state, path) =>
-  Object.hasOwn(state.tabs.statusesByPath, path)
-    ? state.tabs.statusesByPath[path]
-    : null;
+  (path && state.tabs.statusesByPath[getPathKey(path)]) ?? null;
 
 export const selectActiveStatus = state =>
   selectTabStatus(state, state.tabs.activePath);

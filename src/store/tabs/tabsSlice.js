@@ -4,7 +4,7 @@ import {
   projectClosed,
   projectOpened,
 } from 'store/projects/projectsSlice';
-import {getMovedPath, isSameOrDescendant} from 'utils/paths';
+import {getMovedPath, getPathKey, isSameOrDescendant} from 'utils/paths';
 
 /** The payload is a list of paths. A tab with unsaved text is saved first, or asks. */
 export const tabsCloseRequested = createAction('tabs/closeRequested');
@@ -12,7 +12,7 @@ export const tabsCloseRequested = createAction('tabs/closeRequested');
 const initialState = {
   paths: [],
   activePath: null,
-  /** `TextDocument.getStatus()` of the tabs that have loaded. */
+  /** `TextDocument.getStatus()` of the tabs that have loaded, by `getPathKey`. */
   statusesByPath: {},
   /** Why the active tab could not load. */
   loadError: null,
@@ -33,7 +33,7 @@ function removeTabs(state, removedPaths) {
     state.loadError = null;
   }
   state.paths = state.paths.filter(isKept);
-  removedPaths.forEach(path => delete state.statusesByPath[path]);
+  removedPaths.forEach(path => delete state.statusesByPath[getPathKey(path)]);
 }
 
 function moveTabs(state, previousPath, newPath) {
@@ -41,8 +41,8 @@ function moveTabs(state, previousPath, newPath) {
   state.paths = [...new Set(state.paths.map(getNewPath))];
   state.activePath &&= getNewPath(state.activePath);
   state.statusesByPath = Object.fromEntries(
-    Object.entries(state.statusesByPath).map(([path, status]) => [
-      getNewPath(path),
+    Object.entries(state.statusesByPath).map(([key, status]) => [
+      getMovedPath(key, getPathKey(previousPath), getPathKey(newPath)),
       status,
     ]),
   );
@@ -69,7 +69,7 @@ const tabsSlice = createSlice({
     },
     documentStatusChanged: (state, {payload: {path, status}}) => {
       if (state.paths.includes(path)) {
-        state.statusesByPath[path] = status;
+        state.statusesByPath[getPathKey(path)] = status;
       }
     },
     cursorMoved: (state, {payload}) => {
@@ -94,7 +94,7 @@ const tabsSlice = createSlice({
           // A tab with unsaved text stays, marked "Deleted on disk".
           const isRemoved = path =>
             isSameOrDescendant(path, change.path) &&
-            !state.statusesByPath[path]?.isDirty;
+            !state.statusesByPath[getPathKey(path)]?.isDirty;
           removeTabs(state, state.paths.filter(isRemoved));
         }
       }),

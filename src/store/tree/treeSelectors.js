@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectTabPaths} from 'store/tabs/tabsSelectors';
-import {getParentPath} from 'utils/paths';
+import {getParentPath, getPathKey} from 'utils/paths';
 
 const selectEntriesByDirectory = state => state.tree.entriesByDirectory;
 
@@ -9,7 +9,7 @@ export const selectTreeLoadError = state => state.tree.loadError;
 
 /** Returns the directory's sorted entries, or undefined until it has been read. */
 export const selectDirectoryEntries = (state, path) =>
-  state.tree.entriesByDirectory[`/${path}`];
+  state.tree.entriesByDirectory[getPathKey(path)];
 
 /** The visible rows in order, as `{name, path, isDirectory, depth, isExpanded}`. */
 export const selectTreeRows = createSelector(
@@ -19,7 +19,7 @@ export const selectTreeRows = createSelector(
     const rows = [];
 
     function addRows(directoryPath, depth) {
-      for (const entry of entriesByDirectory[`/${directoryPath}`] ?? []) {
+      for (const entry of entriesByDirectory[getPathKey(directoryPath)] ?? []) {
         const isExpanded = entry.isDirectory && expandedPathSet.has(entry.path);
         rows.push({...entry, depth, isExpanded});
         if (isExpanded) {

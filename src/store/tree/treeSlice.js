@@ -5,7 +5,12 @@ import {
   projectOpened,
 } from 'store/projects/projectsSlice';
 import {fileOpenRequested} from 'store/tabs/tabsSlice';
-import {getAncestorPaths, getMovedPath, isSameOrDescendant} from 'utils/paths';
+import {
+  getAncestorPaths,
+  getMovedPath,
+  getPathKey,
+  isSameOrDescendant,
+} from 'utils/paths';
 
 /** Each payload is the entry's path. */
 export const entryDeleteRequested = createAction('tree/deleteRequested');
@@ -13,7 +18,7 @@ export const entryDuplicateRequested = createAction('tree/duplicateRequested');
 export const treeRefreshRequested = createAction('tree/refreshRequested');
 
 const initialState = {
-  /** Sorted `{name, path, isDirectory}` lists by "/" + directory path. */
+  /** Sorted `{name, path, isDirectory}` lists by the `getPathKey` of their directory. */
   entriesByDirectory: {},
   expandedPaths: [],
   loadError: null,
@@ -31,7 +36,7 @@ const treeSlice = createSlice({
   initialState,
   reducers: {
     directoryLoaded: (state, {payload: {path, entries}}) => {
-      state.entriesByDirectory[`/${path}`] = entries;
+      state.entriesByDirectory[getPathKey(path)] = entries;
     },
     treeLoadFailed: (state, {payload: error}) => {
       state.loadError = error;
