@@ -27,6 +27,7 @@ const SCREEN_TESTS = [
 ];
 
 const sharedConfig = {
+  setupFiles: ['<rootDir>/test/setUpGlobals.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
@@ -76,7 +77,6 @@ module.exports = {
         ),
       ],
       transform: {'\\.[cm]?js$': ['babel-jest', nodeBabelConfig]},
-      setupFiles: ['<rootDir>/test/setUpNodeTests.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpCleanup.js'],
     },
     createScreenProject('ios'),
