@@ -1,9 +1,12 @@
+import assistant from './assistant';
 import commands from './commands';
 import common from './common';
+import diff from './diff';
 import editor from './editor';
 import errors from './errors';
 import files from './files';
 import languages from './languages';
+import markdown from './markdown';
 import navigation from './navigation';
 import problems from './problems';
 import projects from './projects';
@@ -11,12 +14,15 @@ import run from './run';
 import settings from './settings';
 
 export default {
+  assistant,
   commands,
   common,
+  diff,
   editor,
   errors,
   files,
   languages,
+  markdown,
   navigation,
   problems,
   projects,

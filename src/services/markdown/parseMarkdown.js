@@ -35,6 +35,14 @@ function buildTree(tokens) {
   return ancestors[0].children;
 }
 
+function normalizeText(text) {
+  const textWithoutBom = text.replace(/^\uFEFF/, '');
+  // A search is much faster than a replacement, and answers rarely hold a CR.
+  return text.includes('\r')
+    ? textWithoutBom.replace(/\r\n?/g, '\n')
+    : textWithoutBom;
+}
+
 function parseBlocks(text, startOffset) {
   const source = text.slice(startOffset);
   const environment = {};
@@ -62,11 +70,11 @@ function parseBlocks(text, startOffset) {
  * the `previous` result, as a streamed answer does, only its end is parsed again.
  */
 export function parseMarkdown(markdownText, previous = null) {
-  const text = markdownText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  const text = normalizeText(markdownText);
   const canReuse =
     previous?.blocks.length > OPEN_BLOCK_COUNT &&
     !previous.references &&
-    text.startsWith(previous.text);
+    text.slice(0, previous.text.length) === previous.text;
   if (!canReuse) {
     return {text, ...parseBlocks(text, 0)};
   }
@@ -86,6 +94,9 @@ export function parseInline(content, references) {
   });
   return buildTree(token?.children ?? []);
 }
+
+/** Undoes the percent-encoding of a link or image address. */
+export const decodeLink = href => inlineParser.normalizeLinkText(href);
 
 export const getBlockCode = node => node.content.replace(/\n$/, '');
 
@@ -110,7 +121,7 @@ export function parseTaskItem(item) {
 /** Returns the index in `blocks` of the heading that a link such as "#first-steps" names, or -1. */
 export function findHeadingIndex(blocks, href) {
   const getSlug = text => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-  const slug = getSlug(inlineParser.normalizeLinkText(href));
+  const slug = getSlug(decodeLink(href));
   return blocks.findIndex(
     block =>
       block.type === 'heading' && getSlug(block.children[0].content) === slug,

@@ -1,3 +1,4 @@
+import assistantErrors from './assistantErrors';
 import fileErrors from './fileErrors';
 import runErrors from './runErrors';
 
@@ -10,6 +11,7 @@ export default {
     'Tabstop’s settings were damaged and have been reset. Your projects are safe.',
   DATABASE_TOO_NEW:
     'Your data was saved by a newer version. Update Tabstop to open it.',
+  ...assistantErrors,
   ...fileErrors,
   ...runErrors,
 };

@@ -1,0 +1,34 @@
+import {View} from 'react-native';
+import {MarkdownBlock} from './MarkdownBlock';
+import {
+  MarkdownContext,
+  useMarkdownOptions,
+  useParsedMarkdown,
+} from './MarkdownContext';
+import {useStyles} from './styles';
+
+/**
+ * Renders Markdown `text` as native views. HTML stays text, and remote images
+ * are never loaded. The optional functions should be memoised:
+ *
+ * - `onLinkPress(href)` replaces `openExternalLink`. An error that it throws is shown.
+ * - `loadImage(path)` resolves with a URI, or null, for an image with a relative path.
+ * - `renderCodeFooter(code)` returns a view for the end of each fenced block.
+ *
+ * Set `isStreaming` while text is being appended.
+ */
+export const Markdown = ({text, ...optionProps}) => {
+  const styles = useStyles();
+  const {blocks, references} = useParsedMarkdown(text);
+  const options = useMarkdownOptions({references, ...optionProps});
+
+  return (
+    <MarkdownContext value={options}>
+      <View style={styles.blocks}>
+        {blocks.map((block, index) => (
+          <MarkdownBlock key={index} node={block} />
+        ))}
+      </View>
+    </MarkdownContext>
+  );
+};

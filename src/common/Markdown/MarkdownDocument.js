@@ -1,0 +1,76 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useLayoutEffect, useRef} from 'react';
+import {View} from 'react-native';
+import {findHeadingIndex} from 'services/markdown/parseMarkdown';
+import {MarkdownBlock} from './MarkdownBlock';
+import {
+  MarkdownContext,
+  useMarkdownOptions,
+  useParsedMarkdown,
+} from './MarkdownContext';
+import {openExternalLink} from './openExternalLink';
+import {useStyles} from './styles';
+
+const getBlockType = block => block.type;
+
+const DocumentRow = ({children}) => (
+  <View style={useStyles().documentRow}>{children}</View>
+);
+
+const renderBlock = ({item}) => (
+  <DocumentRow>
+    <MarkdownBlock node={item} />
+  </DocumentRow>
+);
+
+/**
+ * `Markdown` as a scrolling page that draws only the blocks on screen, between
+ * the optional `header` and `footer`. It follows links to its own headings.
+ */
+export const MarkdownDocument = ({
+  text,
+  header,
+  footer,
+  onLinkPress = openExternalLink,
+  loadImage,
+}) => {
+  const styles = useStyles();
+  const listRef = useRef(null);
+  const {blocks, references} = useParsedMarkdown(text);
+  const blocksRef = useRef(blocks);
+  useLayoutEffect(() => {
+    blocksRef.current = blocks;
+  }, [blocks]);
+
+  const followLink = useCallback(
+    href => {
+      const index = href.startsWith('#')
+        ? findHeadingIndex(blocksRef.current, href)
+        : -1;
+      return index === -1
+        ? onLinkPress(href)
+        : listRef.current.scrollToIndex({index, animated: true});
+    },
+    [onLinkPress],
+  );
+  const options = useMarkdownOptions({
+    references,
+    onLinkPress: followLink,
+    loadImage,
+  });
+
+  return (
+    <MarkdownContext value={options}>
+      <FlashList
+        ref={listRef}
+        data={blocks}
+        renderItem={renderBlock}
+        getItemType={getBlockType}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.document}
+        ListHeaderComponent={header && <DocumentRow>{header}</DocumentRow>}
+        ListFooterComponent={footer && <DocumentRow>{footer}</DocumentRow>}
+      />
+    </MarkdownContext>
+  );
+};

@@ -1,0 +1,5 @@
+export default {
+  image: 'Image',
+  taskDone: 'Done',
+  taskOpen: 'Not done',
+};
