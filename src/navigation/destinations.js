@@ -1,3 +1,4 @@
+import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {FileTree} from 'components/FileTree/FileTree';
 import {ProjectsScreen} from 'components/Projects/ProjectsScreen';
 import {SettingsScreen} from 'components/Settings/SettingsScreen';
@@ -26,6 +27,17 @@ export const DESTINATIONS = [
     needsProject: true,
     pane: 'side',
     Component: FileTree,
+  },
+  {
+    route: ROUTES.assistant,
+    icon: 'creation-outline',
+    group: 'project',
+    needsProject: true,
+    pane: 'right',
+    Component: createLazyComponent(
+      () => import('components/Assistant/AssistantPane'),
+      'AssistantPane',
+    ),
   },
   {
     route: ROUTES.settings,

@@ -1,3 +1,4 @@
+import assistant from './assistant/assistantSlice';
 import layout from './layout/layoutSlice';
 import lifecycle from './lifecycle/lifecycleSlice';
 import problems from './problems/problemsSlice';
@@ -8,6 +9,7 @@ import tabs from './tabs/tabsSlice';
 import tree from './tree/treeSlice';
 
 export const REDUCERS = {
+  assistant,
   layout,
   lifecycle,
   problems,

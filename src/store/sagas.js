@@ -1,4 +1,5 @@
 import {all, fork} from 'redux-saga/effects';
+import {assistantSaga} from './assistant/assistantSaga';
 import {commandsSaga} from './commands/commandsSaga';
 import {layoutSaga} from './layout/layoutSaga';
 import {problemsSaga} from './problems/problemsSaga';
@@ -9,6 +10,7 @@ import {tabsSaga} from './tabs/tabsSaga';
 import {treeSaga} from './tree/treeSaga';
 
 const SAGAS = [
+  assistantSaga,
   commandsSaga,
   layoutSaga,
   problemsSaga,

@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
+import {QuickActionsButton} from 'components/Assistant/QuickActionsButton';
 import {RunButton} from 'components/Run/RunButton';
 import {useCommandItems} from 'hooks/useCommandItems';
 import {useLayout} from 'hooks/useLayout';
@@ -28,6 +29,7 @@ export const ContextBar = () => {
 
   return (
     <Header content={<Breadcrumbs />}>
+      <QuickActionsButton />
       {!autosave && <SaveButton />}
       {!isCompact && <IconButton {...getCommandItem('find')} />}
       <EditorMenuButton />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
+import {AskAiButton} from 'components/Assistant/AskAiButton';
 import {selectCursorLineProblem} from 'store/problems/problemsSelectors';
 import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {useStyles} from './styles';
@@ -27,6 +28,7 @@ export const ProblemBar = () => {
         style={styles.message}>
         {t('problems.lineMessage', problem)}
       </AppText>
+      <AskAiButton problem={problem} />
     </View>
   );
 };

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {AskAiButton} from 'components/Assistant/AskAiButton';
 import {
   selectIsActiveFileChecked,
   selectProblems,
@@ -40,6 +41,7 @@ const ProblemRow = ({path, problem: {line, column, message}}) => {
 
 const ProblemsPanel = () => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const path = useSelector(selectActivePath);
   const isChecked = useSelector(selectIsActiveFileChecked);
   const problems = useSelector(selectProblems);
@@ -67,7 +69,12 @@ const ProblemsPanel = () => {
     <FlatList
       data={problems}
       keyboardShouldPersistTaps="always"
-      renderItem={({item}) => <ProblemRow path={path} problem={item} />}
+      renderItem={({item}) => (
+        <View style={styles.item}>
+          <ProblemRow path={path} problem={item} />
+          <AskAiButton problem={item} />
+        </View>
+      )}
     />
   );
 };

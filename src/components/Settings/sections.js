@@ -1,3 +1,4 @@
+import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {AppearanceSettings} from './AppearanceSettings';
 import {EditorSettings} from './EditorSettings';
 
@@ -16,5 +17,15 @@ export const SETTINGS_SECTIONS = [
     icon: 'code-tags',
     color: 'info',
     Component: EditorSettings,
+  },
+  {
+    id: 'aiProviders',
+    titleKey: 'assistant.providers.title',
+    icon: 'creation-outline',
+    color: 'warning',
+    Component: createLazyComponent(
+      () => import('./AiProviders/AiProvidersPage'),
+      'AiProvidersPage',
+    ),
   },
 ];

@@ -37,3 +37,20 @@ export function createFileContext(path, doc, selection = {from: 0, to: 0}) {
       PRIVATE_KEY_PATTERN.test(text),
   };
 }
+
+export const getSelectedRange = ({selection: {anchor, head}}) => ({
+  from: Math.min(anchor, head),
+  to: Math.max(anchor, head),
+});
+
+/** Returns the context of an open TextDocument, from its unsaved text, or null if it has no text. */
+export function getDocumentContext(
+  textDocument,
+  {ignoresSelection = false} = {},
+) {
+  if (!textDocument?.hasText) {
+    return null;
+  }
+  const range = ignoresSelection ? undefined : getSelectedRange(textDocument);
+  return createFileContext(textDocument.path, textDocument.text, range);
+}

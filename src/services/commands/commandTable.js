@@ -116,6 +116,9 @@ export const COMMANDS = [
     scope: 'app',
     needs: 'file',
   },
+  {id: 'explain', icon: 'text-box-search-outline', scope: 'app', needs: 'file'},
+  {id: 'fix', icon: 'wrench-outline', scope: 'app', needs: 'file'},
+  {id: 'writeTests', icon: 'flask-outline', scope: 'app', needs: 'file'},
 
   {
     id: 'undo',

@@ -1,0 +1,17 @@
+import {lazy, Suspense} from 'react';
+import {LoadingState} from 'common/Progress/LoadingState';
+
+/** Returns a component whose code is evaluated on first render: the export `exportName` of `importModule()`. */
+export function createLazyComponent(importModule, exportName) {
+  const LoadedComponent = lazy(async () => ({
+    default: (await importModule())[exportName],
+  }));
+
+  return function LazyComponent(props) {
+    return (
+      <Suspense fallback={<LoadingState />}>
+        <LoadedComponent {...props} />
+      </Suspense>
+    );
+  };
+}

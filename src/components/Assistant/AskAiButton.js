@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from 'common/Button/Button';
+import {assistantActionRequested} from 'store/assistant/assistantSlice';
+import {selectActivePath} from 'store/tabs/tabsSelectors';
+
+/** Asks the assistant about a `problem` in the active file. */
+export const AskAiButton = ({problem: {line, message}}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const path = useSelector(selectActivePath);
+
+  return (
+    <Button
+      variant="plain"
+      icon="creation"
+      label={t('assistant.askAi')}
+      onPress={() =>
+        dispatch(
+          assistantActionRequested({
+            action: 'problem',
+            problem: {path, line, message},
+          }),
+        )
+      }
+    />
+  );
+};
