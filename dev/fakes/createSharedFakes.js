@@ -24,7 +24,13 @@ export function createSharedFakes({
     iCloud: createICloudFake(callHost, platform),
     ...createSystemFileFakes({callHost, platform, systemUi}),
     crypto: {
-      digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
+      async digest(algorithm, bytes) {
+        // Expo's native bridge looks the array's kind up by this name.
+        if (bytes.constructor.name !== 'Uint8Array') {
+          throw new TypeError(`bytes is a ${bytes.constructor.name}`);
+        }
+        return crypto.subtle.digest(algorithm, bytes);
+      },
     },
   };
 }

@@ -68,8 +68,11 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     projects: new ProjectService({database, locations, events}),
 
     /** Resolves with the hexadecimal SHA-1 of `bytes`, as `storage.hashFile` does for a file. */
-    hashBytes: async bytes =>
-      Buffer.from(await crypto.digest('SHA-1', bytes)).toString('hex'),
+    hashBytes: async ({buffer, byteOffset, byteLength}) => {
+      // Expo identifies a typed array by its constructor's name, and rejects a Buffer.
+      const bytes = new Uint8Array(buffer, byteOffset, byteLength);
+      return Buffer.from(await crypto.digest('SHA-1', bytes)).toString('hex');
+    },
 
     loadHttpClient: createLazyLoader(async () => {
       const {createHttpClient} = await import('http/createHttpClient');

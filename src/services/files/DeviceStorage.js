@@ -5,6 +5,8 @@ import {getParentPath} from 'utils/paths';
 
 const RESERVED_DISK_BYTES = 1024 * 1024;
 
+const isSymlink = item => !item.isFile() && !item.isDirectory();
+
 const toEntry = item => ({
   isDirectory: item.isDirectory(),
   size: item.size,
@@ -49,13 +51,20 @@ export class DeviceStorage {
     }
   }
 
-  /** Returns unsorted `{name, isDirectory, size, modifiedAt}` entries, without iOS symlinks. */
-  async listDirectory(path) {
+  /**
+   * Returns unsorted `{name, isDirectory, size, modifiedAt}` entries. iOS
+   * symlinks are listed only with `includeSymlinks`, and have `isSymlink`.
+   */
+  async listDirectory(path, {includeSymlinks = false} = {}) {
     try {
       const items = await this.fileSystem.readDir(path);
       return items
-        .filter(item => item.isFile() || item.isDirectory())
-        .map(item => ({name: item.name, ...toEntry(item)}));
+        .filter(item => includeSymlinks || !isSymlink(item))
+        .map(item => ({
+          name: item.name,
+          ...toEntry(item),
+          ...(isSymlink(item) && {isSymlink: true}),
+        }));
     } catch (nativeError) {
       if ((await this.getEntry(path))?.isDirectory === false) {
         throw new AppError('NOT_DIRECTORY', `path is a file: ${path}`);

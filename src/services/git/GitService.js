@@ -8,15 +8,15 @@ import {JournalStore} from './workingTree/JournalStore';
 /** Git for every project. `services.events` emits "gitChanged" with `{projectId}`. */
 export class GitService {
   constructor(services) {
-    installGlobals(services.nativeModules.crypto);
+    installGlobals(services.hashBytes);
     this.services = services;
     this.repositories = new Map();
     this.discardListeners = [];
 
     // Git's own writes are reported for the root, and invalidate their paths themselves.
-    services.events.on('filesChanged', ({projectId, path}) => {
+    services.events.on('filesChanged', ({projectId, type, path}) => {
       if (path !== '') {
-        this.repositories.get(projectId)?.invalidatePath(path);
+        this.repositories.get(projectId)?.invalidatePath(path, type);
       }
     });
   }
@@ -50,7 +50,7 @@ export class GitService {
   createRepository(projectId) {
     const {services} = this;
     const hooks = {
-      flushDocuments: () => services.documents?.flushDocuments(),
+      flushDocuments: () => services.documents.flushDocuments(),
       notifyDiscard: async paths => {
         for (const listener of paths.length > 0 ? this.discardListeners : []) {
           await listener({projectId, paths});

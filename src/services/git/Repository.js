@@ -54,8 +54,10 @@ export class Repository {
   }
 
   /** Forgets what is known about the content at `path`; a move or copy can keep size and time. */
-  invalidatePath(path) {
-    this.context?.indexFile.forgetStats(path);
+  invalidatePath(path, changeType) {
+    this.context?.indexFile.forgetStats(path, {
+      isRecursive: changeType !== 'written',
+    });
   }
 
   /** Calls `operation(context)`, or `onMissing(context)` if there is no repository. */

@@ -58,7 +58,7 @@ async function mergeEntries(context, path, stages, labels) {
   if (!sides) {
     return unmergedResult;
   }
-  const {bytes, hasConflict} = mergeText(sides, labels);
+  const {bytes, hasConflict} = await mergeText(sides, labels);
   if (hasConflict && !isEditable(sides)) {
     return unmergedResult;
   }

@@ -1,12 +1,18 @@
 import {AppError} from 'utils/AppError';
 import {getAncestorPaths, isSameOrDescendant} from 'utils/paths';
-import {createChange, getPaths, isSubmodule, toEntry} from '../entries';
+import {
+  createChange,
+  getPaths,
+  isRegularFile,
+  isSubmodule,
+  toEntry,
+} from '../entries';
 import {
   getOperation,
   listConflicts,
   RESTORE_STATE_PATH,
 } from '../merge/mergeState';
-import {hasConflictMarkers} from '../merge/mergeText';
+import {countConflictMarkers} from '../merge/mergeText';
 import {applyIndexChanges} from '../storage/IndexFile';
 import {createPathFilter} from '../workingTree/createPathFilter';
 import {excludeUnwritablePaths} from '../workingTree/excludeUnwritablePaths';
@@ -76,7 +82,10 @@ export async function clearFinishedState(context) {
 }
 
 /** Returns the index change that resolves a conflict with the file as it is on disk. */
-export async function storeResolution({disk, workingTree}, {path, stages}) {
+export async function storeResolution(
+  {disk, objects, workingTree},
+  {path, stages},
+) {
   const [, current, incoming] = stages;
   const entry = current ?? incoming;
   const diskEntry = await disk.findEntry(path);
@@ -86,9 +95,13 @@ export async function storeResolution({disk, workingTree}, {path, stages}) {
   if (await workingTree.hasFilter(path)) {
     throw createFilteredPathError([path]);
   }
-  if (
-    hasConflictMarkers(await workingTree.readAsBlob(path, diskEntry, entry))
-  ) {
+  // Lines that look like markers in either side are content.
+  let allowedCount = 0;
+  for (const side of [current, incoming].filter(isRegularFile)) {
+    allowedCount += countConflictMarkers(await objects.readBlob(side.oid));
+  }
+  const bytes = await workingTree.readAsBlob(path, diskEntry, entry);
+  if (countConflictMarkers(bytes) > allowedCount) {
     throw new AppError('GIT_CONFLICT_MARKERS', `${path} has markers`, {path});
   }
   return {path, newEntry: await workingTree.storeFile(path, entry)};
@@ -158,8 +171,13 @@ export async function planOverwrite(context, index, targets) {
   for (const {path, newEntry} of targets) {
     const entry = index.get(path);
     let oldEntry = toEntry(entry?.stages?.[1] ?? entry?.stages?.[2] ?? entry);
-    const isFile = (await disk.findEntry(path))?.isDirectory === false;
-    if (isFile && !(await workingTree.hasFilter(path))) {
+    const diskEntry = await disk.findEntry(path);
+    const isFile = diskEntry?.isDirectory === false;
+    if (
+      isFile &&
+      !diskEntry.isSymlink &&
+      !(await workingTree.hasFilter(path))
+    ) {
       oldEntry = await workingTree.storeFile(path, oldEntry);
       existingPaths.push(path);
     } else if (!isFile && !isSubmodule(oldEntry)) {

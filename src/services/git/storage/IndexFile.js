@@ -87,8 +87,8 @@ export class IndexFile {
   }
 
   /** Forgets the stats of the file at `path`, or of the files below it. */
-  forgetStats(path) {
-    if (this.stats.delete(path)) {
+  forgetStats(path, {isRecursive}) {
+    if (this.stats.delete(path) || !isRecursive) {
       return;
     }
     for (const knownPath of this.stats.keys()) {

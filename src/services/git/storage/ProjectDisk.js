@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import {walkDirectory} from 'services/files/walkDirectory';
-import {AppError} from 'utils/AppError';
+
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getAncestorPaths, getBaseName, getParentPath} from 'utils/paths';
 
@@ -33,14 +33,31 @@ export class ProjectDisk {
     this.listings.clear();
   }
 
+  /** Lists a directory anew. Symlinks are included, so that none is deleted unseen. */
+  readEntries(path) {
+    const {files} = this;
+    return files.storage.listDirectory(files.resolvePath(path), {
+      includeSymlinks: true,
+    });
+  }
+
+  /** Returns true if `shouldCount(filePath)` holds for a file at any depth below the directory. */
+  async hasFileBelow(path, shouldCount = () => true) {
+    const source = {listDirectory: parentPath => this.readEntries(parentPath)};
+    for await (const entry of walkDirectory(source, path)) {
+      if (!entry.isDirectory && shouldCount(entry.path)) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   /** Returns a Map from name to disk entry, which is empty if `path` is no directory. */
   async listDirectory(path) {
     if (!this.listings.has(path)) {
       const isPresent =
         path === '' || (await this.findEntry(path))?.isDirectory;
-      const entries = isPresent
-        ? await this.files.storage.listDirectory(this.files.resolvePath(path))
-        : [];
+      const entries = isPresent ? await this.readEntries(path) : [];
       this.listings.set(path, new Map(entries.map(item => [item.name, item])));
     }
     return this.listings.get(path);
@@ -85,7 +102,7 @@ export class ProjectDisk {
   /** Returns the text of a small file, or null. An unchanged file is read only once. */
   async readText(path) {
     const entry = await this.findEntry(path);
-    if (!entry || entry.isDirectory) {
+    if (!entry || entry.isDirectory || entry.isSymlink) {
       return null;
     }
     const cached = this.texts.get(path);
@@ -144,15 +161,10 @@ export class ProjectDisk {
 
   /** Removes `path` if it is a directory with no file at any depth. */
   async removeEmptyTree(path) {
-    if (!(await this.getOccupant(path))?.isDirectory) {
-      return;
+    const isDirectory = (await this.getOccupant(path))?.isDirectory;
+    if (isDirectory && !(await this.hasFileBelow(path))) {
+      await this.remove(path);
     }
-    for await (const entry of walkDirectory(this.files, path)) {
-      if (!entry.isDirectory) {
-        return;
-      }
-    }
-    await this.remove(path);
   }
 
   async hasFileAncestor(path) {
@@ -166,10 +178,9 @@ export class ProjectDisk {
 
   async isEmptyDirectory(path) {
     try {
-      return (await this.files.listNames(path)).length === 0;
+      return (await this.readEntries(path)).length === 0;
     } catch (error) {
-      const isAbsent = ['NOT_FOUND', 'NOT_DIRECTORY'].includes(error.code);
-      if (error instanceof AppError && isAbsent) {
+      if (['NOT_FOUND', 'NOT_DIRECTORY'].includes(error.code)) {
         return false;
       }
       throw error;

@@ -63,7 +63,9 @@ class WorkingTreeScan {
       if (entry && workingTree.isOpaque(entry)) {
         continue;
       }
-      if (diskEntry.isDirectory) {
+      if (diskEntry.isSymlink) {
+        this.presentPaths.add(path);
+      } else if (diskEntry.isDirectory) {
         await this.visitDirectory(path, diskEntry.name, rules);
       } else if (!entry) {
         await this.visitUntrackedFile(path, diskEntry.name, rules);

@@ -97,6 +97,35 @@ test.each(PLATFORMS)(
   },
 );
 
+test('a directory that still holds a real symlink survives a checkout', async () => {
+  const project = await attachGit(
+    await createTestProject({'a.txt': 'a', 'bin/': ''}),
+  );
+  fs.symlinkSync('../a.txt', project.getDiskPath('bin/link'));
+  project.runGit('init');
+  project.commitWithGit({});
+  project.commitWithGit({'bin/tool': 'tool'});
+
+  await project.repository.switchBranch('HEAD~', {detach: true});
+
+  expect(fs.readlinkSync(project.getDiskPath('bin/link'))).toBe('../a.txt');
+});
+
+test('replacing a real symlink does not write to its target', async () => {
+  const project = await attachGit(
+    await createTestProject({'a.txt': 'a', link: 'file'}),
+  );
+  project.runGit('init');
+  project.commitWithGit({});
+  project.removeDiskFile('link');
+  fs.symlinkSync('a.txt', project.getDiskPath('link'));
+  project.commitWithGit({});
+
+  await project.repository.switchBranch('HEAD~', {detach: true});
+
+  expect(project.readDiskFiles()).toEqual({'a.txt': 'a', link: 'file'});
+});
+
 test.each([
   [
     'differ only by case',

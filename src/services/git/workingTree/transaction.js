@@ -3,16 +3,16 @@
 // failed or interrupted operation is rolled back, at once or after a restart.
 import {throwIfCancelled} from 'utils/AppError';
 import {getBaseName} from 'utils/paths';
-import {invertChange, isSubmodule} from '../entries';
+import {invertChange, isRegularFile, isSubmodule} from '../entries';
 import {applyIndexChanges} from '../storage/IndexFile';
 import {excludeUnwritablePaths} from './excludeUnwritablePaths';
 import {verifyFileChanges} from './verifyFileChanges';
 
 const isAttributesFile = ({path}) => getBaseName(path) === '.gitattributes';
 
-// A submodule is a directory, so it cannot be replaced by one write.
+// A submodule is a directory, and a write to a symlink could follow it.
 const needsRemoval = ({oldEntry, newEntry}) =>
-  oldEntry && (!newEntry || isSubmodule(oldEntry) || isSubmodule(newEntry));
+  oldEntry && ![oldEntry, newEntry].every(isRegularFile);
 
 /** Returns the changes that write a file; attributes first, since they decide line endings. */
 function listWrites(changes) {

@@ -1,7 +1,6 @@
-import {walkDirectory} from 'services/files/walkDirectory';
 import {AppError} from 'utils/AppError';
 import {getAncestorPaths} from 'utils/paths';
-import {createChange, isSubmodule} from '../entries';
+import {createChange, isSubmodule, SYMLINK_MODE} from '../entries';
 import {assertSafePath} from '../storage/pathSafety';
 import {loadPathKeyFunction} from './excludeUnwritablePaths';
 
@@ -53,7 +52,9 @@ class ChangeVerifier {
     const hasContent = entry =>
       entry && this.workingTree.hasContent(path, occupant, entry);
 
-    if (occupant?.isDirectory) {
+    if ((await this.disk.findEntry(path))?.isSymlink) {
+      this.verifySymlink(change);
+    } else if (occupant?.isDirectory) {
       await this.verifyDirectory(change);
     } else if (!occupant || (!oldEntry && this.isBeingDeleted(path))) {
       if (newEntry) {
@@ -65,6 +66,15 @@ class ChangeVerifier {
       }
     } else if (!(await hasContent(newEntry))) {
       this.blockingPaths.add(path);
+    }
+  }
+
+  /** A real symlink's target cannot be read, so a tracked one is taken to be unchanged. */
+  verifySymlink(change) {
+    if (change.oldEntry?.mode === SYMLINK_MODE) {
+      this.verifiedChanges.push(change);
+    } else {
+      this.blockingPaths.add(change.path);
     }
   }
 
@@ -81,11 +91,14 @@ class ChangeVerifier {
       this.blockingPaths.add(path);
       return;
     }
-    for await (const entry of walkDirectory(this.disk.files, path)) {
-      if (!entry.isDirectory && !this.isBeingDeleted(entry.path)) {
-        this.blockingPaths.add(path);
-        return;
-      }
+    if (
+      await this.disk.hasFileBelow(
+        path,
+        filePath => !this.isBeingDeleted(filePath),
+      )
+    ) {
+      this.blockingPaths.add(path);
+      return;
     }
     this.verifiedChanges.push({
       ...createChange(path, null, newEntry),
