@@ -12,6 +12,8 @@ import problems from './problems';
 import projects from './projects';
 import run from './run';
 import settings from './settings';
+import shell from './shell';
+import terminal from './terminal';
 
 export default {
   assistant,
@@ -28,4 +30,6 @@ export default {
   projects,
   run,
   settings,
+  shell,
+  terminal,
 };

@@ -1,5 +1,6 @@
 import assistantErrors from './assistantErrors';
 import fileErrors from './fileErrors';
+import patternErrors from './patternErrors';
 import runErrors from './runErrors';
 
 /** The user's text for each AppError code. */
@@ -13,5 +14,6 @@ export default {
     'Your data was saved by a newer version. Update Tabstop to open it.',
   ...assistantErrors,
   ...fileErrors,
+  ...patternErrors,
   ...runErrors,
 };

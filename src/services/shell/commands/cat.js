@@ -1,0 +1,27 @@
+const LINE_NUMBER_WIDTH = 6;
+
+// The returned function keeps its count across chunks and files.
+function createLineNumberer() {
+  let lineNumber = 0;
+  let isAtLineStart = true;
+
+  return chunk =>
+    chunk.replace(/[^\n]*\n|[^\n]+/g, line => {
+      const prefix = isAtLineStart
+        ? `${String(++lineNumber).padStart(LINE_NUMBER_WIDTH)}\t`
+        : '';
+      isAtLineStart = line.endsWith('\n');
+      return prefix + line;
+    });
+}
+
+export async function runCat(context) {
+  const numberLines = createLineNumberer();
+  await context.forEachOperand(context.getInputOperands(), async operand => {
+    for await (const chunk of await context.openInput(operand)) {
+      await context.write(
+        context.options.showsLineNumbers ? numberLines(chunk) : chunk,
+      );
+    }
+  });
+}

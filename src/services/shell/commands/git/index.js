@@ -1,0 +1,65 @@
+import {findCommandDefinition} from '../../commandDefinitions';
+import {formatCommandHelp} from '../../formatHelp';
+import {createShellError, isInterruption} from '../../shellErrors';
+import {parseArguments} from '../../syntax/parseArguments';
+import {runBranch, runCheckout, runMerge, runSwitch} from './branches';
+import {runAdd, runCommit, runInit, runRestore} from './changes';
+import {runDiff} from './diff';
+import {runLog} from './log';
+import {runFetch, runPull, runPush, runRemote} from './remotes';
+import {runStash} from './stash';
+import {runStatus} from './status';
+
+// Each is called as `(context, repository)`.
+const SUBCOMMANDS = {
+  add: runAdd,
+  branch: runBranch,
+  checkout: runCheckout,
+  commit: runCommit,
+  diff: runDiff,
+  fetch: runFetch,
+  init: runInit,
+  log: runLog,
+  merge: runMerge,
+  pull: runPull,
+  push: runPush,
+  remote: runRemote,
+  restore: runRestore,
+  stash: runStash,
+  status: runStatus,
+  switch: runSwitch,
+};
+
+export async function runGit(context) {
+  const {shell} = context;
+  const [name, ...args] = context.args;
+  if (name === undefined) {
+    await context.write(formatCommandHelp(context.definition, context));
+    return;
+  }
+  const definition = findCommandDefinition(
+    name,
+    context.definition.subcommands,
+  );
+  if (!definition) {
+    throw createShellError('UNSUPPORTED_SUBCOMMAND', {name});
+  }
+  Object.assign(context, parseArguments(definition, args));
+  if (context.options.showsHelp) {
+    await context.write(formatCommandHelp(definition, context));
+    return;
+  }
+
+  const git = await shell.services.loadGit();
+  try {
+    await SUBCOMMANDS[name](context, git.getRepository(shell.projectId));
+  } catch (error) {
+    if (isInterruption(error)) {
+      throw error;
+    }
+    await context.reportError(error);
+    for (const path of error.details?.paths ?? []) {
+      await context.writeErrorLine(`  ${shell.getRelativePath(path)}`);
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import {Buffer} from 'buffer';
+import {decodeStreamText} from './streamText';
+
+// Decoding and processing one chunk fits in a time slice without a JIT.
+export const CHUNK_BYTES = 64 * 1024;
+
+const MAX_SEQUENCE_BYTES = 4;
+
+// Returns the length of `buffer` without a last UTF-8 sequence that may be cut off.
+function getCompleteLength(buffer) {
+  for (let distance = 1; distance < MAX_SEQUENCE_BYTES; distance++) {
+    if (buffer[buffer.length - distance] >= 0xc0) {
+      return buffer.length - distance;
+    }
+  }
+  return buffer.length;
+}
+
+/** Yields the text of the file at `path`, whose listed size is `size`. No chunk splits a character. */
+export async function* readFileChunks(files, path, size, yieldIfNeeded) {
+  if (size <= CHUNK_BYTES) {
+    yield decodeStreamText(await files.readBytes(path));
+    return;
+  }
+  for (let offset = 0; offset < size;) {
+    await yieldIfNeeded();
+    const buffer = await files.readBytes(path, {offset, length: CHUNK_BYTES});
+    if (buffer.length < CHUNK_BYTES) {
+      yield decodeStreamText(buffer);
+      return;
+    }
+    const length = getCompleteLength(buffer);
+    yield decodeStreamText(Buffer.from(buffer.subarray(0, length)));
+    offset += length;
+  }
+}
