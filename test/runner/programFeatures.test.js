@@ -63,6 +63,15 @@ test('an error prints with its stack, properties and cause', async () => {
   ]);
 });
 
+test('error.stack starts with the message, and still locates the error', async () => {
+  const {output, failure} = await runFiles(
+    "class AppError extends Error { constructor() { super('no'); Error.captureStackTrace(this); } }\nconst error = new AppError();\nconsole.log(error.stack); throw error;",
+  );
+
+  expect(output).toEqual(['Error: no\n    at /a.js:2']);
+  expect(failure.frames).toMatchObject([{path: 'a.js', line: 2}]);
+});
+
 test('console.timeEnd prints the label and a duration', async () => {
   const {output} = await runFiles("console.time('t'); console.timeEnd('t');");
 

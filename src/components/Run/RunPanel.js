@@ -52,10 +52,10 @@ export const RunPanel = () => {
     ...(isDebugging || hasBreakpoints ? ['breakpoints'] : []),
   ];
 
-  // A new run starts with all levels, so that a forgotten filter hides nothing.
+  // The keys reset the chosen view and filter, which could hide a new run's output or failure.
   if (isNarrow) {
     return (
-      <View key={sessionId} style={styles.fill}>
+      <View key={`${sessionId} ${isDebugging}`} style={styles.fill}>
         <RunColumn
           viewIds={['console', ...debugViewIds]}
           defaultId={isDebugging ? 'variables' : 'console'}

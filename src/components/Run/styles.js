@@ -53,7 +53,7 @@ export const useStyles = createStyles(colors => ({
     paddingVertical: 4,
     borderRadius: RADIUS.small,
   },
-  activeViewLabel: {backgroundColor: colors.inputBackground},
+  activeViewLabel: {backgroundColor: colors.border},
   hint: {paddingHorizontal: 16, paddingVertical: 4},
 
   list: {paddingBottom: 8},

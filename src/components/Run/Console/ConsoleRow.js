@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
 import {formatLocation} from '../formatLocation';
@@ -12,6 +12,21 @@ import {getPlainText, LEVEL_APPEARANCES} from './consoleLines';
 
 // In a narrow panel, such text needs the full width and goes under its time and location.
 const MAX_NARROW_INLINE_LENGTH = 22;
+const TABLE_PATTERN = /^ *┌/;
+
+/** Text wraps, except for that of `console.table`, which scrolls. */
+const ConsoleText = ({text, color, isValue}) => {
+  const content = (
+    <AppText selectable variant="code" color={color}>
+      {isValue ? <ValueText text={text} /> : text}
+    </AppText>
+  );
+  return TABLE_PATTERN.test(text) ? (
+    <ScrollView horizontal>{content}</ScrollView>
+  ) : (
+    content
+  );
+};
 
 export const ConsoleRow = memo(({line, isNarrow}) => {
   const {t} = useTranslation();
@@ -22,13 +37,9 @@ export const ConsoleRow = memo(({line, isNarrow}) => {
     isNarrow && (text.length > MAX_NARROW_INLINE_LENGTH || text.includes('\n'));
 
   const content = (
-    <AppText
-      selectable
-      variant="code"
-      color={textColor}
-      style={isStacked ? styles.stackedText : styles.fill}>
-      {line.isValue ? <ValueText text={text} /> : text}
-    </AppText>
+    <View style={isStacked ? styles.stackedText : styles.fill}>
+      <ConsoleText text={text} color={textColor} isValue={line.isValue} />
+    </View>
   );
 
   return (

@@ -4,9 +4,9 @@ import {
   EditorView,
   GutterMarker,
   gutterLineClass,
-  WidgetType,
 } from '@codemirror/view';
 import {mapBreakpoints, mapRunMark} from 'services/runner/mapLineThroughEdit';
+import {createNoteDecoration} from './createNoteDecoration';
 import {getInlineValues} from './getInlineValues';
 
 export const setDebugMarks = StateEffect.define();
@@ -24,24 +24,6 @@ const GUTTER_MARKERS = {
   paused: new ClassMarker('run-paused'),
   error: new ClassMarker('run-error'),
 };
-
-class NoteWidget extends WidgetType {
-  constructor(text) {
-    super();
-    this.text = text;
-  }
-
-  eq(other) {
-    return other.text === this.text;
-  }
-
-  toDOM() {
-    const element = document.createElement('span');
-    element.className = 'run-note';
-    element.textContent = this.text;
-    return element;
-  }
-}
 
 // A file can be shorter than its stored lines after a change on disk.
 const isInDocument = (doc, mark) => mark !== null && mark.line <= doc.lines;
@@ -70,9 +52,7 @@ function createLineDecorations(doc, {runMark}) {
       : getInlineValues(text, runMark.variables);
   return Decoration.set([
     Decoration.line({class: `run-${runMark.kind}`}).range(from),
-    ...(note
-      ? [Decoration.widget({widget: new NoteWidget(note), side: 1}).range(to)]
-      : []),
+    ...(note ? [createNoteDecoration(runMark.kind, note).range(to)] : []),
   ]);
 }
 

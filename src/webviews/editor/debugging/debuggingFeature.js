@@ -41,8 +41,15 @@ function createTheme({colors}) {
       userSelect: 'none',
       WebkitUserSelect: 'none',
     },
-    '.run-paused .run-note': {color: colors.warning},
-    '.run-error .run-note': {color: colors.danger},
+    '.run-note-block': {display: 'block', margin: 0, padding: '0 2ch 2px'},
+    '.run-note-paused': {
+      color: colors.warning,
+      backgroundColor: colors.pausedLineBackground,
+    },
+    '.run-note-error': {
+      color: colors.danger,
+      backgroundColor: colors.diffRemovedBackground,
+    },
   });
 }
 

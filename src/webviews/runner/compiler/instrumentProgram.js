@@ -11,6 +11,7 @@ import {
   findEnclosingFunction,
   getStatementRole,
   isFunction,
+  isStackAccess,
   isTopLevelCall,
 } from './nodes';
 
@@ -69,6 +70,8 @@ class Instrumenter {
     } else if (mayWriteConstant(node, ancestors.at(-2), this.constantNames)) {
       // The branch keeps the code after the write reachable.
       this.wrapNode(node, '__runtime&&(', ')');
+    } else if (isStackAccess(node, ancestors)) {
+      this.wrapNode(node.object, '__runtime.addStackHeading(', ')');
     } else if (node.type === 'ImportExpression') {
       const location = `${JSON.stringify(this.path)},${node.loc.start.line},`;
       this.wrapNode(node.source, location);

@@ -22,6 +22,16 @@ export const isTopLevelCall = (node, parent) =>
   node.expression.type === 'CallExpression' &&
   parent.type === 'Program';
 
+/** Matches `error.stack` and `new Error().stack`, except as the callee of `new`. */
+export const isStackAccess = (node, ancestors) =>
+  node.type === 'MemberExpression' &&
+  !node.computed &&
+  node.property.name === 'stack' &&
+  ['Identifier', 'NewExpression'].includes(node.object.type) &&
+  !ancestors.some(
+    ({type, callee}) => type === 'NewExpression' && callee.start === node.start,
+  );
+
 function isExecutable(node) {
   if (node.type.startsWith('Export')) {
     return Boolean(node.declaration) && !isFunction(node.declaration);

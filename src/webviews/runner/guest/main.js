@@ -7,6 +7,7 @@ import {callHost} from './host';
 import {installLocaleMethods} from './locale';
 import * as modules from './modules';
 import * as rejections from './rejections';
+import {addStackHeading, captureStack} from './stack';
 import * as timers from './timers';
 import {installWebApis} from './webApis';
 
@@ -16,6 +17,9 @@ defineHidden(Function.prototype, {
   toString() {
     return removeInsertions(getFunctionSource.call(this));
   },
+});
+defineHidden(Error, {
+  captureStackTrace: target => defineHidden(target, {stack: captureStack()}),
 });
 defineHidden(globalThis, {
   global: globalThis,
@@ -72,6 +76,7 @@ defineHidden(globalThis, {
     runNextTask,
     // Called by instrumented code.
     recordThrow,
+    addStackHeading,
     import: modules.importModule,
     requireFromFacade: modules.requireFromFacade,
     trackPromise: rejections.trackPromise,

@@ -59,3 +59,19 @@ export function formatFrames(frames) {
     )
     .join('');
 }
+
+/** Gives an error's `stack` the message line that V8 has and QuickJS lacks, and returns `value`. */
+export function addStackHeading(value) {
+  if (value instanceof NativeError) {
+    const stack = Object.getOwnPropertyDescriptor(value, 'stack')?.value;
+    if (typeof stack === 'string' && stack.startsWith('    at ')) {
+      const frames = getErrorFrames(value).map(frame => ({
+        ...frame,
+        path: `/${frame.path}`,
+      }));
+      const heading = NativeError.prototype.toString.call(value);
+      Reflect.set(value, 'stack', heading + formatFrames(frames));
+    }
+  }
+  return value;
+}
