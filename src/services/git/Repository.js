@@ -14,6 +14,9 @@ import * as stash from './operations/stash';
 import {getStatus} from './operations/status';
 import {recoverTransaction} from './workingTree/transaction';
 
+// An unsaved file must not block an operation that uses no file.
+const REFS_ONLY = {skipsSaving: true};
+
 const normalizePaths = paths => paths.map(path => normalizeProjectPath(path));
 
 async function rejectMissingRepository() {
@@ -81,8 +84,10 @@ export class Repository {
   }
 
   /** Saves open documents, runs an operation, and reports a change even if it fails. */
-  async runMutation(operation, options) {
-    await this.getContext().hooks.flushDocuments();
+  async runMutation(operation, {skipsSaving, ...options} = {}) {
+    if (!skipsSaving) {
+      await this.getContext().hooks.flushDocuments();
+    }
     try {
       return await this.runOperation(operation, options);
     } finally {
@@ -161,8 +166,9 @@ export class Repository {
   }
 
   deleteBranch(name, options) {
-    return this.runMutation(context =>
-      branches.deleteBranch(context, name, options),
+    return this.runMutation(
+      context => branches.deleteBranch(context, name, options),
+      REFS_ONLY,
     );
   }
 
@@ -195,7 +201,10 @@ export class Repository {
   }
 
   dropStash(index) {
-    return this.runMutation(context => stash.dropStash(context, index));
+    return this.runMutation(
+      context => stash.dropStash(context, index),
+      REFS_ONLY,
+    );
   }
 
   getGraph(options) {
@@ -215,15 +224,24 @@ export class Repository {
   }
 
   setRemote(url, name) {
-    return this.runMutation(context => remotes.setRemote(context, url, name));
+    return this.runMutation(
+      context => remotes.setRemote(context, url, name),
+      REFS_ONLY,
+    );
   }
 
   removeRemote(name) {
-    return this.runMutation(context => remotes.removeRemote(context, name));
+    return this.runMutation(
+      context => remotes.removeRemote(context, name),
+      REFS_ONLY,
+    );
   }
 
   fetch(options) {
-    return this.runMutation(context => remotes.fetch(context, options));
+    return this.runMutation(
+      context => remotes.fetch(context, options),
+      REFS_ONLY,
+    );
   }
 
   pull(options) {
@@ -231,6 +249,9 @@ export class Repository {
   }
 
   push(options) {
-    return this.runMutation(context => remotes.push(context, options));
+    return this.runMutation(
+      context => remotes.push(context, options),
+      REFS_ONLY,
+    );
   }
 }
