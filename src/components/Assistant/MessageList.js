@@ -4,11 +4,11 @@ import {ScrollView, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
+import {useFollowEnd} from 'hooks/useFollowEnd';
 import {selectMessages} from 'store/assistant/assistantSelectors';
 import {Answer} from './Answer';
 import {Question} from './Question';
 import {useStyles} from './styles';
-import {useFollowEnd} from './useFollowEnd';
 
 const PAGE_MESSAGE_COUNT = 10;
 
