@@ -51,13 +51,23 @@ async function bundleScript(entryPath) {
   return outputFiles[0].text;
 }
 
+// esbuild leaves regular expressions unescaped, and one non-ASCII character makes
+// the WebView decode and scan the whole script as UTF-16.
+function escapeNonAscii(script) {
+  return script.replace(/\\\\|\\?([\u0080-\uFFFF])/g, (match, character) =>
+    character
+      ? `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+      : match,
+  );
+}
+
 /** Returns the self-contained HTML of the page whose entry is src/webviews/<pageName>/main.js. */
 async function buildPageHtml(pageName) {
   const script = await bundleScript(
     path.join(WEBVIEWS_DIRECTORY, pageName, 'main.js'),
   );
   // esbuild escapes "</script"; "<!--" would also change how HTML tokenises the script.
-  const inlineScript = script.replaceAll('<!--', '\\x3C!--');
+  const inlineScript = escapeNonAscii(script).replaceAll('<!--', '\\x3C!--');
   return `<!doctype html>
 <html lang="en">
 <head>
