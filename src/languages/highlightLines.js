@@ -1,3 +1,5 @@
+import {DocInput} from '@codemirror/language';
+import {Text} from '@codemirror/state';
 import {highlightCode} from '@lezer/highlight';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getLanguageByName} from './languages';
@@ -29,7 +31,9 @@ async function loadFenceLanguages(markdown) {
 }
 
 async function parseInSlices(parser, code, yieldIfNeeded) {
-  const parse = parser.startParse(code);
+  // Given a string, a stream mode slices off the whole remainder for each line,
+  // and Hermes copies every slice.
+  const parse = parser.startParse(new DocInput(Text.of(code.split('\n'))));
   let tree = null;
   for (let stepCount = 0; !tree; stepCount++) {
     // One step is about one token, which costs less than an await.

@@ -6,7 +6,7 @@ import {createCssSupport} from './css';
 import {createHtmlSupport} from './html';
 
 // Finding embedded templates walks the whole tree in one step that cannot yield.
-const MAX_EMBEDDING_DOCUMENT_LENGTH = 150_000;
+const MAX_EMBEDDING_DOCUMENT_LENGTH = 100_000;
 
 const javascriptTags = styleTags({
   'VoidType/void': tags.typeName,
