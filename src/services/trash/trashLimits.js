@@ -1,0 +1,9 @@
+import {DAY_MS} from 'services/history/historyLimits';
+
+export const RETENTION_DAYS = 30;
+
+/** Returns the number of started days until a trash item is deleted permanently. */
+export function getRemainingDays({deletedAt}) {
+  const ageMs = Math.max(0, Date.now() - deletedAt);
+  return Math.ceil(RETENTION_DAYS - ageMs / DAY_MS);
+}
