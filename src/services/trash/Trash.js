@@ -6,12 +6,8 @@ import {
 import {createId} from 'utils/createId';
 import {getBaseName, joinPath} from 'utils/paths';
 import {restoreEntry, restoreProject} from './restoreItem';
-import {getRemainingDays} from './trashLimits';
+import {getRemainingDays, isProjectItem} from './trashItems';
 import {TrashRecords} from './TrashRecords';
-
-export const isProjectItem = item => item.path === '';
-
-export const getItemName = item => getBaseName(item.path) || item.projectName;
 
 /**
  * Recently deleted: files, directories and projects, moved outside the
@@ -85,7 +81,9 @@ export class Trash extends EventEmitter {
   async deleteItems(items) {
     try {
       for (const item of items) {
-        const hasContents = await this.storage.exists(this.getContentPath(item));
+        const hasContents = await this.storage.exists(
+          this.getContentPath(item),
+        );
         await this.storage.remove(this.getContentPath(item));
         // A row without contents is a deletion that failed: the project still exists.
         if (hasContents && isProjectItem(item)) {

@@ -5,6 +5,7 @@ import {
 } from 'services/files/fileNames';
 import {AppError} from 'utils/AppError';
 import {getAncestorPaths, getBaseName, joinPath} from 'utils/paths';
+import {isProjectItem} from './trashItems';
 
 // Leaves room for the suffix within the limit of a project name.
 const MAX_PROJECT_STEM_LENGTH = 48;
@@ -32,7 +33,10 @@ function getRestoredProjectName(name, projectNames) {
 
 async function assertStored({trash, storage}, item) {
   if (!(await storage.exists(trash.getContentPath(item)))) {
-    throw new AppError('TRASH_ITEM_MISSING', `item has no contents: ${item.id}`);
+    throw new AppError(
+      'TRASH_ITEM_MISSING',
+      `item has no contents: ${item.id}`,
+    );
   }
 }
 
@@ -58,7 +62,7 @@ async function getTargetProject({projects, trash}, {projectId, projectName}) {
     return project;
   }
   const items = await trash.listItems();
-  if (items.some(item => item.projectId === projectId && item.path === '')) {
+  if (items.some(item => item.projectId === projectId && isProjectItem(item))) {
     throw new AppError(
       'TRASH_PROJECT_DELETED',
       `projectId is in the trash: ${projectId}`,
@@ -67,7 +71,12 @@ async function getTargetProject({projects, trash}, {projectId, projectName}) {
   }
   return (
     existingProjects.find(({name}) => name === projectName) ??
-    projects.createProject(getRestoredProjectName(projectName, existingProjects.map(({name}) => name)))
+    projects.createProject(
+      getRestoredProjectName(
+        projectName,
+        existingProjects.map(({name}) => name),
+      ),
+    )
   );
 }
 
@@ -100,7 +109,10 @@ export async function restoreEntry(services, item) {
   );
   const path = joinPath(parentPath, name);
   await files.applyChange({type: 'written', path}, () =>
-    files.storage.move(services.trash.getContentPath(item), files.resolvePath(path)),
+    files.storage.move(
+      services.trash.getContentPath(item),
+      files.resolvePath(path),
+    ),
   );
   return name;
 }
