@@ -9,6 +9,8 @@ import {EditorService} from './editor/EditorService';
 import {getAppDirectories} from './files/appDirectories';
 import {DeviceStorage} from './files/DeviceStorage';
 import {GitSettings} from './git/GitSettings';
+import {FileHistory} from './history/FileHistory';
+import {preserveDiscardedFiles} from './history/preserveDiscardedFiles';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {PromptService} from './prompts/PromptService';
@@ -16,6 +18,7 @@ import {createRunServices} from './runner/createRunServices';
 import {SecretStore} from './secrets/SecretStore';
 import {CommandHistory} from './shell/CommandHistory';
 import {SystemFiles} from './systemFiles/SystemFiles';
+import {Trash} from './trash/Trash';
 import {DirectoryWatcher} from './watching/DirectoryWatcher';
 
 async function prepareStorage({fileSystem, platform}, directories) {
@@ -65,7 +68,6 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     network: new NetworkMonitor(nativeModules.netInfo),
     preferences: new Preferences(database),
     commandHistory: new CommandHistory(database),
-    projects: new ProjectService({database, locations, events}),
 
     /** Resolves with the hexadecimal SHA-1 of `bytes`, as `storage.hashFile` does for a file. */
     hashBytes: async ({buffer, byteOffset, byteLength}) => {
@@ -81,7 +83,11 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
 
     loadGit: createLazyLoader(async () => {
       const {GitService} = await import('./git/GitService');
-      return new GitService(services);
+      const git = new GitService(services);
+      git.addDiscardListener(discard =>
+        preserveDiscardedFiles(services, discard),
+      );
+      return git;
     }),
 
     loadAiClient: createLazyLoader(async () => {
@@ -95,6 +101,9 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     }),
   };
 
+  services.history = new FileHistory(services);
+  services.trash = new Trash(services);
+  services.projects = new ProjectService({...services, locations});
   services.documents = new DocumentService(services);
   services.watcher = new DirectoryWatcher(services);
   services.gitSettings = new GitSettings(services);

@@ -33,5 +33,5 @@ export async function keepConflictCopy(files, conflictPath) {
     return;
   }
   await files.writeBytes(originalPath, await files.readBytes(conflictPath));
-  await files.remove(conflictPath);
+  await files.remove(conflictPath, {isPermanent: true});
 }

@@ -20,9 +20,10 @@ const getStamp = entry => `${entry.size}:${entry.modifiedAt}`;
  * unasked. Callers hold the document's mutex.
  */
 export class DiskSynchronizer {
-  constructor({projects, editor, hashBytes}) {
+  constructor({projects, editor, history, hashBytes}) {
     this.projects = projects;
     this.editor = editor;
+    this.history = history;
     this.hashBytes = hashBytes;
   }
 
@@ -125,6 +126,12 @@ export class DiskSynchronizer {
     const changes = isEdit
       ? await computeTextChanges(text, diskVersion.content.text)
       : null;
+    if (textDocument.isDirty || diskVersion.hash !== textDocument.diskHash) {
+      await this.history.saveDocument(
+        textDocument,
+        textDocument.isDirty ? 'unsaved' : 'diskChange',
+      );
+    }
     await this.editor.syncPage();
     if (textDocument.path !== path || (keepsEdits && textDocument.isDirty)) {
       return false;

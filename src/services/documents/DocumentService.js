@@ -24,12 +24,21 @@ export class DocumentService extends EventEmitter {
   statusesByDocument = new WeakMap();
   loadMutex = new Mutex();
 
-  constructor({database, projects, editor, events, prompts, hashBytes}) {
+  constructor({
+    database,
+    projects,
+    editor,
+    events,
+    prompts,
+    history,
+    hashBytes,
+  }) {
     super();
     this.editor = editor;
     this.prompts = prompts;
+    this.history = history;
     this.records = new EditorStateRecords(database);
-    this.disk = new DiskSynchronizer({projects, editor, hashBytes});
+    this.disk = new DiskSynchronizer({projects, editor, history, hashBytes});
 
     editor.on('edited', ({textDocument}) => this.handleEdit(textDocument));
     editor.on('selectionChanged', textDocument =>
@@ -87,10 +96,16 @@ export class DocumentService extends EventEmitter {
     });
   }
 
-  /** Forgets a document. Its unsaved text stays as a draft, unless `discardsEdits` is set. */
+  /** Forgets a document. Its unsaved text stays as a draft, or with `discardsEdits` in file history. */
   async closeDocument(textDocument, {discardsEdits = false} = {}) {
     this.timersByDocument.get(textDocument)?.cancelAll();
     await textDocument.mutex.runExclusive(async () => {
+      if (
+        discardsEdits &&
+        (textDocument.isDirty || textDocument.diskState === 'deleted')
+      ) {
+        await this.history.saveDocument(textDocument, 'unsaved');
+      }
       await (discardsEdits
         ? this.records.clearDraft(textDocument)
         : this.records.saveDraft(textDocument));

@@ -27,6 +27,15 @@ export class EditorStateRecords {
     );
   }
 
+  /** Resolves with a Map from path to the encoding that the file was last opened with. */
+  async listEncodings(projectId) {
+    const rows = await this.database.getAll(
+      'SELECT path, encoding FROM editorStates WHERE projectId = ? AND encoding NOT NULL',
+      [projectId],
+    );
+    return new Map(rows.map(({path, encoding}) => [path, encoding]));
+  }
+
   /** Writes the given columns of one row. */
   async saveColumns({projectId, path}, valuesByColumn) {
     const columns = Object.keys(valuesByColumn);

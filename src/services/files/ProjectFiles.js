@@ -18,12 +18,17 @@ import {
  * The files of one project, addressed by project path. Changes run one at a
  * time, and each is reported to `onChange` as `{type, path, previousPath?}`,
  * where `type` is "written", "moved" or "deleted".
+ *
+ * `recovery` keeps what a change would destroy: `saveVersion(path, reason)` adds
+ * to file history, and `moveToTrash(path)` to Recently deleted. A directory that
+ * is not yet a project has none.
  */
 export class ProjectFiles {
-  constructor({storage, rootDirectory, onChange}) {
+  constructor({storage, rootDirectory, onChange, recovery = null}) {
     this.storage = storage;
     this.rootDirectory = rootDirectory;
     this.onChange = onChange;
+    this.recovery = recovery;
     this.mutex = new Mutex();
   }
 
@@ -68,9 +73,16 @@ export class ProjectFiles {
   /**
    * Creates or replaces a file atomically. With `expectedHash`, the file must
    * exist with that SHA-1, or this throws NOT_FOUND or CHANGED_ON_DISK.
+   * File history keeps the replaced contents under `reason`.
    */
-  writeBytes(path, bytes, {expectedHash} = {}) {
+  writeBytes(
+    path,
+    bytes,
+    {expectedHash, reason = expectedHash ? 'edit' : 'overwrite'} = {},
+  ) {
     return this.applyChange({type: 'written', path}, async () => {
+      // This comes first, so that the write directly follows the hash check.
+      await this.recovery?.saveVersion(normalizeProjectPath(path), reason);
       if (expectedHash && (await this.hashFile(path)) !== expectedHash) {
         throw new AppError(
           'CHANGED_ON_DISK',
@@ -152,13 +164,15 @@ export class ProjectFiles {
     return copyPath;
   }
 
-  /** Deletes a file, or a directory with its contents, at the user's request. */
-  remove(path) {
+  /** Moves a file or directory to Recently deleted, or with `isPermanent` deletes it. */
+  remove(path, {isPermanent = false} = {}) {
     return this.applyChange({type: 'deleted', path}, async () => {
       if (normalizeProjectPath(path) === '') {
         throw new AppError('PROJECT_ROOT', 'path is the project root');
       }
-      await this.storage.remove(this.resolvePath(path));
+      await (this.recovery && !isPermanent
+        ? this.recovery.moveToTrash(normalizeProjectPath(path))
+        : this.storage.remove(this.resolvePath(path)));
     });
   }
 

@@ -21,7 +21,7 @@ export class GitService {
     });
   }
 
-  /** `listener({projectId, paths})` is awaited before uncommitted content is discarded. */
+  /** `listener({projectId, paths, isDeletion})` is awaited before uncommitted content is discarded. */
   addDiscardListener(listener) {
     this.discardListeners.push(listener);
   }
@@ -51,9 +51,9 @@ export class GitService {
     const {services} = this;
     const hooks = {
       flushDocuments: () => services.documents.flushDocuments(),
-      notifyDiscard: async paths => {
+      notifyDiscard: async (paths, {isDeletion = false} = {}) => {
         for (const listener of paths.length > 0 ? this.discardListeners : []) {
-          await listener({projectId, paths});
+          await listener({projectId, paths, isDeletion});
         }
       },
     };

@@ -159,7 +159,14 @@ export class FileHistory {
       await content.writeTo(contentPath, hash);
       this.unprunedByteCount += size;
     }
-    await this.records.insertVersion({projectId, path, hash, size, encoding, reason});
+    await this.records.insertVersion({
+      projectId,
+      path,
+      hash,
+      size,
+      encoding,
+      reason,
+    });
     if (this.unprunedByteCount > PRUNE_INTERVAL_BYTES) {
       await this.deleteExcessVersions();
     }

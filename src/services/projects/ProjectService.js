@@ -19,10 +19,12 @@ import {ProjectRecords} from './ProjectRecords';
  * cannot be listed, its projects have `isUnavailable`.
  */
 export class ProjectService {
-  constructor({database, locations, events}) {
+  constructor({database, locations, events, history, trash}) {
     this.records = new ProjectRecords(database);
     this.locations = locations;
     this.events = events;
+    this.history = history;
+    this.trash = trash;
     this.filesByProjectId = new Map();
     this.mutex = new Mutex();
   }
@@ -50,21 +52,33 @@ export class ProjectService {
    * Creates a project. `populate(files)` fills it outside the workspace,
    * so a failure or cancellation leaves no partial project.
    */
-  async createProject(name, populate) {
-    const projectName = name.normalize('NFC');
-    assertNameAvailable(projectName, await this.listProjects());
-    await this.records.deleteStaleRecord(projectName, 'local');
-
-    const {directory, storage} = this.locations.local;
-    await publishDirectory(
-      storage,
-      joinPath(directory, projectName),
-      async rootDirectory => {
+  createProject(name, populate) {
+    const {storage} = this.locations.local;
+    return this.addProject(name, (rootPath, projectName) =>
+      publishDirectory(storage, rootPath, async rootDirectory => {
         await populate?.(
           new ProjectFiles({storage, rootDirectory, onChange: () => {}}),
         );
         assertNameAvailable(projectName, await this.listProjects());
-      },
+      }),
+    );
+  }
+
+  /** Moves the directory at `sourcePath` into the workspace as a project. A failed move leaves it there. */
+  adoptDirectory(name, sourcePath) {
+    return this.addProject(name, rootPath =>
+      this.locations.local.storage.move(sourcePath, rootPath),
+    );
+  }
+
+  async addProject(name, createRootDirectory) {
+    const projectName = name.normalize('NFC');
+    assertNameAvailable(projectName, await this.listProjects());
+    await this.records.deleteStaleRecord(projectName, 'local');
+
+    await createRootDirectory(
+      joinPath(this.locations.local.directory, projectName),
+      projectName,
     );
     const projects = await this.listProjects();
     const project = projects.find(entry => entry.name === projectName);
@@ -95,10 +109,10 @@ export class ProjectService {
     });
   }
 
+  /** Moves the project to Recently deleted. */
   deleteProject(projectId) {
     return this.mutex.runExclusive(async () => {
-      const {storage, rootDirectory} = this.getFiles(projectId);
-      await storage.remove(rootDirectory);
+      await this.trash.addEntry(projectId, '');
       await this.records.deleteRecord(projectId);
       this.filesByProjectId.delete(projectId);
     });
@@ -179,9 +193,14 @@ export class ProjectService {
     } else {
       const onChange = change =>
         this.events.emit('filesChanged', {projectId: record.id, ...change});
+      const recovery = {
+        saveVersion: (path, reason) =>
+          this.history.saveFile(record.id, path, reason),
+        moveToTrash: path => this.trash.addEntry(record.id, path),
+      };
       this.filesByProjectId.set(
         record.id,
-        new ProjectFiles({...location, onChange}),
+        new ProjectFiles({...location, onChange, recovery}),
       );
     }
     return {...record, rootPath};

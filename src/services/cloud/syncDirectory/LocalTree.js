@@ -3,6 +3,7 @@ import {AppError} from 'utils/AppError';
 import {createId} from 'utils/createId';
 import {getBaseName, getParentPath, joinPath} from 'utils/paths';
 import {getConflictName} from '../conflictNames';
+import {isInGitDirectory} from '../gitPaths';
 import {DIRECTORY_HASH} from './planSync';
 
 // A file this recent can change again without changing its size or time.
@@ -57,14 +58,12 @@ export class LocalTree {
 
   // A deletion is reported as a write, so that an open tab keeps its unsaved text.
   deleteEntry(path) {
-    return this.changeEntry(path, null, absolutePath =>
-      this.files.storage.remove(absolutePath),
-    );
+    return this.changeEntry(path, null, () => this.discardEntry(path));
   }
 
   putDirectory(path) {
     return this.changeEntry(path, DIRECTORY_HASH, async absolutePath => {
-      await this.files.storage.remove(absolutePath);
+      await this.discardEntry(path);
       await this.files.storage.createDirectory(absolutePath);
     });
   }
@@ -75,6 +74,7 @@ export class LocalTree {
       if (this.entries.get(path)?.hash === DIRECTORY_HASH) {
         await storage.remove(absolutePath);
       }
+      await this.files.recovery?.saveVersion(path, 'sync');
       // Android's moveFile replaces a file atomically.
       await storage.fileSystem
         .moveFile(downloadPath, absolutePath)
@@ -87,6 +87,15 @@ export class LocalTree {
   async renameAsConflict(path, siblingNames) {
     const name = getConflictName(getBaseName(path), siblingNames);
     await this.files.move(path, joinPath(getParentPath(path), name));
+  }
+
+  /** A file goes to Recently deleted. A directory is empty by now, and git manages its own files. */
+  discardEntry(path) {
+    const {recovery, storage} = this.files;
+    const isDirectory = this.entries.get(path)?.hash === DIRECTORY_HASH;
+    return recovery && !isDirectory && !isInGitDirectory(path)
+      ? recovery.moveToTrash(path)
+      : storage.remove(this.files.resolvePath(path));
   }
 
   changeEntry(path, newHash, applyChange) {

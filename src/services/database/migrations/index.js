@@ -3,6 +3,7 @@ import createAssistant from './002-assistant';
 import createTerminal from './003-terminal';
 import createMirror from './004-mirror';
 import createRun from './005-run';
+import createRecovery from './006-recovery';
 
 /**
  * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   createTerminal,
   createMirror,
   createRun,
+  createRecovery,
 ];

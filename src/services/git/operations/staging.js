@@ -200,7 +200,9 @@ export async function discardPaths(
 
   const untrackedFiles = changes.filter(change => !isTrackedChange(change));
   if (includeUntracked && untrackedFiles.length > 0) {
-    await context.hooks.notifyDiscard(getPaths(untrackedFiles));
+    await context.hooks.notifyDiscard(getPaths(untrackedFiles), {
+      isDeletion: true,
+    });
     await context.changeFiles(() =>
       context.workingTree.removeFiles(untrackedFiles),
     );
