@@ -8,14 +8,16 @@ async function resolveName(context, name) {
   if (['HEAD', '@'].includes(name)) {
     return (await refs.readHead()).oid;
   }
-  const stashMatch = /^stash(?:@\{(\d+)\})?$/.exec(name);
-  const stash = stashMatch && (await readStashLog(context))[stashMatch[1] ?? 0];
+  const stashMatch = /^stash@\{(\d+)\}$/.exec(name);
+  const stash = stashMatch && (await readStashLog(context))[stashMatch[1]];
   if (stash) {
     return stash.oid;
   }
   const refNames = name.startsWith('refs/')
     ? [name]
-    : [BRANCH_PREFIX, TAG_PREFIX, REMOTE_PREFIX].map(prefix => prefix + name);
+    : [BRANCH_PREFIX, TAG_PREFIX, REMOTE_PREFIX, 'refs/'].map(
+        prefix => prefix + name,
+      );
   for (const refName of refNames) {
     const oid = await refs.readRef(refName);
     if (oid) {

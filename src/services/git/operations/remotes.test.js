@@ -123,18 +123,24 @@ test('fetch updates the counts, adds tags and prunes deleted branches', async ()
   );
 });
 
-test('switching to a remote branch creates its tracking branch', async () => {
-  const {server, repository} = await startClonedServer();
-  runGit(server.directory, 'branch', 'fix/one.two');
-  await repository.fetch();
+test.each(['fix/one.two', 'a"]b=c;#d'])(
+  'switching to the remote branch %s creates its tracking branch',
+  async branch => {
+    const {server, project, repository} = await startClonedServer();
+    runGit(server.directory, 'branch', branch);
+    await repository.fetch();
 
-  await repository.switchBranch('origin/fix/one.two');
+    await repository.switchBranch(`origin/${branch}`);
 
-  expect(await repository.getStatus()).toMatchObject({
-    branch: 'fix/one.two',
-    upstream: 'origin/fix/one.two',
-  });
-});
+    expect(await repository.getStatus()).toMatchObject({
+      branch,
+      upstream: `origin/${branch}`,
+    });
+    expect(project.runGit('rev-parse', '--abbrev-ref', '@{upstream}')).toBe(
+      `origin/${branch}`,
+    );
+  },
+);
 
 test('a connection that closes during a fetch moves no ref', async () => {
   const {server, project, repository} = await startClonedServer();

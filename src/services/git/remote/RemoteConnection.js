@@ -12,6 +12,9 @@ const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 // Azure DevOps answers 203 with a sign-in page.
 const UNAUTHORIZED_STATUSES = [401, 203];
 
+// Hosts recognise a git client by this prefix, as when a URL lacks ".git".
+const USER_AGENT = 'git/2.0 (Tabstop)';
+
 // GitHub and GitLab accept a token under any user name.
 const DEFAULT_USERNAME = 'git';
 
@@ -100,6 +103,7 @@ export class RemoteConnection {
       data,
       headers: {
         ...headers,
+        'User-Agent': USER_AGENT,
         ...(this.authorization && {Authorization: this.authorization}),
       },
       signal: this.signal,

@@ -37,8 +37,10 @@ export class Config {
   /** A null `upstream` deletes it. */
   async setUpstream(branch, upstream) {
     const mergeRef = upstream ? BRANCH_PREFIX + upstream.branch : undefined;
-    await this.setValue(`branch.${branch}.remote`, upstream?.remote);
-    await this.setValue(`branch.${branch}.merge`, mergeRef);
+    // The library unescapes a section's name when it reads, but does not escape it when it writes.
+    const section = `branch.${upstream ? branch.replace(/"/g, '\\"') : branch}`;
+    await this.setValue(`${section}.remote`, upstream?.remote);
+    await this.setValue(`${section}.merge`, mergeRef);
   }
 }
 
