@@ -12,13 +12,13 @@ async function replaceDestination(files, source, destinationPath) {
   if (!source.isDirectory) {
     // The destination changes atomically, and its tab stays open.
     await copyOverFile(files, source, destinationPath);
-    await files.remove(source.path);
+    await files.remove(source.path, {isPermanent: true});
     return;
   }
   if ((await files.listNames(destinationPath)).length > 0) {
     throw createShellError('DESTINATION_NOT_EMPTY');
   }
-  await files.remove(destinationPath);
+  await files.remove(destinationPath, {isPermanent: true});
   await files.move(source.path, destinationPath);
 }
 
