@@ -12,6 +12,15 @@ i18n.init({
   interpolation: {escapeValue: false},
 });
 
+const MAX_LISTED_PATH_COUNT = 5;
+
+// "{{paths, pathList}}" names the first few of an array.
+i18n.services.formatter.add('pathList', paths => {
+  const names = paths.slice(0, MAX_LISTED_PATH_COUNT).join(', ');
+  const count = paths.length - MAX_LISTED_PATH_COUNT;
+  return count > 0 ? `${names} ${i18n.t('common.andMore', {count})}` : names;
+});
+
 /** Returns the user's text for an AppError or its `{code, details}` form. */
 export function getErrorMessage({code, details}) {
   return i18n.t([`errors.${code}`, 'errors.UNEXPECTED'], {

@@ -1,5 +1,6 @@
 import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {FileTree} from 'components/FileTree/FileTree';
+import {ChangeCountBadge} from 'components/Git/Indicators/ChangeCountBadge';
 import {ProjectsScreen} from 'components/Projects/ProjectsScreen';
 import {SettingsScreen} from 'components/Settings/SettingsScreen';
 import {ROUTES} from './routes';
@@ -27,6 +28,17 @@ export const DESTINATIONS = [
     needsProject: true,
     pane: 'side',
     Component: FileTree,
+  },
+  {
+    route: ROUTES.git,
+    icon: 'source-branch',
+    group: 'project',
+    needsProject: true,
+    Badge: ChangeCountBadge,
+    Component: createLazyComponent(
+      () => import('components/Git/GitScreen'),
+      'GitScreen',
+    ),
   },
   {
     route: ROUTES.assistant,

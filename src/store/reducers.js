@@ -1,4 +1,5 @@
 import assistant from './assistant/assistantSlice';
+import git from './git/gitSlice';
 import layout from './layout/layoutSlice';
 import lifecycle from './lifecycle/lifecycleSlice';
 import problems from './problems/problemsSlice';
@@ -10,6 +11,7 @@ import tree from './tree/treeSlice';
 
 export const REDUCERS = {
   assistant,
+  git,
   layout,
   lifecycle,
   problems,

@@ -1,6 +1,7 @@
 import {all, fork} from 'redux-saga/effects';
 import {assistantSaga} from './assistant/assistantSaga';
 import {commandsSaga} from './commands/commandsSaga';
+import {gitSaga} from './git/gitSaga';
 import {layoutSaga} from './layout/layoutSaga';
 import {problemsSaga} from './problems/problemsSaga';
 import {projectsSaga} from './projects/projectsSaga';
@@ -12,6 +13,7 @@ import {treeSaga} from './tree/treeSaga';
 const SAGAS = [
   assistantSaga,
   commandsSaga,
+  gitSaga,
   layoutSaga,
   problemsSaga,
   projectsSaga,

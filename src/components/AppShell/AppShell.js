@@ -3,6 +3,7 @@ import {AppState, StatusBar, useColorScheme} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {PromptHost} from 'common/Prompt/PromptHost';
 import {ToastHost} from 'common/Toast/ToastHost';
+import {GitFormHost} from 'components/Git/Forms/GitFormHost';
 import {RunnerHost} from 'components/Run/RunnerHost';
 import {useServices} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
@@ -51,6 +52,7 @@ export const AppShell = () => {
           <RootNavigator />
         </ErrorBoundary>
         <RunnerHost />
+        <GitFormHost />
         <PromptHost />
         <ToastHost />
       </ThemeContext>

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {ConflictBanner} from 'components/Git/Indicators/ConflictBanner';
 import {FileLanguageDialog} from 'components/LanguagePicker/FileLanguageDialog';
 import {ProblemBar} from 'components/Problems/ProblemBar';
 import {useKeyboard} from 'hooks/useKeyboard';
@@ -27,6 +28,7 @@ export const EditorColumn = () => {
       {!(isShort && isTypingCode) && <ContextBar />}
       {!(isShort && keyboard.isOnScreen) && <TabBar />}
       <DocumentBanner />
+      <ConflictBanner />
       <FindBar />
       <EditorSurface />
       <ProblemBar />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {BranchStatusItem} from 'components/Git/Indicators/BranchStatusItem';
 import {LanguageStatusItem} from 'components/LanguagePicker/LanguageStatusItem';
 import {ProblemsStatusItem} from 'components/Problems/ProblemsStatusItem';
 import {useLayout} from 'hooks/useLayout';
@@ -67,6 +68,7 @@ export const StatusBar = () => {
 
   return (
     <View style={styles.statusBar}>
+      <BranchStatusItem />
       <ProblemsStatusItem />
       <View style={styles.fill} />
       {hasText && <FileItems />}

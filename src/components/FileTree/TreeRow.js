@@ -6,6 +6,7 @@ import {AppText} from 'common/AppText/AppText';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {TreeStatus} from 'components/Git/Indicators/TreeStatus';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
 import {fileOpenRequested} from 'store/tabs/tabsSlice';
 import {directoryToggled} from 'store/tree/treeSlice';
@@ -65,6 +66,7 @@ export const TreeRow = memo(({row, onOpenMenu}) => {
         style={styles.name}>
         {name}
       </AppText>
+      <TreeStatus path={path} isDirectory={isDirectory} />
     </Touchable>
   );
 });

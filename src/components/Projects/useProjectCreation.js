@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {useServices} from 'hooks/useServices';
+import {cloneRequested} from 'store/git/gitSlice';
 import {projectImportRequested} from 'store/projects/projectsSlice';
 import {NewProjectDialog} from './NewProjectDialog';
 import {ProjectNameDialog} from './ProjectNameDialog';
@@ -63,6 +64,11 @@ export function useProjectCreation() {
         label: t('projects.importFromFolder'),
         icon: 'folder-download-outline',
         onPress: pickDirectory,
+      },
+      {
+        label: t('git.clone.action'),
+        icon: 'source-branch',
+        onPress: () => dispatch(cloneRequested()),
       },
     ],
     dialogs,

@@ -28,4 +28,14 @@ export const SETTINGS_SECTIONS = [
       'AiProvidersPage',
     ),
   },
+  {
+    id: 'git',
+    titleKey: 'git.title',
+    icon: 'source-branch',
+    color: 'success',
+    Component: createLazyComponent(
+      () => import('./Git/GitSettingsPage'),
+      'GitSettingsPage',
+    ),
+  },
 ];

@@ -1,4 +1,5 @@
 export default {
+  andMore: 'and {{count}} more',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',

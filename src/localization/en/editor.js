@@ -79,6 +79,9 @@ export default {
 
   /** CodeMirror's own phrases, by their English text. */
   phrases: {
+    'Accept both': 'Accept both',
+    'Accept current': 'Accept current',
+    'Accept incoming': 'Accept incoming',
     Code: 'Code',
     Completions: 'Completions',
     'Fold line': 'Fold line',

@@ -5,6 +5,7 @@ import diff from './diff';
 import editor from './editor';
 import errors from './errors';
 import files from './files';
+import git from './git';
 import languages from './languages';
 import markdown from './markdown';
 import navigation from './navigation';
@@ -23,6 +24,7 @@ export default {
   editor,
   errors,
   files,
+  git,
   languages,
   markdown,
   navigation,

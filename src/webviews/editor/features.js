@@ -6,6 +6,7 @@ import {completionFeature} from './editing/completion';
 import {editingFeature} from './editing/editingFeature';
 import {touchFeature} from './editing/touchFeature';
 import {findFeature} from './find/findFeature';
+import {gitFeature} from './git/gitFeature';
 
 /**
  * The parts of the editor. Their order is the order of gutters and of keymap
@@ -25,4 +26,5 @@ export const FEATURES = [
   findFeature,
   diagnosticsFeature,
   debuggingFeature,
+  gitFeature,
 ];

@@ -30,6 +30,8 @@ export const TO_PAGE = {
   setFindQuery: 'setFindQuery',
   /** `{replacement, replacesAll}` */
   replaceMatches: 'replaceMatches',
+  /** `{documentId, baseText, isConflicted}`; `baseText` is the staged text, or null. */
+  setGitState: 'setGitState',
 };
 
 /** From the page to the app. */

@@ -1,5 +1,6 @@
 import assistantErrors from './assistantErrors';
 import fileErrors from './fileErrors';
+import gitErrors from './gitErrors';
 import patternErrors from './patternErrors';
 import runErrors from './runErrors';
 
@@ -14,6 +15,7 @@ export default {
     'Your data was saved by a newer version. Update Tabstop to open it.',
   ...assistantErrors,
   ...fileErrors,
+  ...gitErrors,
   ...patternErrors,
   ...runErrors,
 };

@@ -1,0 +1,69 @@
+import {getBaseName} from 'utils/paths';
+import {draftChanged} from '../gitSlice';
+import {offerStashResolution} from './mergeFlow';
+import {askQuestion, confirmDestruction, showResult} from './questions';
+import {runWithRecovery} from './runWithRecovery';
+
+export const initRepository = ({repository}) => repository.initRepository();
+
+export const rebuildIndex = ({repository}) => repository.rebuildIndex();
+
+export const stagePaths = ({repository}, {paths}) =>
+  repository.stagePaths(paths);
+
+export const unstagePaths = ({repository}, {paths}) =>
+  repository.unstagePaths(paths);
+
+/** Discards exactly the listed `changes`, so a file that changes during the question is kept. */
+export async function discardChanges(context, {changes}) {
+  const paths = changes.map(({path}) => path);
+  const untrackedCount = changes.filter(
+    ({status}) => status === 'untracked',
+  ).length;
+  if (changes.length === 1) {
+    const key = untrackedCount > 0 ? 'deleteUntracked' : 'discardFile';
+    await confirmDestruction(context, key, {name: getBaseName(paths[0])});
+  } else {
+    const key = untrackedCount > 0 ? 'discardAndDeleteFiles' : 'discardFiles';
+    await confirmDestruction(context, key, {paths, fileCount: paths.length});
+  }
+  await context.repository.discardPaths(paths);
+  showResult(context, 'discarded');
+}
+
+/** `kind` is "commit", "amend" or "merge". */
+export async function commit(context, {kind, message}) {
+  const {repository, dispatch} = context;
+  const offerStaging = async () => {
+    const {unstaged} = await repository.getStatus();
+    const paths = unstaged.map(({path}) => path);
+    await askQuestion(context, 'stageAll', {paths});
+    await repository.stagePaths(paths);
+  };
+  const {subject, stash} = await runWithRecovery(
+    context,
+    () => repository.commit({message, amend: kind === 'amend'}),
+    context.status.unstaged.length > 0
+      ? {GIT_NOTHING_TO_COMMIT: offerStaging}
+      : {},
+  );
+  dispatch(draftChanged({kind, message: kind === 'commit' ? '' : null}));
+  showResult(context, kind === 'amend' ? 'amended' : 'committed', {subject});
+  await offerStashResolution(context, stash);
+}
+
+/** The undone commit's message returns to the field, above any draft. */
+export async function undoCommit(context) {
+  const {repository, status, drafts, dispatch} = context;
+  await askQuestion(context, 'undoCommit', {
+    subject: status.headMessage.split('\n')[0],
+  });
+  const {message} = await repository.undoCommit();
+  dispatch(
+    draftChanged({
+      kind: 'commit',
+      message: `${message.trim()}\n\n${drafts.commit}`.trim(),
+    }),
+  );
+  showResult(context, 'commitUndone');
+}

@@ -1,0 +1,41 @@
+import {tabSelected} from '../gitSlice';
+import {askQuestion, showResult} from './questions';
+
+/** Returns the recovery for GIT_UNCOMMITTED_CHANGES that asks the question `key`. */
+export const createStashRecovery =
+  key =>
+  async (context, {paths}) => {
+    await askQuestion(context, key, {paths});
+    return {autoStash: true};
+  };
+
+export function showConflicts(context, conflictPaths) {
+  context.dispatch(tabSelected('changes'));
+  showResult(context, 'conflicts', {count: conflictPaths.length});
+}
+
+/** Offers to resolve the changes that were stashed for a merge, if they no longer apply. */
+export async function offerStashResolution(context, stash) {
+  if (stash?.state === 'conflict') {
+    await askQuestion(context, 'restoreConflict', {paths: stash.paths});
+    const {conflictPaths} = await context.repository.popStash(0, {
+      allowConflicts: true,
+    });
+    showConflicts(context, conflictPaths);
+  }
+}
+
+/** Reports a MergeResult. `resultKey` is the toast for one that brought commits. */
+export async function reportMerge(
+  context,
+  {outcome, conflictPaths, stash},
+  resultKey,
+  values,
+) {
+  if (outcome === 'conflicts') {
+    showConflicts(context, conflictPaths);
+    return;
+  }
+  showResult(context, outcome === 'upToDate' ? 'upToDate' : resultKey, values);
+  await offerStashResolution(context, stash);
+}
