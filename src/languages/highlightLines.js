@@ -4,6 +4,7 @@ import {highlightCode} from '@lezer/highlight';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getLanguageByName} from './languages';
 import {loadLanguageSupport} from './loadLanguageSupport';
+import {pruneTree} from './pruneTree';
 import {createTokenHighlighter} from './tokenHighlighter';
 import {TOKEN_STYLES} from './tokenStyles';
 
@@ -78,7 +79,15 @@ export async function highlightLines(code, languageId, signal) {
   };
   for (let from = 0; from < code.length; from += HIGHLIGHT_CHUNK_LENGTH) {
     const to = Math.min(code.length, from + HIGHLIGHT_CHUNK_LENGTH);
-    highlightCode(code, tree, highlighter, addSpan, addLine, from, to);
+    highlightCode(
+      code,
+      pruneTree(tree, from, to),
+      highlighter,
+      addSpan,
+      addLine,
+      from,
+      to,
+    );
     await yieldIfNeeded();
   }
   return lines;

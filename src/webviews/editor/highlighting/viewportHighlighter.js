@@ -2,6 +2,7 @@ import {ensureSyntaxTree, language, syntaxTree} from '@codemirror/language';
 import {Prec} from '@codemirror/state';
 import {Decoration, ViewPlugin} from '@codemirror/view';
 import {highlightTree} from '@lezer/highlight';
+import {pruneTree} from 'languages/pruneTree';
 import {createTokenHighlighter} from 'languages/tokenHighlighter';
 import {PARSE_SLICE_MS} from './viewportParser';
 
@@ -50,12 +51,14 @@ export function getTokenMarks(state, ranges) {
     const {tree, offset} = getRangeTree(state, range);
     const addToken = (from, to, classes) =>
       marks.push(getMark(classes).range(from + offset, to + offset));
+    const start = range.from - offset;
+    const end = range.to - offset;
     highlightTree(
-      tree,
+      pruneTree(tree, start, end),
       highlighter,
       addToken,
-      range.from - offset,
-      range.to - offset,
+      start,
+      end,
     );
   }
   return marks;
