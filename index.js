@@ -19,6 +19,7 @@ import {WebView} from 'react-native-webview';
 import {createServices} from 'services/createServices';
 import {createLazyLoader} from 'utils/createLazyLoader';
 import {documentTrees} from './modules/document-trees';
+import {hardwareKeys} from './modules/hardware-keys';
 import {iCloud} from './modules/icloud';
 import {App} from './src/App';
 
@@ -30,6 +31,7 @@ const nativeModules = {
   documentTrees,
   fetch,
   fileSystem,
+  hardwareKeys,
   iCloud,
   keyboard: {KeyboardController, KeyboardEvents, KeyboardProvider},
   keychain,

@@ -17,6 +17,7 @@ function loadDeviceEntry() {
     'react-native-share': fakes.share,
     'react-native-webview': {},
     './modules/document-trees': {documentTrees: fakes.documentTrees},
+    './modules/hardware-keys': {hardwareKeys: fakes.hardwareKeys},
     './modules/icloud': {iCloud: fakes.iCloud},
   };
   Object.entries(modulesByName).forEach(([name, module]) =>

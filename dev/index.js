@@ -6,6 +6,7 @@ import {createBrowserKeyboard} from './fakes/createBrowserKeyboard';
 import {createBrowserSystemUi} from './fakes/createBrowserSystemUi';
 import {createSharedFakes} from './fakes/createSharedFakes';
 import {createWebViewFake} from './fakes/createWebViewFake';
+import {forwardBrowserKeys} from './fakes/forwardBrowserKeys';
 import {loadFonts} from './loadFonts';
 import {callHost, fetchThroughRelay} from './serverClient';
 
@@ -29,6 +30,8 @@ const nativeModules = {
   }),
   WebView: createWebViewFake(sharedFakes),
 };
+
+forwardBrowserKeys(nativeModules.hardwareKeys);
 
 async function loadServices() {
   await loadFonts();

@@ -1,5 +1,6 @@
 import {createFileSystemFake} from './createFileSystemFake';
 import {createICloudFake} from './createICloudFake';
+import {createHardwareKeysFake} from './createHardwareKeysFake';
 import {createKeychainFake} from './createKeychainFake';
 import {createNetInfoFake} from './createNetInfoFake';
 import {createSqliteFake} from './createSqliteFake';
@@ -19,6 +20,7 @@ export function createSharedFakes({
     platform,
     fileSystem: createFileSystemFake(callHost, platform),
     sqlite: createSqliteFake(callHost),
+    hardwareKeys: createHardwareKeysFake(),
     keychain: createKeychainFake(keychainStore),
     netInfo: createNetInfoFake(),
     iCloud: createICloudFake(callHost, platform),

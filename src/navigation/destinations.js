@@ -3,6 +3,7 @@ import {FileTree} from 'components/FileTree/FileTree';
 import {ChangeCountBadge} from 'components/Git/Indicators/ChangeCountBadge';
 import {ProjectsScreen} from 'components/Projects/ProjectsScreen';
 import {SettingsScreen} from 'components/Settings/SettingsScreen';
+import {TerminalScreen} from 'components/Terminal/TerminalScreen';
 import {ROUTES} from './routes';
 
 /**
@@ -28,6 +29,14 @@ export const DESTINATIONS = [
     needsProject: true,
     pane: 'side',
     Component: FileTree,
+  },
+  {
+    route: ROUTES.terminal,
+    icon: 'console',
+    group: 'project',
+    needsProject: true,
+    pane: 'bottom',
+    Component: TerminalScreen,
   },
   {
     route: ROUTES.git,

@@ -11,6 +11,7 @@ import {DeviceStorage} from './files/DeviceStorage';
 import {GitSettings} from './git/GitSettings';
 import {FileHistory} from './history/FileHistory';
 import {preserveDiscardedFiles} from './history/preserveDiscardedFiles';
+import {HardwareKeys} from './hardwareKeys/HardwareKeys';
 import {NetworkMonitor} from './network/NetworkMonitor';
 import {ProjectService} from './projects/ProjectService';
 import {PromptService} from './prompts/PromptService';
@@ -65,6 +66,7 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
     secrets,
     prompts: new PromptService(),
     editor: new EditorService(),
+    hardwareKeys: new HardwareKeys(nativeModules),
     network: new NetworkMonitor(nativeModules.netInfo),
     preferences: new Preferences(database),
     commandHistory: new CommandHistory(database),
@@ -80,6 +82,11 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
       const {createHttpClient} = await import('http/createHttpClient');
       return createHttpClient(nativeModules.fetch);
     }),
+
+    createTerminalSession: async projectId => {
+      const {TerminalSession} = await import('./shell/TerminalSession');
+      return new TerminalSession({services, projectId});
+    },
 
     loadGit: createLazyLoader(async () => {
       const {GitService} = await import('./git/GitService');

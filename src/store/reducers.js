@@ -7,6 +7,7 @@ import projects from './projects/projectsSlice';
 import run from './run/runSlice';
 import settings from './settings/settingsSlice';
 import tabs from './tabs/tabsSlice';
+import terminal from './terminal/terminalSlice';
 import tree from './tree/treeSlice';
 
 export const REDUCERS = {
@@ -19,5 +20,6 @@ export const REDUCERS = {
   run,
   settings,
   tabs,
+  terminal,
   tree,
 };

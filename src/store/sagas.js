@@ -8,6 +8,7 @@ import {projectsSaga} from './projects/projectsSaga';
 import {runSaga} from './run/runSaga';
 import {settingsSaga} from './settings/settingsSaga';
 import {tabsSaga} from './tabs/tabsSaga';
+import {terminalSaga} from './terminal/terminalSaga';
 import {treeSaga} from './tree/treeSaga';
 
 const SAGAS = [
@@ -20,6 +21,7 @@ const SAGAS = [
   runSaga,
   settingsSaga,
   tabsSaga,
+  terminalSaga,
   treeSaga,
 ];
 

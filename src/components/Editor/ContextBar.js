@@ -3,6 +3,7 @@ import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
 import {QuickActionsButton} from 'components/Assistant/QuickActionsButton';
 import {RunButton} from 'components/Run/RunButton';
+import {TerminalButton} from 'components/Terminal/TerminalButton';
 import {useCommandItems} from 'hooks/useCommandItems';
 import {useLayout} from 'hooks/useLayout';
 import {selectSettings} from 'store/settings/settingsSelectors';
@@ -32,6 +33,7 @@ export const ContextBar = () => {
       <QuickActionsButton />
       {!autosave && <SaveButton />}
       {!isCompact && <IconButton {...getCommandItem('find')} />}
+      <TerminalButton />
       <EditorMenuButton />
       <RunButton />
     </Header>

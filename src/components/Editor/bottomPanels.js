@@ -1,6 +1,7 @@
 import {PROBLEMS_PANEL} from 'components/Problems/ProblemsPanel';
 import {RunPanel} from 'components/Run/RunPanel';
 import {RunToolbar} from 'components/Run/RunToolbar';
+import {TERMINAL_PANEL} from 'components/Terminal/terminalPanel';
 
 /**
  * The tabs of the panel under the editor, in order. `paneOpened({position: 'bottom', id})` shows one.
@@ -9,6 +10,7 @@ import {RunToolbar} from 'components/Run/RunToolbar';
  * fills the rest of the tab row, and `isHiddenWhenCompact`.
  */
 export const BOTTOM_PANELS = [
+  TERMINAL_PANEL,
   {id: 'run', titleKey: 'run.title', Component: RunPanel, Toolbar: RunToolbar},
   PROBLEMS_PANEL,
 ];

@@ -4,6 +4,7 @@ export default {
   nextTab: 'Next tab',
   previousTab: 'Previous tab',
   showFiles: 'Show or hide files',
+  toggleTerminal: 'Show or hide terminal',
   showSettings: 'Settings',
   increaseFontSize: 'Increase font size',
   decreaseFontSize: 'Decrease font size',

@@ -36,6 +36,13 @@ export const COMMANDS = [
     scope: 'app',
     needs: 'project',
   },
+  {
+    id: 'toggleTerminal',
+    key: 'Ctrl-`',
+    icon: 'console',
+    scope: 'app',
+    needs: 'project',
+  },
   {id: 'showSettings', key: 'Mod-,', icon: 'cog-outline', scope: 'app'},
   {
     id: 'increaseFontSize',

@@ -21,6 +21,7 @@ function createCoordinatedFileSystem({iCloud, fileSystem}, assertAvailable) {
 
   return {
     getFSInfo: () => fileSystem.getFSInfo(),
+    touch: (path, time) => fileSystem.touch(path, time),
     readFile: path => iCloud.readFile(path),
     read: (path, length, position) => iCloud.read(path, length, position),
     hash: path => iCloud.hash(path),

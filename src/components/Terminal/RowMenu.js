@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {ActionMenu} from 'common/ActionMenu/ActionMenu';
+import {useOverlayState} from 'hooks/useOverlayState';
+import {useServices} from 'hooks/useServices';
+import {
+  getCommandOutput,
+  getLineText,
+  getRowText,
+  joinRows,
+} from 'services/shell/screen/scrollbackRows';
+import {linkOpenRequested} from 'store/terminal/terminalSlice';
+import {getBaseName} from 'utils/paths';
+import {SelectTextSheet} from './SelectTextSheet';
+
+// One native text view lays out all of its text at once.
+const SELECTABLE_ROW_RADIUS = 150;
+
+function getSelectableText(rows, row) {
+  return joinRows(
+    rows.filter(
+      ({id, commandId}) =>
+        commandId === row.commandId &&
+        Math.abs(id - row.id) <= SELECTABLE_ROW_RADIUS,
+    ),
+  );
+}
+
+/** `menu` is an overlay state whose subject is `{row, link, anchor}`. */
+export const RowMenu = ({menu, rows}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {nativeModules, prompts} = useServices();
+  const sheet = useOverlayState();
+  const {row, link, anchor} = menu.subject;
+
+  const copyText = text => {
+    nativeModules.clipboard.setString(text);
+    prompts.showToast(t('terminal.copied'));
+  };
+
+  const items = [
+    link && {
+      label: t('terminal.open', {name: getBaseName(link.path)}),
+      icon: 'file-outline',
+      onPress: () => dispatch(linkOpenRequested(link)),
+    },
+    {
+      label: t('terminal.copyLine'),
+      icon: 'content-copy',
+      onPress: () => copyText(getLineText(rows, row)),
+    },
+    {
+      label: t('terminal.copyOutput'),
+      icon: 'text-box-multiple-outline',
+      onPress: () => copyText(getCommandOutput(rows, row)),
+    },
+    {
+      label: t('terminal.selectText'),
+      icon: 'cursor-text',
+      onPress: () => sheet.open(getSelectableText(rows, row)),
+    },
+  ];
+
+  return (
+    <>
+      <ActionMenu
+        title={getRowText(row).trim() || t('terminal.lineMenu')}
+        items={items}
+        anchor={anchor}
+        isVisible={menu.isVisible}
+        onClose={menu.close}
+      />
+      <SelectTextSheet
+        text={sheet.subject}
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+      />
+    </>
+  );
+};
