@@ -69,6 +69,13 @@ async function mergeEntries(context, path, stages, labels) {
   return hasConflict || !mode ? {newEntry, stages} : {newEntry};
 }
 
+export const createDirectoryConflictError = paths =>
+  new AppError(
+    'GIT_DIRECTORY_CONFLICT',
+    `paths are both file and directory: ${paths}`,
+    {paths},
+  );
+
 async function assertNoDirectoryConflict({trees}, currentOid, changes) {
   const deletedPaths = new Set(
     changes.filter(change => !change.newEntry).map(({path}) => path),
@@ -90,11 +97,7 @@ async function assertNoDirectoryConflict({trees}, currentOid, changes) {
     }
   }
   if (paths.size > 0) {
-    throw new AppError(
-      'GIT_DIRECTORY_CONFLICT',
-      `file meets directory: ${[...paths]}`,
-      {paths: [...paths]},
-    );
+    throw createDirectoryConflictError([...paths]);
   }
 }
 

@@ -72,6 +72,22 @@ test('a file that was removed from the index only is stashed with its edit', asy
   expect(project.runGit('show', 'stash:a.txt')).toBe('edited');
 });
 
+test('a pop that would put a file and a directory of one name in the index is refused', async () => {
+  const project = await createGitProject({'a/b': 'nested'});
+  project.removeDiskFile('a');
+  project.writeDiskFile('a', 'stashed');
+  await project.repository.stagePaths(['']);
+  await project.repository.pushStash();
+  project.removeDiskFile('a');
+  project.writeDiskFile('a', 'mine');
+
+  await expect(
+    project.repository.popStash(0, {allowConflicts: true}),
+  ).rejects.toMatchObject({code: 'GIT_DIRECTORY_CONFLICT'});
+
+  expect(project.runGit('ls-files')).toBe('a/b');
+});
+
 describe.each([
   ['a commit', project => project.commitFiles({'a.txt': 'mine\n'})],
   ['an uncommitted edit', project => project.writeDiskFile('a.txt', 'mine\n')],

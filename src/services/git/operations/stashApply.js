@@ -6,6 +6,7 @@ import {
   RESTORE_STATE_PATH,
 } from '../merge/mergeState';
 import {
+  createDirectoryConflictError,
   listConflictPaths,
   mergeTrees,
   toIndexChange,
@@ -85,12 +86,21 @@ function planIndexChanges(index, changes, stash) {
       : [];
   });
   // The index cannot hold a file and a directory of the same name.
-  const addedPaths = getPaths(indexChanges.filter(change => change.newEntry));
-  const {shouldEnter} = createPathFilter(addedPaths);
-  const displacedFiles = changes.filter(
-    ({path, newEntry}) => !newEntry && shouldEnter(path),
+  const addedPaths = getPaths(
+    indexChanges.filter(({path, newEntry}) => newEntry && !index.has(path)),
   );
-  return [...displacedFiles, ...indexChanges];
+  const {shouldEnter: isDisplaced} = createPathFilter(addedPaths);
+  const removals = [...index.keys()]
+    .filter(isDisplaced)
+    .map(path => ({path, newEntry: null}));
+  const deletedPaths = new Set(
+    getPaths(changes.filter(change => !change.newEntry)),
+  );
+  const paths = getPaths(removals).filter(path => !deletedPaths.has(path));
+  if (paths.length > 0) {
+    throw createDirectoryConflictError(paths);
+  }
+  return [...removals, ...indexChanges];
 }
 
 /**
