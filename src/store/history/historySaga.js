@@ -19,6 +19,7 @@ import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
 import {
   fileHistoryOpened,
+  trashDeleteRequested,
   trashOpened,
   trashRestoreRequested,
 } from './historySlice';
@@ -93,6 +94,21 @@ function* restoreRequestedItems(restoreRequests) {
   }
 }
 
+function* deleteItems({payload: items}) {
+  const {trash, prompts} = yield getServices();
+  const isConfirmed = yield prompts.confirm({
+    title: i18n.t('trash.deleteTitle', {
+      count: items.length,
+      name: getItemName(items[0]),
+    }),
+    message: i18n.t('trash.deleteMessage'),
+    label: i18n.t('trash.deleteConfirm'),
+  });
+  if (isConfirmed) {
+    yield trash.deleteItems(items);
+  }
+}
+
 function* deleteExpiredData() {
   const {trash, history} = yield getServices();
   yield trash.deleteExpiredItems();
@@ -115,6 +131,7 @@ export function* historySaga() {
   yield takeEvery(trashRestoreRequested, restoreRequests.put);
   yield fork(restoreRequestedItems, restoreRequests);
   yield fork(offerUndoOfDeletions, restoreRequests);
+  yield takeEvery(trashDeleteRequested, reportErrors(deleteItems));
   yield takeLeading(appForegrounded, reportErrors(deleteExpiredData));
   yield fork(reportErrors(deleteExpiredData));
   yield takeCommand('showFileHistory', showFileHistory);

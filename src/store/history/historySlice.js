@@ -6,6 +6,11 @@ export const trashRestoreRequested = createAction(
   'history/trashRestoreRequested',
 );
 
+/** The payload is a list of trash items, to delete permanently after a confirmation. */
+export const trashDeleteRequested = createAction(
+  'history/trashDeleteRequested',
+);
+
 const historySlice = createSlice({
   name: 'history',
   initialState: {

@@ -1,0 +1,43 @@
+export default {
+  settingsTitle: 'History',
+  title: 'History of “{{name}}”',
+  emptyTitle: 'No earlier versions',
+  emptyMessage:
+    'Versions appear here as you edit, and before anything overwrites this file.',
+  loadFailed: 'The history couldn’t be loaded',
+  versionLoadFailed: 'This version couldn’t be read',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  reasons: {
+    edit: 'Before editing',
+    diskChange: 'Before a change on disk',
+    unsaved: 'Unsaved edits',
+    overwrite: 'Before overwriting',
+    replace: 'Before replacing',
+    discard: 'Before discarding in Git',
+    sync: 'Before syncing',
+    restore: 'Before restoring',
+  },
+  diffCaption:
+    'Restoring makes these changes. The current text is kept as a version.',
+  copy: 'Copy text',
+  copied: 'Copied',
+  restore: 'Restore',
+  restored: 'Restored an earlier version of “{{name}}”',
+  keptFor: 'Kept for',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  spaceUsed: 'Space used',
+  usage: '{{size}} of {{megabytes}} MB',
+  versionCount_one: '{{count}} version',
+  versionCount_other: '{{count}} versions',
+  limits:
+    'A version is kept on this device every {{minutes}} minutes while you edit, and before a file is overwritten. Each file keeps its latest {{versionCount}}, and the oldest go first when space runs out. Files over {{megabytes}} MB have no history.',
+  recentFiles: 'Recent in {{name}}',
+  clear: 'Clear file history',
+  clearTitle: 'Clear file history?',
+  clearMessage:
+    'The earlier versions of all files in all projects will be deleted. Your current files stay as they are.',
+  clearConfirm: 'Clear',
+  cleared: 'File history cleared',
+};
