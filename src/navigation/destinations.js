@@ -31,6 +31,17 @@ export const DESTINATIONS = [
     Component: FileTree,
   },
   {
+    route: ROUTES.search,
+    icon: 'magnify',
+    group: 'project',
+    needsProject: true,
+    pane: 'side',
+    Component: createLazyComponent(
+      () => import('components/Search/SearchPane'),
+      'SearchPane',
+    ),
+  },
+  {
     route: ROUTES.terminal,
     icon: 'console',
     group: 'project',

@@ -1,10 +1,12 @@
 import assistant from './assistant/assistantSlice';
 import git from './git/gitSlice';
+import history from './history/historySlice';
 import layout from './layout/layoutSlice';
 import lifecycle from './lifecycle/lifecycleSlice';
 import problems from './problems/problemsSlice';
 import projects from './projects/projectsSlice';
 import run from './run/runSlice';
+import search from './search/searchSlice';
 import settings from './settings/settingsSlice';
 import tabs from './tabs/tabsSlice';
 import terminal from './terminal/terminalSlice';
@@ -13,11 +15,13 @@ import tree from './tree/treeSlice';
 export const REDUCERS = {
   assistant,
   git,
+  history,
   layout,
   lifecycle,
   problems,
   projects,
   run,
+  search,
   settings,
   tabs,
   terminal,

@@ -2,10 +2,12 @@ import {all, fork} from 'redux-saga/effects';
 import {assistantSaga} from './assistant/assistantSaga';
 import {commandsSaga} from './commands/commandsSaga';
 import {gitSaga} from './git/gitSaga';
+import {historySaga} from './history/historySaga';
 import {layoutSaga} from './layout/layoutSaga';
 import {problemsSaga} from './problems/problemsSaga';
 import {projectsSaga} from './projects/projectsSaga';
 import {runSaga} from './run/runSaga';
+import {searchSaga} from './search/searchSaga';
 import {settingsSaga} from './settings/settingsSaga';
 import {tabsSaga} from './tabs/tabsSaga';
 import {terminalSaga} from './terminal/terminalSaga';
@@ -15,10 +17,12 @@ const SAGAS = [
   assistantSaga,
   commandsSaga,
   gitSaga,
+  historySaga,
   layoutSaga,
   problemsSaga,
   projectsSaga,
   runSaga,
+  searchSaga,
   settingsSaga,
   tabsSaga,
   terminalSaga,

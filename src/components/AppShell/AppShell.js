@@ -4,6 +4,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {PromptHost} from 'common/Prompt/PromptHost';
 import {ToastHost} from 'common/Toast/ToastHost';
 import {GitFormHost} from 'components/Git/Forms/GitFormHost';
+import {FileHistoryDialog} from 'components/History/FileHistoryDialog';
+import {RecentlyDeletedDialog} from 'components/RecentlyDeleted/RecentlyDeletedDialog';
 import {RunnerHost} from 'components/Run/RunnerHost';
 import {useServices} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
@@ -53,6 +55,8 @@ export const AppShell = () => {
         </ErrorBoundary>
         <RunnerHost />
         <GitFormHost />
+        <FileHistoryDialog />
+        <RecentlyDeletedDialog />
         <PromptHost />
         <ToastHost />
       </ThemeContext>

@@ -56,6 +56,7 @@ export const EditorMenuButton = () => {
     },
     {...getItem('toggleWordWrap'), isChecked: wordWrap, startsGroup: true},
     {...encodingMenu.action, icon: 'translate', disabled: !hasText},
+    getItem('showFileHistory'),
     getItem('closeTab'),
   ];
   if (isCompact) {

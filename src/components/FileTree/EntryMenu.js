@@ -7,6 +7,7 @@ import {useAsyncValue} from 'hooks/useAsyncValue';
 import {useOpenProjectFiles} from 'hooks/useOpenProjectFiles';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {formatFileSize} from 'localization/formatters';
+import {fileHistoryOpened} from 'store/history/historySlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
 import {
   entryDeleteRequested,
@@ -68,6 +69,11 @@ export const EntryMenu = ({entry, ...menuProps}) => {
       label: t('files.copy'),
       icon: 'content-duplicate',
       onPress: () => dispatch(entryDuplicateRequested(path)),
+    },
+    !isDirectory && {
+      label: t('commands.showFileHistory'),
+      icon: 'history',
+      onPress: () => dispatch(fileHistoryOpened(path)),
     },
     ...systemFileItems,
     {

@@ -7,9 +7,11 @@ import {IconButton} from 'common/Button/IconButton';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Header} from 'common/Header/Header';
 import {LoadingState} from 'common/Progress/LoadingState';
+import {RecentlyDeletedButton} from 'components/RecentlyDeleted/RecentlyDeletedButton';
 import {useLayout} from 'hooks/useLayout';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {getErrorMessage} from 'localization/i18n';
+import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
 import {
   selectDirectoryEntries,
@@ -69,6 +71,7 @@ export const FileTree = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {isCompact} = useLayout();
+  const projectId = useSelector(selectOpenProjectId);
   const rows = useSelector(selectTreeRows);
   const isLoaded = useSelector(state =>
     Boolean(selectDirectoryEntries(state, '')),
@@ -104,6 +107,7 @@ export const FileTree = () => {
         />
       )}
       {rows.length > 0 && <TreeList rows={rows} onOpenMenu={menu.open} />}
+      <RecentlyDeletedButton projectId={projectId} />
       {menu.subject && (
         <EntryMenu
           {...menu.subject}

@@ -9,6 +9,7 @@ import {IconButton} from 'common/Button/IconButton';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {Header} from 'common/Header/Header';
 import {LoadingState} from 'common/Progress/LoadingState';
+import {RecentlyDeletedButton} from 'components/RecentlyDeleted/RecentlyDeletedButton';
 import {useLayout} from 'hooks/useLayout';
 import {
   selectProjects,
@@ -87,6 +88,7 @@ export const ProjectsScreen = () => {
     <>
       <ProjectsHeader hasActions={hasCards} {...actions} />
       {renderBody()}
+      <RecentlyDeletedButton />
       {dialogs}
     </>
   );

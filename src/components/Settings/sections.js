@@ -38,4 +38,14 @@ export const SETTINGS_SECTIONS = [
       'GitSettingsPage',
     ),
   },
+  {
+    id: 'history',
+    titleKey: 'history.settingsTitle',
+    icon: 'history',
+    color: 'accentText',
+    Component: createLazyComponent(
+      () => import('./History/HistorySettings'),
+      'HistorySettings',
+    ),
+  },
 ];

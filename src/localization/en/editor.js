@@ -38,7 +38,7 @@ export default {
 
   closeTitle: 'Save “{{name}}”?',
   closeMessage: {
-    current: 'Your edits will be lost if you don’t save them.',
+    current: 'If you don’t save, your edits stay only in File history.',
     changed:
       'The file also changed on disk. Saving replaces that version with yours.',
     deleted: 'The file was deleted on disk. Saving creates it again.',

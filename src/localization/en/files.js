@@ -17,9 +17,10 @@ export default {
   share: 'Share',
   renameTitle: 'Rename “{{name}}”',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteFileMessage: 'The file will be deleted from this project.',
-  deleteDirectoryMessage: 'The folder and everything in it will be deleted.',
-  deleted: 'Deleted “{{name}}”',
+  deleteFileMessage:
+    'You can restore it from Recently deleted for {{dayCount}} days.',
+  deleteDirectoryMessage:
+    'You can restore the folder and everything in it from Recently deleted for {{dayCount}} days.',
   emptyTitle: 'No files yet',
   emptyMessage: 'Create the first file of this project.',
   rowHint: 'Long press for more actions',

@@ -6,15 +6,18 @@ import editor from './editor';
 import errors from './errors';
 import files from './files';
 import git from './git';
+import history from './history';
 import languages from './languages';
 import markdown from './markdown';
 import navigation from './navigation';
 import problems from './problems';
 import projects from './projects';
 import run from './run';
+import search from './search';
 import settings from './settings';
 import shell from './shell';
 import terminal from './terminal';
+import trash from './trash';
 
 export default {
   assistant,
@@ -25,13 +28,16 @@ export default {
   errors,
   files,
   git,
+  history,
   languages,
   markdown,
   navigation,
   problems,
   projects,
   run,
+  search,
   settings,
   shell,
   terminal,
+  trash,
 };

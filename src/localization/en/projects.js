@@ -30,6 +30,6 @@ export default {
   renameTitle: 'Rename project',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage:
-    'The project and all its files will be deleted from this device.',
+    'You can restore the project and its files from Recently deleted for {{dayCount}} days.',
   removedByOtherApp: 'The open project was moved or deleted by another app.',
 };

@@ -43,6 +43,15 @@ export const COMMANDS = [
     scope: 'app',
     needs: 'project',
   },
+  {
+    id: 'searchProject',
+    key: 'Mod-Shift-f',
+    icon: 'text-search',
+    scope: 'app',
+    needs: 'project',
+  },
+  {id: 'showFileHistory', icon: 'history', scope: 'app', needs: 'file'},
+  {id: 'showRecentlyDeleted', icon: 'delete-restore', scope: 'app'},
   {id: 'showSettings', key: 'Mod-,', icon: 'cog-outline', scope: 'app'},
   {
     id: 'increaseFontSize',

@@ -9,6 +9,7 @@ import {
 import {i18n} from 'localization/i18n';
 import {ROUTES} from 'navigation/routes';
 import {describeProject} from 'services/projects/describeProject';
+import {RETENTION_DAYS} from 'services/trash/trashItems';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
@@ -77,7 +78,7 @@ function* deleteProject({payload: projectId}) {
   const {name} = yield projects.getProject(projectId);
   const isConfirmed = yield prompts.confirm({
     title: i18n.t('projects.deleteTitle', {name}),
-    message: i18n.t('projects.deleteMessage'),
+    message: i18n.t('projects.deleteMessage', {dayCount: RETENTION_DAYS}),
     label: i18n.t('common.delete'),
   });
   if (!isConfirmed) {
@@ -88,7 +89,6 @@ function* deleteProject({payload: projectId}) {
   }
   yield projects.deleteProject(projectId);
   yield call(refreshProjects);
-  prompts.showToast(i18n.t('files.deleted', {name}));
 }
 
 function* importProject({payload: {pickedDirectory, name}}) {

@@ -1,5 +1,6 @@
 import {fork, put, select, takeEvery} from 'redux-saga/effects';
 import {i18n} from 'localization/i18n';
+import {RETENTION_DAYS} from 'services/trash/trashItems';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
 import {fileOpenRequested, tabsClosed} from 'store/tabs/tabsSlice';
@@ -38,6 +39,7 @@ function* deleteEntry({payload: path}) {
     title: i18n.t('files.deleteTitle', {name}),
     message: i18n.t(
       isDirectory ? 'files.deleteDirectoryMessage' : 'files.deleteFileMessage',
+      {dayCount: RETENTION_DAYS},
     ),
     label: i18n.t('common.delete'),
   });
@@ -47,7 +49,7 @@ function* deleteEntry({payload: path}) {
 
   yield documents.persistDocuments();
   yield files.remove(path);
-  // Clean tabs close with the change event; the user has agreed to lose the dirty ones too.
+  // Clean tabs close with the change event; the text of dirty ones goes to file history.
   const dirtyDocuments = documents.listDocuments(projectId, path);
   yield Promise.all(
     dirtyDocuments.map(textDocument =>
@@ -56,7 +58,6 @@ function* deleteEntry({payload: path}) {
   );
   yield put(tabsClosed(dirtyDocuments.map(textDocument => textDocument.path)));
   yield documents.records.deleteCleanRecords(projectId, path);
-  prompts.showToast(i18n.t('files.deleted', {name}));
 }
 
 function* duplicateEntry({payload: path}) {

@@ -3,6 +3,8 @@ import fileErrors from './fileErrors';
 import gitErrors from './gitErrors';
 import patternErrors from './patternErrors';
 import runErrors from './runErrors';
+import searchErrors from './searchErrors';
+import trashErrors from './trashErrors';
 
 /** The user's text for each AppError code. */
 export default {
@@ -18,4 +20,6 @@ export default {
   ...gitErrors,
   ...patternErrors,
   ...runErrors,
+  ...searchErrors,
+  ...trashErrors,
 };
