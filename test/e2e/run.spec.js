@@ -119,3 +119,22 @@ test(
     ).toBeInViewport({timeout: 30_000});
   },
 );
+
+test(
+  'the level filter hides other lines, and a location opens its line',
+  {tag: '@tablet'},
+  async ({app}) => {
+    await app.launchProject(
+      {'a.js': "console.log('plain');\n\nconsole.warn('careful');"},
+      {file: 'a.js'},
+    );
+    await app.getButton('Run').click();
+
+    await app.getButton('Filter by level').click();
+    await app.chooseMenuItem('Warnings');
+    await expect(getConsole(app).getByText('plain')).toBeHidden();
+    await app.getControl('link', 'a.js:3').click();
+
+    await expect(app.getText('Ln 3, Col 1')).toBeVisible();
+  },
+);

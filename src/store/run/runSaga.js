@@ -120,8 +120,8 @@ function* restoreProject({payload: {projectId}}) {
 
 /** A run of a closed project would have no panel from which to stop it. */
 function* stopRunOnClose({payload: {projectId}}) {
-  const {loadRunner} = yield getServices();
   yield take(projectClosed);
+  const {loadRunner} = yield getServices();
   if (yield select(selectIsEngineNeeded)) {
     (yield loadRunner()).stop(projectId);
   }

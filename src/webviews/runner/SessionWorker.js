@@ -1,6 +1,6 @@
 import {createFailure, RunEvent} from './protocol';
 
-const OUTPUT_INTERVAL_MS = 30;
+const OUTPUT_INTERVAL_MS = 100;
 const MAX_BATCH_LINE_COUNT = 500;
 
 /**

@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {useFollowEnd} from 'hooks/useFollowEnd';
 import {
   selectConsoleLines,
   selectIsRunActive,
@@ -13,11 +14,6 @@ import {useIsPanelNarrow} from '../useIsPanelNarrow';
 import {filterLines} from './consoleLines';
 import {ConsoleRow} from './ConsoleRow';
 import {FailureCard} from './FailureCard';
-
-const SCROLL_BEHAVIOR = {
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 
 function getEmptyTextKey({session, isActive, hasLines}) {
   if (!session) {
@@ -34,7 +30,7 @@ export const ConsoleList = ({level}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsPanelNarrow();
-  const listRef = useRef(null);
+  const {scrollViewProps} = useFollowEnd();
   const session = useSelector(selectRunSession);
   const isActive = useSelector(selectIsRunActive);
   const lines = useSelector(selectConsoleLines);
@@ -55,7 +51,7 @@ export const ConsoleList = ({level}) => {
   }
   return (
     <FlashList
-      ref={listRef}
+      {...scrollViewProps}
       role="log"
       aria-label={t('run.console')}
       data={items}
@@ -67,10 +63,9 @@ export const ConsoleList = ({level}) => {
           <ConsoleRow line={item} isNarrow={isNarrow} />
         )
       }
-      maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+      maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
-      onLoad={() => listRef.current?.scrollToEnd({animated: false})}
     />
   );
 };
