@@ -206,7 +206,9 @@ class ICloudHost {
 
   // Signing out of iCloud removes the container from the device.
   isReachable(devicePath) {
-    return this.isAvailable || !devicePath.startsWith(CONTAINER_PATH);
+    return devicePath.startsWith(CONTAINER_PATH)
+      ? this.isAvailable
+      : devicePath.startsWith('/device/');
   }
 
   assertReachable(devicePath) {

@@ -1,4 +1,5 @@
 import assistant from './assistant/assistantSlice';
+import cloud from './cloud/cloudSlice';
 import git from './git/gitSlice';
 import history from './history/historySlice';
 import layout from './layout/layoutSlice';
@@ -14,6 +15,7 @@ import tree from './tree/treeSlice';
 
 export const REDUCERS = {
   assistant,
+  cloud,
   git,
   history,
   layout,

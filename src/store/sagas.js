@@ -1,5 +1,6 @@
 import {all, fork} from 'redux-saga/effects';
 import {assistantSaga} from './assistant/assistantSaga';
+import {cloudSaga} from './cloud/cloudSaga';
 import {commandsSaga} from './commands/commandsSaga';
 import {gitSaga} from './git/gitSaga';
 import {historySaga} from './history/historySaga';
@@ -15,6 +16,7 @@ import {treeSaga} from './tree/treeSaga';
 
 const SAGAS = [
   assistantSaga,
+  cloudSaga,
   commandsSaga,
   gitSaga,
   historySaga,

@@ -11,7 +11,7 @@ const pathArbitrary = fc.constantFrom(
   'b.js',
   'lib',
   'lib/a.js',
-  'lib/deep/c.js',
+  'lib/.git/objects/c',
 );
 
 const createStep = (type, weight, fields = {}) => ({

@@ -3,6 +3,7 @@ import {AppState, StatusBar, useColorScheme} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {PromptHost} from 'common/Prompt/PromptHost';
 import {ToastHost} from 'common/Toast/ToastHost';
+import {CloudHost} from 'components/Cloud/CloudHost';
 import {GitFormHost} from 'components/Git/Forms/GitFormHost';
 import {FileHistoryDialog} from 'components/History/FileHistoryDialog';
 import {RecentlyDeletedDialog} from 'components/RecentlyDeleted/RecentlyDeletedDialog';
@@ -52,6 +53,7 @@ export const AppShell = () => {
             documents.runInBackground(documents.persistDocuments())
           }>
           <RootNavigator />
+          <CloudHost />
         </ErrorBoundary>
         <RunnerHost />
         <GitFormHost />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
 import {FileIcon} from 'common/Icon/FileIcon';
+import {useConflictItems} from 'components/Cloud/useConflictItems';
 import {useAsyncValue} from 'hooks/useAsyncValue';
 import {useOpenProjectFiles} from 'hooks/useOpenProjectFiles';
 import {useOverlayState} from 'hooks/useOverlayState';
@@ -29,6 +30,7 @@ export const EntryMenu = ({entry, ...menuProps}) => {
   const parentPath = getParentPath(path);
   const creation = useEntryCreation(isDirectory ? path : parentPath);
   const systemFileItems = useSystemFileItems(project.id, path);
+  const conflictItems = useConflictItems(entry);
   const renameDialog = useOverlayState();
   const moveDialog = useOverlayState();
 
@@ -53,7 +55,8 @@ export const EntryMenu = ({entry, ...menuProps}) => {
   };
 
   const items = [
-    creation.newFileAction,
+    ...conflictItems,
+    {...creation.newFileAction, startsGroup: conflictItems.length > 0},
     creation.newDirectoryAction,
     {
       label: t('common.rename'),

@@ -6,6 +6,7 @@ import {AppText} from 'common/AppText/AppText';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {EntrySyncMark} from 'components/Cloud/EntrySyncMark';
 import {TreeStatus} from 'components/Git/Indicators/TreeStatus';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
 import {fileOpenRequested} from 'store/tabs/tabsSlice';
@@ -66,6 +67,7 @@ export const TreeRow = memo(({row, onOpenMenu}) => {
         style={styles.name}>
         {name}
       </AppText>
+      <EntrySyncMark path={path} />
       <TreeStatus path={path} isDirectory={isDirectory} />
     </Touchable>
   );

@@ -5,6 +5,7 @@ import {AppText} from 'common/AppText/AppText';
 import {IconButton} from 'common/Button/IconButton';
 import {Chip} from 'common/Chip/Chip';
 import {getEventAnchor, Touchable} from 'common/Touchable/Touchable';
+import {SyncChip} from 'components/Cloud/SyncChip';
 import {useLayout} from 'hooks/useLayout';
 import {formatRelativeTime} from 'localization/formatters';
 import {getErrorMessage} from 'localization/i18n';
@@ -43,6 +44,7 @@ export const ProjectCard = ({project, onOpenMenu}) => {
             {!readError && (
               <Chip icon={branch && 'source-branch'} label={branchText} />
             )}
+            <SyncChip project={project} />
           </View>
         </View>
       </Touchable>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
+import {useProjectSyncItems} from 'components/Cloud/useProjectSyncItems';
 import {useSystemFileItems} from 'components/FileTree/useSystemFileItems';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {useServices} from 'hooks/useServices';
@@ -17,6 +18,7 @@ export const ProjectMenu = ({project, ...menuProps}) => {
   const {projects} = useServices();
   const renameDialog = useOverlayState();
   const systemFileItems = useSystemFileItems(project.id, '');
+  const syncItems = useProjectSyncItems(project);
 
   const renameProject = async name => {
     if (name !== project.name) {
@@ -32,6 +34,7 @@ export const ProjectMenu = ({project, ...menuProps}) => {
       onPress: () => renameDialog.open(),
     },
     ...systemFileItems,
+    ...syncItems,
     {
       label: t('common.delete'),
       icon: 'trash-can-outline',

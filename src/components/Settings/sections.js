@@ -1,5 +1,6 @@
 import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {AppearanceSettings} from './AppearanceSettings';
+import {CloudSettings} from './Cloud/CloudSettings';
 import {EditorSettings} from './EditorSettings';
 
 /** The pages of Settings, in order. `destinationRequested({route, itemId})` opens one by its id. */
@@ -37,6 +38,13 @@ export const SETTINGS_SECTIONS = [
       () => import('./Git/GitSettingsPage'),
       'GitSettingsPage',
     ),
+  },
+  {
+    id: 'cloud',
+    titleKey: 'cloud.title',
+    icon: 'cloud-outline',
+    color: 'info',
+    Component: CloudSettings,
   },
   {
     id: 'history',

@@ -1,4 +1,5 @@
 import assistant from './assistant';
+import cloud from './cloud';
 import commands from './commands';
 import common from './common';
 import diff from './diff';
@@ -21,6 +22,7 @@ import trash from './trash';
 
 export default {
   assistant,
+  cloud,
   commands,
   common,
   diff,

@@ -2,10 +2,10 @@ import {Mutex} from 'async-mutex';
 import {AppError, serializeError} from 'utils/AppError';
 import {CloudLocation} from './CloudLocation';
 import {isConflictPath} from './conflictNames';
-import {isInGitDirectory} from './gitPaths';
+import {isInGitDirectory, isRepairablePath} from './gitPaths';
 import {ICloudStore} from './icloud/ICloudStore';
 import {ProjectMover} from './ProjectMover';
-import {lockRepository} from './repository/lockRepository';
+import {lockRepository, repairAfterSync} from './repository/repositoryAccess';
 import {SyncDirectoryStore} from './syncDirectory/SyncDirectoryStore';
 
 const createStatus = (state, fields) => ({
@@ -26,10 +26,10 @@ const createStatus = (state, fields) => ({
 export class CloudService {
   constructor(services) {
     this.services = services;
-    this.store =
-      services.nativeModules.platform === 'ios'
-        ? new ICloudStore(services)
-        : new SyncDirectoryStore(services);
+    this.usesSyncDirectory = services.nativeModules.platform === 'android';
+    this.store = this.usesSyncDirectory
+      ? new SyncDirectoryStore(services)
+      : new ICloudStore(services);
     this.mover = new ProjectMover(services, this.store);
     this.location = new CloudLocation(this);
     this.mutex = new Mutex();
@@ -60,6 +60,18 @@ export class CloudService {
     });
   }
 
+  /** Resolves with `{isAvailable, isEnabled, syncDirectoryName}`. */
+  async getState() {
+    const syncDirectory = this.usesSyncDirectory
+      ? await this.store.getSyncDirectory()
+      : null;
+    return {
+      isAvailable: await this.isAvailable(),
+      isEnabled: await this.isEnabled(),
+      syncDirectoryName: syncDirectory?.name ?? null,
+    };
+  }
+
   /** Android only. `pickedDirectory` is a result of `systemFiles.pickDirectory`. */
   setSyncDirectory(pickedDirectory) {
     return this.mutex.runExclusive(() =>
@@ -69,7 +81,7 @@ export class CloudService {
 
   /** Moves a project into the container. `options.name` renames it. */
   async moveIn(projectId, options = {}) {
-    await this.services.documents?.flushDocuments();
+    await this.services.documents.flushDocuments();
     await this.mutex.runExclusive(async () => {
       await this.assertAvailable();
       const remoteNames = await this.store.listRemoteNames();
@@ -82,7 +94,7 @@ export class CloudService {
 
   /** Makes a project local, and leaves its cloud copy. `options` are `{name, signal, onProgress}`. */
   async copyOut(projectId, options = {}) {
-    await this.services.documents?.flushDocuments();
+    await this.services.documents.flushDocuments();
     await this.mutex.runExclusive(async () => {
       if (await this.isAvailable()) {
         await this.updateStatus(projectId, {signal: options.signal});
@@ -155,11 +167,9 @@ export class CloudService {
 
   async runSync(projectId, options) {
     const project = await this.services.projects.getProject(projectId);
+    // The project stopped syncing while this request waited.
     if (project.storage !== 'cloud') {
-      throw new AppError(
-        'CANCELLED',
-        `projectId is no longer in the cloud: ${projectId}`,
-      );
+      return createStatus('synced');
     }
     const {
       paths,
@@ -171,6 +181,14 @@ export class CloudService {
       ...options,
       lockRepository: task => lockRepository(this.services, projectId, task),
     });
+    // Repairing now keeps the copies from reaching other devices. It needs every file.
+    if (
+      paths.some(isRepairablePath) &&
+      placeholderPaths.length === 0 &&
+      !bulkDeletion
+    ) {
+      await repairAfterSync(this.services, projectId);
+    }
     const fields = {
       placeholderPaths: placeholderPaths.filter(
         path => !isInGitDirectory(path),

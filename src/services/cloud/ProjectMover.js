@@ -1,6 +1,9 @@
 import {getUnusedName, isNameTaken} from 'services/files/fileNames';
 import {AppError} from 'utils/AppError';
-import {lockRepository} from './repository/lockRepository';
+import {
+  lockRepository,
+  recordRepositoryHead,
+} from './repository/repositoryAccess';
 
 const JOURNAL_KEY = 'cloudMove';
 
@@ -37,6 +40,9 @@ export class ProjectMover {
         )
       ) {
         throw await this.createNameError(target.name, takenNames);
+      }
+      if (storage === 'cloud') {
+        await recordRepositoryHead(this.services, projectId);
       }
       await this.saveJournal({source: project, target});
       await (storage === 'cloud'

@@ -8,15 +8,20 @@ async function readVersion(files, path) {
   if (!entry || entry.isDirectory) {
     return null;
   }
-  const bytes =
-    entry.size <= MAX_COMPARED_BYTES ? await files.readBytes(path) : null;
-  const text = bytes && !isBinary(bytes) ? bytes.toString() : null;
-  return {path, size: entry.size, modifiedAt: entry.modifiedAt, text};
+  const {size, modifiedAt} = entry;
+  if (size > MAX_COMPARED_BYTES) {
+    return {path, size, modifiedAt, status: 'tooLarge'};
+  }
+  const bytes = await files.readBytes(path);
+  const contents = isBinary(bytes)
+    ? {status: 'binary'}
+    : {text: bytes.toString()};
+  return {path, size, modifiedAt, ...contents};
 }
 
 /**
  * Returns `{original, copy}`, each `{path, size, modifiedAt, text}` or null if
- * that file is missing. `text` is null for a binary or large file.
+ * that file is missing. `status`, "binary" or "tooLarge", stands in for `text`.
  */
 export async function readConflictVersions(files, conflictPath) {
   return {

@@ -29,7 +29,7 @@ test('keepConflictCopy restores a deleted original', async () => {
   expect(project.readDiskFiles()).toEqual({'a.js': 'theirs'});
 });
 
-test('readConflictVersions gives no text for a binary file', async () => {
+test('readConflictVersions marks a binary file', async () => {
   const {files} = await createTestProject({
     'a.bin': 'text',
     'a (conflict).bin': 'a\0',
@@ -37,6 +37,6 @@ test('readConflictVersions gives no text for a binary file', async () => {
 
   expect(await readConflictVersions(files, 'a (conflict).bin')).toMatchObject({
     original: {text: 'text'},
-    copy: {text: null, size: 2},
+    copy: {status: 'binary', size: 2},
   });
 });

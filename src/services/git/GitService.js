@@ -1,3 +1,4 @@
+import {RepositoryGuard} from 'services/cloud/repository/RepositoryGuard';
 import {installGlobals} from './installGlobals';
 import {cloneRepository} from './operations/clone';
 import {parseRemoteUrl} from './remoteUrls';
@@ -64,6 +65,7 @@ export class GitService {
           journal: new JournalStore(services.preferences, projectId),
           hooks,
         }),
+      guard: new RepositoryGuard(services, projectId),
       onChange: () => services.events.emit('gitChanged', {projectId}),
     });
   }

@@ -32,7 +32,8 @@ async function rejectExistingRepository() {
  * Operations run one at a time; each is documented in operations/.
  */
 export class Repository {
-  constructor({createContext, onChange}) {
+  constructor({createContext, guard, onChange}) {
+    this.guard = guard;
     this.createContext = createContext;
     this.onChange = onChange;
     this.context = null;
@@ -66,20 +67,18 @@ export class Repository {
   /** Calls `operation(context)`, or `onMissing(context)` if there is no repository. */
   runOperation(
     operation,
-    {onMissing = rejectMissingRepository, skipsRecovery} = {},
+    {onMissing = rejectMissingRepository, skipsRecovery, isMutation} = {},
   ) {
     return this.runExclusive(async () => {
       const context = this.getContext();
-      const {storage, rootDirectory} = context.files;
-      // A storage adapter that can be incomplete, as in the cloud, refuses here.
-      await storage.assertReadyForGit?.(rootDirectory);
+      await this.guard.prepareFiles();
       if (!(await context.refreshState())) {
         return onMissing(context);
       }
       if (!skipsRecovery) {
         await recoverTransaction(context);
       }
-      return operation(context);
+      return this.guard.runOperation(context, operation, {isMutation});
     });
   }
 
@@ -89,7 +88,7 @@ export class Repository {
       await this.getContext().hooks.flushDocuments();
     }
     try {
-      return await this.runOperation(operation, options);
+      return await this.runOperation(operation, {...options, isMutation: true});
     } finally {
       this.onChange();
     }

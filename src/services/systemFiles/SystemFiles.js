@@ -1,3 +1,4 @@
+import {i18n} from 'localization/i18n';
 import {ICloudStorage} from 'services/cloud/icloud/ICloudStorage';
 import {copyDirectoryContents} from 'services/files/transferEntries';
 import {AppError} from 'utils/AppError';
@@ -89,8 +90,8 @@ export class SystemFiles {
 
   /** Opens the share sheet with a file, or with a zip of a directory. The path "" is the project. */
   async shareEntry(projectId, path) {
-    const {projects, storage, documents} = this.services;
-    await documents?.flushDocuments();
+    const {projects, storage, documents, prompts} = this.services;
+    await documents.flushDocuments();
     const files = projects.getFiles(projectId);
     const {isDirectory} = await getExistingEntry(files, path);
     const sourcePath = files.resolvePath(path);
@@ -102,6 +103,7 @@ export class SystemFiles {
     const sharedPath = joinPath(shareDirectory, name);
     await storage.createDirectory(shareDirectory);
     if (isDirectory) {
+      prompts.showToast(i18n.t('cloud.preparingArchive', {name}));
       const {writeArchive} = await import('./writeArchive');
       await writeArchive({
         files,

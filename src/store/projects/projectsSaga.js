@@ -13,7 +13,7 @@ import {RETENTION_DAYS} from 'services/trash/trashItems';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
-import {serializeError} from 'utils/AppError';
+import {AppError, serializeError} from 'utils/AppError';
 import {closeProject, openProject} from './openProjectSaga';
 import {selectOpenProjectId, selectProjects} from './projectsSelectors';
 import {
@@ -70,15 +70,25 @@ function* openRequestedProject({payload}) {
   ) {
     yield call(refreshProjects);
   }
+  const projects = yield select(selectProjects);
+  if (projects?.find(({id}) => id === payload.projectId)?.isUnavailable) {
+    throw new AppError(
+      'CLOUD_UNAVAILABLE',
+      `projectId is unavailable: ${payload.projectId}`,
+    );
+  }
   yield call(openProject, payload);
 }
 
 function* deleteProject({payload: projectId}) {
   const {projects, prompts} = yield getServices();
-  const {name} = yield projects.getProject(projectId);
+  const {name, storage} = yield projects.getProject(projectId);
   const isConfirmed = yield prompts.confirm({
     title: i18n.t('projects.deleteTitle', {name}),
-    message: i18n.t('projects.deleteMessage', {dayCount: RETENTION_DAYS}),
+    message: i18n.t(
+      storage === 'cloud' ? 'cloud.deleteMessage' : 'projects.deleteMessage',
+      {dayCount: RETENTION_DAYS},
+    ),
     label: i18n.t('common.delete'),
   });
   if (!isConfirmed) {

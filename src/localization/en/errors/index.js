@@ -1,4 +1,5 @@
 import assistantErrors from './assistantErrors';
+import cloudErrors from './cloudErrors';
 import fileErrors from './fileErrors';
 import gitErrors from './gitErrors';
 import patternErrors from './patternErrors';
@@ -16,6 +17,7 @@ export default {
   DATABASE_TOO_NEW:
     'Your data was saved by a newer version. Update Tabstop to open it.',
   ...assistantErrors,
+  ...cloudErrors,
   ...fileErrors,
   ...gitErrors,
   ...patternErrors,

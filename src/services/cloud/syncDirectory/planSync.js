@@ -30,13 +30,16 @@ function getActionType(localHash, remoteHash, baseHash) {
 
 // A reader that stops at any step never finds a ref before its objects and files.
 function getPhase(action) {
+  if (action.isDirectory) {
+    return isDeletion(action) ? 'directoryDeletions' : 'directories';
+  }
   if (!isInGitDirectory(action.path)) {
     return isDeletion(action) ? 'fileDeletions' : 'files';
   }
   if (isDeletion(action)) {
     return 'gitDeletions';
   }
-  return /\.git\/objects(?:\/|$)/.test(action.path) ? 'objects' : 'refs';
+  return action.path.includes('.git/objects/') ? 'objects' : 'refs';
 }
 
 /**
@@ -59,14 +62,14 @@ export async function planSync({local, remote, baseline}) {
     const baseHash = requiredDirectories.has(path)
       ? undefined
       : baseline.get(path)?.hash;
-    const action = {
-      path,
-      type: getActionType(
-        local.get(path)?.hash,
-        remote.get(path)?.hash,
-        baseHash,
-      ),
-    };
+    const [localHash, remoteHash] = [local, remote].map(
+      entries => entries.get(path)?.hash,
+    );
+    const type = getActionType(localHash, remoteHash, baseHash);
+    const hash = ['upload', 'deleteLocal'].includes(type)
+      ? localHash
+      : remoteHash;
+    const action = {type, path, isDirectory: hash === DIRECTORY_HASH};
     const group = {
       keep: plan.kept,
       forget: plan.forgotten,
@@ -86,11 +89,13 @@ export async function planSync({local, remote, baseline}) {
 async function orderChanges(changes, yieldIfNeeded) {
   const phases = {
     blockingDeletions: [],
+    directories: [],
     objects: [],
     files: [],
     fileDeletions: [],
     refs: [],
     gitDeletions: [],
+    directoryDeletions: [],
   };
   const copiedKeys = new Set();
   for (const action of changes
