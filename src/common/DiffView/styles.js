@@ -1,7 +1,7 @@
 import {createStyles} from 'theme/createStyles';
 import {RADIUS, TOUCH_TARGET, withOpacity} from 'theme/tokens';
 
-const WORD_MARK_OPACITY = 0.18;
+const WORD_MARK_OPACITY = 0.22;
 
 export const useStyles = createStyles(colors => ({
   card: {
@@ -31,8 +31,13 @@ export const useStyles = createStyles(colors => ({
   },
   added: {backgroundColor: colors.diffAddedBackground},
   removed: {backgroundColor: colors.diffRemovedBackground},
-  addedWords: {backgroundColor: withOpacity(colors.success, WORD_MARK_OPACITY)},
+  // Syntax colours lack contrast on a word mark.
+  addedWords: {
+    color: colors.text,
+    backgroundColor: withOpacity(colors.success, WORD_MARK_OPACITY),
+  },
   removedWords: {
+    color: colors.text,
     backgroundColor: withOpacity(colors.danger, WORD_MARK_OPACITY),
   },
   code: {fontSize: 12, lineHeight: 22},

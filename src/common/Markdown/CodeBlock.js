@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {CodeText} from 'common/CodeText/CodeText';
 import {getLanguageByName, PLAIN_TEXT} from 'languages/languages';
-import {MarkdownContext} from './MarkdownContext';
+import {CodeBlockContext} from './MarkdownContext';
 import {useStyles} from './styles';
 
 const STREAMED_CHUNK_PATTERN = /(?:[^\n]*\n){1,30}/g;
@@ -17,7 +17,7 @@ const splitIntoChunks = code =>
 
 export const CodeBlock = memo(({code, info, isFenced}) => {
   const styles = useStyles();
-  const {renderCodeFooter, isStreaming} = useContext(MarkdownContext);
+  const {renderCodeFooter, isStreaming} = useContext(CodeBlockContext);
   const [languageName] = info.trim().split(/\s/);
   const language = getLanguageByName(languageName);
   const title = language === PLAIN_TEXT ? languageName : language.name;

@@ -1,6 +1,8 @@
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {MarkdownBlock} from './MarkdownBlock';
 import {
+  CodeBlockContext,
   MarkdownContext,
   useMarkdownOptions,
   useParsedMarkdown,
@@ -17,18 +19,30 @@ import {useStyles} from './styles';
  *
  * Set `isStreaming` while text is being appended.
  */
-export const Markdown = ({text, ...optionProps}) => {
+export const Markdown = ({
+  text,
+  onLinkPress,
+  loadImage,
+  renderCodeFooter,
+  isStreaming,
+}) => {
   const styles = useStyles();
   const {blocks, references} = useParsedMarkdown(text);
-  const options = useMarkdownOptions({references, ...optionProps});
+  const options = useMarkdownOptions({references, onLinkPress, loadImage});
+  const codeOptions = useMemo(
+    () => ({renderCodeFooter, isStreaming}),
+    [renderCodeFooter, isStreaming],
+  );
 
   return (
     <MarkdownContext value={options}>
-      <View style={styles.blocks}>
-        {blocks.map((block, index) => (
-          <MarkdownBlock key={index} node={block} />
-        ))}
-      </View>
+      <CodeBlockContext value={codeOptions}>
+        <View style={styles.blocks}>
+          {blocks.map((block, index) => (
+            <MarkdownBlock key={index} node={block} />
+          ))}
+        </View>
+      </CodeBlockContext>
     </MarkdownContext>
   );
 };

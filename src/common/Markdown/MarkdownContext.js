@@ -6,6 +6,9 @@ import {openExternalLink} from './openExternalLink';
 /** Holds the result of `useMarkdownOptions` for the nodes of one document. */
 export const MarkdownContext = createContext(null);
 
+/** Holds `{renderCodeFooter, isStreaming}` apart, so that their change renders only code blocks. */
+export const CodeBlockContext = createContext({});
+
 /** Returns `parseMarkdown(text)`, reusing the previous result as the text grows. */
 export function useParsedMarkdown(text) {
   const [state, setState] = useState(() => ({
@@ -24,8 +27,6 @@ export function useMarkdownOptions({
   references,
   onLinkPress = openExternalLink,
   loadImage,
-  renderCodeFooter,
-  isStreaming = false,
 }) {
   const {prompts} = useServices();
   return useMemo(() => {
@@ -36,13 +37,6 @@ export function useMarkdownOptions({
         prompts.showError(error);
       }
     };
-    return {references, openLink, loadImage, renderCodeFooter, isStreaming};
-  }, [
-    references,
-    onLinkPress,
-    loadImage,
-    renderCodeFooter,
-    isStreaming,
-    prompts,
-  ]);
+    return {references, openLink, loadImage};
+  }, [references, onLinkPress, loadImage, prompts]);
 }

@@ -7,6 +7,7 @@ import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {PlainTextInput} from 'common/TextField/PlainTextInput';
 import {useCommandItems} from 'hooks/useCommandItems';
+import {useLayout} from 'hooks/useLayout';
 import {
   selectActiveAccount,
   selectCanSend,
@@ -43,7 +44,7 @@ const QuickActions = () => {
           icon={icon}
           iconColor="accentText"
           label={label}
-          style={styles.answerButton}
+          style={styles.quickActionButton}
           onPress={onPress}
         />
       ))}
@@ -96,6 +97,9 @@ export const Composer = () => {
   const context = useEditorContext();
   const [isFocused, setIsFocused] = useState(false);
   const hasDraft = draft.trim() !== '';
+  const {isShort} = useLayout();
+  const showsQuickActions =
+    canSend && !hasDraft && !isShort && context?.isSelection;
   const buttonProps = isStreaming
     ? {
         icon: 'stop',
@@ -111,7 +115,7 @@ export const Composer = () => {
 
   return (
     <View style={styles.composer}>
-      {canSend && !hasDraft && context?.isSelection && <QuickActions />}
+      {showsQuickActions && <QuickActions />}
       <SendingBanner />
       {context && <ContextNotices context={context} />}
       <View style={[styles.composerFrame, isFocused && styles.focusedFrame]}>

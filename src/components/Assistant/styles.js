@@ -46,7 +46,8 @@ export const useStyles = createStyles(colors => ({
   streamStatus: {flexDirection: 'row', alignItems: 'center', gap: 8},
   stopped: {flexDirection: 'row', alignItems: 'center', gap: 8},
   answerButtons: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  answerButton: {paddingHorizontal: 10},
+  answerButton: {paddingHorizontal: 8},
+  quickActionButton: {paddingHorizontal: 12},
   blockButtons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -101,7 +101,7 @@ export default {
     addressHint: 'For a regional endpoint or a compatible server.',
     testKey: 'Test key',
     keyWorks: 'Key works',
-    saved: '{{name}} is connected',
+    saved: '{{name}} key saved',
     remove: 'Remove',
     removeTitle: 'Remove the {{name}} key?',
     removeMessage: 'It’s deleted from this device. Your chats are kept.',

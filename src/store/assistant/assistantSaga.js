@@ -1,4 +1,4 @@
-import {eventChannel} from 'redux-saga';
+import {buffers, eventChannel} from 'redux-saga';
 import {actionChannel, call, put, take, takeEvery} from 'redux-saga/effects';
 import {takeCommand} from 'store/commands/commandsActions';
 import {getServices, reportErrors} from 'store/sagaHelpers';
@@ -41,7 +41,7 @@ function* requestQuickAction({payload: commandId}) {
 export function* assistantSaga() {
   const {network} = yield getServices();
   yield takeEvery(
-    eventChannel(emit => network.subscribe(emit)),
+    eventChannel(emit => network.subscribe(emit), buffers.sliding(1)),
     updateConnectivity,
   );
   yield takeEvery(CHAT_CHANGES, reportErrors(saveChat));
