@@ -33,10 +33,11 @@ function loadDeviceEntry() {
   return getComponent();
 }
 
-test('the device entry registers an app that reaches the workspace', async () => {
-  const Root = loadDeviceEntry();
+// Loading the whole app is slow with a cold transform cache, so it is outside the test's timeout.
+const Root = loadDeviceEntry();
 
+test('the device entry registers an app that reaches the workspace', async () => {
   render(<Root />);
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
-}, 180_000);
+});
