@@ -4,6 +4,7 @@ import createTerminal from './003-terminal';
 import createMirror from './004-mirror';
 import createRun from './005-run';
 import createRecovery from './006-recovery';
+import createSnippets from './007-snippets';
 
 /**
  * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
@@ -16,4 +17,5 @@ export const MIGRATIONS = [
   createMirror,
   createRun,
   createRecovery,
+  createSnippets,
 ];

@@ -1,0 +1,21 @@
+import {useSelector} from 'react-redux';
+import {useServices} from 'hooks/useServices';
+import {createSnippetBody} from 'services/snippets/snippetSyntax';
+import {selectSettings} from 'store/settings/settingsSelectors';
+
+/** Returns a function that gives the editor's selection as a snippet body. */
+export function useSelectionBody() {
+  const {editor} = useServices();
+  const {tabWidth} = useSelector(selectSettings);
+
+  return function getSelectionBody() {
+    const {text, selection, indentUnit} = editor.activeDocument;
+    const from = Math.min(selection.anchor, selection.head);
+    const to = Math.max(selection.anchor, selection.head);
+    const [baseIndent] = /^[ \t]*/.exec(text.lineAt(from).text);
+    return createSnippetBody(text.sliceString(from, to), {
+      baseIndent,
+      indentUnit: indentUnit ?? ' '.repeat(tabWidth),
+    });
+  };
+}

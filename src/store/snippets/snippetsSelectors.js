@@ -1,0 +1,1 @@
+export const selectSnippets = state => state.snippets.items;
