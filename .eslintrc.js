@@ -108,12 +108,7 @@ module.exports = {
     TextEncoder: 'readonly',
     structuredClone: 'readonly',
   },
-  ignorePatterns: [
-    'build/',
-    '/src/webviews/generated/',
-    '/dev/samples/',
-    '**/fixtures/',
-  ],
+  ignorePatterns: ['build/', 'generated/', '/dev/samples/', '**/fixtures/'],
   rules: {
     'react/react-in-jsx-scope': 'off',
     'no-bitwise': 'off',

@@ -103,8 +103,4 @@ async function buildWebViews() {
   await Promise.all(pageNames.map(writePageModule));
 }
 
-if (require.main === module) {
-  buildWebViews();
-}
-
 module.exports = {buildPageHtml, buildWebViews};

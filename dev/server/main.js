@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const debounce = require('lodash.debounce');
-const {buildWebViews} = require('../../scripts/buildWebViews');
+const {generateSources} = require('../../scripts/generateSources');
 const {createHosts} = require('../hosts/createHosts');
 const {buildPreview} = require('./buildPreview');
 const {seedSampleProjects} = require('./seedSampleProjects');
@@ -12,7 +12,7 @@ const DEFAULT_PORT = 8081;
 const REBUILD_DELAY_MS = 200;
 
 async function buildAll() {
-  await buildWebViews();
+  await generateSources();
   return buildPreview({isDevelopment: true});
 }
 

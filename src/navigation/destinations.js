@@ -72,6 +72,25 @@ export const DESTINATIONS = [
     ),
   },
   {
+    route: ROUTES.snippets,
+    icon: 'code-braces',
+    group: 'project',
+    pane: 'side',
+    Component: createLazyComponent(
+      () => import('components/Snippets/SnippetsPane'),
+      'SnippetsPane',
+    ),
+  },
+  {
+    route: ROUTES.docs,
+    icon: 'book-open-page-variant-outline',
+    group: 'app',
+    Component: createLazyComponent(
+      () => import('components/Docs/DocsScreen'),
+      'DocsScreen',
+    ),
+  },
+  {
     route: ROUTES.settings,
     icon: 'cog-outline',
     group: 'app',

@@ -102,6 +102,11 @@ export async function createServices(nativeModules, serviceOverrides = {}) {
       return new AiClient(await services.loadHttpClient());
     }),
 
+    loadSnippets: createLazyLoader(async () => {
+      const {SnippetService} = await import('./snippets/SnippetService');
+      return new SnippetService(database);
+    }),
+
     loadAssistant: createLazyLoader(async () => {
       const {createAssistant} = await import('./ai/createAssistant');
       return createAssistant(services);

@@ -9,6 +9,7 @@ import projects from './projects/projectsSlice';
 import run from './run/runSlice';
 import search from './search/searchSlice';
 import settings from './settings/settingsSlice';
+import snippets from './snippets/snippetsSlice';
 import tabs from './tabs/tabsSlice';
 import terminal from './terminal/terminalSlice';
 import tree from './tree/treeSlice';
@@ -25,6 +26,7 @@ export const REDUCERS = {
   run,
   search,
   settings,
+  snippets,
   tabs,
   terminal,
   tree,

@@ -10,6 +10,7 @@ import {projectsSaga} from './projects/projectsSaga';
 import {runSaga} from './run/runSaga';
 import {searchSaga} from './search/searchSaga';
 import {settingsSaga} from './settings/settingsSaga';
+import {snippetsSaga} from './snippets/snippetsSaga';
 import {tabsSaga} from './tabs/tabsSaga';
 import {terminalSaga} from './terminal/terminalSaga';
 import {treeSaga} from './tree/treeSaga';
@@ -26,6 +27,7 @@ const SAGAS = [
   runSaga,
   searchSaga,
   settingsSaga,
+  snippetsSaga,
   tabsSaga,
   terminalSaga,
   treeSaga,

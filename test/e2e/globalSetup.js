@@ -1,1 +1,1 @@
-module.exports = require('../../scripts/buildWebViews').buildWebViews;
+module.exports = require('../../scripts/generateSources').generateSources;

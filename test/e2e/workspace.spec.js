@@ -12,6 +12,7 @@ test('a new project is one card and one directory', async ({app}) => {
 
   await app.getButton('New project').click();
   await app.submitName('demo', 'Create');
+  await expect(app.getText('No file open')).toBeVisible();
   await app.openMenuItem('Projects');
 
   await expect(

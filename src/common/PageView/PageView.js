@@ -1,11 +1,11 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAsyncValue} from 'hooks/useAsyncValue';
 import {useServices} from 'hooks/useServices';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {installPage} from 'services/pages/installPage';
 
-const PageWebView = ({label, loadPage, connection, onRestart}) => {
+const PageWebView = ({ref, label, loadPage, connection, onRestart}) => {
   const services = useServices();
   const {WebView} = services.nativeModules;
   const webViewRef = useRef(null);
@@ -15,6 +15,10 @@ const PageWebView = ({label, loadPage, connection, onRestart}) => {
       [services, loadPage],
     ),
   );
+
+  useImperativeHandle(ref, () => ({
+    requestFocus: () => webViewRef.current?.requestFocus(),
+  }));
 
   const attachWebView = useCallback(
     webView => {

@@ -6,6 +6,7 @@ import {ToastHost} from 'common/Toast/ToastHost';
 import {CloudHost} from 'components/Cloud/CloudHost';
 import {GitFormHost} from 'components/Git/Forms/GitFormHost';
 import {FileHistoryDialog} from 'components/History/FileHistoryDialog';
+import {QuickOpenHost} from 'components/QuickOpen/QuickOpenHost';
 import {RecentlyDeletedDialog} from 'components/RecentlyDeleted/RecentlyDeletedDialog';
 import {RunnerHost} from 'components/Run/RunnerHost';
 import {useServices} from 'hooks/useServices';
@@ -14,6 +15,7 @@ import {appBackgrounded, appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {selectThemeSetting} from 'store/settings/settingsSelectors';
 import {ThemeContext, THEMES} from 'theme/useTheme';
 import {AppError} from 'utils/AppError';
+import {AppShortcuts} from './AppShortcuts';
 import {ErrorBoundary} from './ErrorBoundary';
 
 function useAppStateActions() {
@@ -53,6 +55,8 @@ export const AppShell = () => {
             documents.runInBackground(documents.persistDocuments())
           }>
           <RootNavigator />
+          <QuickOpenHost />
+          <AppShortcuts />
           <CloudHost />
         </ErrorBoundary>
         <RunnerHost />

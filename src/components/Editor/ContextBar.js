@@ -1,7 +1,9 @@
 import {useSelector} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
+import {Touchable} from 'common/Touchable/Touchable';
 import {QuickActionsButton} from 'components/Assistant/QuickActionsButton';
+import {PreviewButton} from 'components/MarkdownPreview/PreviewButton';
 import {RunButton} from 'components/Run/RunButton';
 import {TerminalButton} from 'components/Terminal/TerminalButton';
 import {useCommandItems} from 'hooks/useCommandItems';
@@ -10,6 +12,7 @@ import {selectSettings} from 'store/settings/settingsSelectors';
 import {selectActiveStatus} from 'store/tabs/tabsSelectors';
 import {Breadcrumbs} from './Breadcrumbs';
 import {EditorMenuButton} from './EditorMenuButton';
+import {useStyles} from './styles';
 
 const SaveButton = () => {
   const getCommandItem = useCommandItems();
@@ -25,12 +28,21 @@ const SaveButton = () => {
 
 export const ContextBar = () => {
   const {isCompact} = useLayout();
+  const styles = useStyles();
   const {autosave} = useSelector(selectSettings);
   const getCommandItem = useCommandItems();
 
+  const {label, onPress} = getCommandItem('quickOpen');
+  const location = (
+    <Touchable label={label} style={styles.location} onPress={onPress}>
+      <Breadcrumbs />
+    </Touchable>
+  );
+
   return (
-    <Header content={<Breadcrumbs />}>
+    <Header content={location}>
       <QuickActionsButton />
+      <PreviewButton />
       {!autosave && <SaveButton />}
       {!isCompact && <IconButton {...getCommandItem('find')} />}
       <TerminalButton />

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ConflictBanner} from 'components/Git/Indicators/ConflictBanner';
 import {FileLanguageDialog} from 'components/LanguagePicker/FileLanguageDialog';
+import {PreviewSplit} from 'components/MarkdownPreview/PreviewSplit';
 import {ProblemBar} from 'components/Problems/ProblemBar';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
@@ -30,7 +31,9 @@ export const EditorColumn = () => {
       <DocumentBanner />
       <ConflictBanner />
       <FindBar />
-      <EditorSurface />
+      <PreviewSplit>
+        <EditorSurface />
+      </PreviewSplit>
       <ProblemBar />
       {!isTypingCode && <BottomPanel />}
       {!(isCompact && keyboard.isOnScreen) && <StatusBar />}

@@ -58,6 +58,7 @@ export const EditorMenuButton = () => {
     {...encodingMenu.action, icon: 'translate', disabled: !hasText},
     getItem('showFileHistory'),
     getItem('closeTab'),
+    getItem('showCommands'),
   ];
   if (isCompact) {
     items.splice(2, 0, getItem('find'));

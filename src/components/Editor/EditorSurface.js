@@ -9,6 +9,7 @@ import {selectHasActiveText} from 'store/tabs/tabsSelectors';
 import {useTheme} from 'theme/useTheme';
 import {DocumentPlaceholder} from './DocumentPlaceholder';
 import {useStyles} from './styles';
+import {useEditorFocus} from './useEditorFocus';
 
 const loadEditorPage = () => import('webviews/generated/editorPage');
 
@@ -20,6 +21,8 @@ export const EditorSurface = () => {
   const {name: themeName} = useTheme();
   const {fontSize, tabWidth, wordWrap} = useSelector(selectSettings);
   const hasText = useSelector(selectHasActiveText);
+
+  const pageViewRef = useEditorFocus();
 
   useEffect(() => {
     editor.configurePage({
@@ -34,6 +37,7 @@ export const EditorSurface = () => {
     <View style={styles.surface}>
       <View aria-hidden={!hasText} style={styles.fill}>
         <PageView
+          ref={pageViewRef}
           label={t('editor.title')}
           loadPage={loadEditorPage}
           connection={editor.page}

@@ -17,6 +17,12 @@ export const useStyles = createStyles(colors => ({
     backgroundColor: colors.editorBackground,
   },
 
+  location: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   breadcrumbs: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   locationCrumbs: {flexShrink: 1, flexDirection: 'row', overflow: 'hidden'},
   projectCrumb: {flexShrink: 1},

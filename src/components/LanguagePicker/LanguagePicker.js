@@ -38,7 +38,13 @@ const LanguageRow = ({language, isSelected, onPress}) => {
 };
 
 /** A searchable list of the languages. In `selectedId` and `onSelect(id)`, null means Auto-detect. */
-export const LanguagePicker = ({selectedId, onSelect, isVisible, onClose}) => {
+export const LanguagePicker = ({
+  selectedId,
+  offersAutoDetect = true,
+  onSelect,
+  isVisible,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
@@ -54,7 +60,7 @@ export const LanguagePicker = ({selectedId, onSelect, isVisible, onClose}) => {
   const languages = query.trim()
     ? matches
     : [
-        autoDetect,
+        ...(offersAutoDetect ? [autoDetect] : []),
         ...matches.filter(({id}) => id === selectedId),
         ...matches.filter(({id}) => id !== selectedId),
       ];

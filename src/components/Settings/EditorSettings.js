@@ -12,6 +12,7 @@ import {MAX_FONT_SIZE, MIN_FONT_SIZE} from 'services/settings/fontSizes';
 import {TAB_WIDTHS} from 'services/settings/settingsSchema';
 import {selectSettings} from 'store/settings/settingsSelectors';
 import {settingsChanged} from 'store/settings/settingsSlice';
+import {CodePreview} from './CodePreview';
 import {useStyles} from './styles';
 
 const FontSizeStepper = ({fontSize, onChange}) => {
@@ -82,6 +83,9 @@ export const EditorSettings = () => {
           value={settings.autosave}
           onValueChange={createSetter('autosave')}
         />
+      </ListGroup>
+      <ListGroup title={t('settings.preview')}>
+        <CodePreview settings={settings} />
       </ListGroup>
     </ScrollPage>
   );

@@ -1,7 +1,6 @@
 import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {AppearanceSettings} from './AppearanceSettings';
 import {CloudSettings} from './Cloud/CloudSettings';
-import {EditorSettings} from './EditorSettings';
 
 /** The pages of Settings, in order. `destinationRequested({route, itemId})` opens one by its id. */
 export const SETTINGS_SECTIONS = [
@@ -17,7 +16,10 @@ export const SETTINGS_SECTIONS = [
     titleKey: 'settings.editor',
     icon: 'code-tags',
     color: 'info',
-    Component: EditorSettings,
+    Component: createLazyComponent(
+      () => import('./EditorSettings'),
+      'EditorSettings',
+    ),
   },
   {
     id: 'aiProviders',
@@ -54,6 +56,16 @@ export const SETTINGS_SECTIONS = [
     Component: createLazyComponent(
       () => import('./History/HistorySettings'),
       'HistorySettings',
+    ),
+  },
+  {
+    id: 'about',
+    titleKey: 'settings.about',
+    icon: 'information-outline',
+    color: 'textMuted',
+    Component: createLazyComponent(
+      () => import('./About/AboutPage'),
+      'AboutPage',
     ),
   },
 ];

@@ -8,5 +8,8 @@ export const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.inputBackground,
   },
+  codePreview: {padding: 16},
+  aboutHeader: {alignItems: 'center', gap: 4, paddingVertical: 16},
+  licenseRow: {paddingHorizontal: 20},
   stepperValue: {minWidth: TOUCH_TARGET, textAlign: 'center'},
 }));

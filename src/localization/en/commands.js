@@ -1,4 +1,8 @@
 export default {
+  quickOpen: 'Go to file',
+  showCommands: 'All commands',
+  goToSymbol: 'Go to symbol',
+  togglePreview: 'Preview',
   save: 'Save',
   closeTab: 'Close tab',
   nextTab: 'Next tab',

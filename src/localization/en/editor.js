@@ -29,6 +29,9 @@ export default {
   reopenWithEncoding: 'Reopen with encoding',
   saveAsUtf8: 'Save as UTF-8',
 
+  previewEmptyTitle: 'Nothing to preview',
+  previewEmptyMessage: 'What you write in this file appears here.',
+
   changedOnDisk: 'This file changed on disk while you were editing it.',
   keepMine: 'Keep mine',
   loadDiskVersion: 'Load disk version',

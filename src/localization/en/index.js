@@ -3,6 +3,7 @@ import cloud from './cloud';
 import commands from './commands';
 import common from './common';
 import diff from './diff';
+import docs from './docs';
 import editor from './editor';
 import errors from './errors';
 import files from './files';
@@ -13,10 +14,12 @@ import markdown from './markdown';
 import navigation from './navigation';
 import problems from './problems';
 import projects from './projects';
+import quickOpen from './quickOpen';
 import run from './run';
 import search from './search';
 import settings from './settings';
 import shell from './shell';
+import snippets from './snippets';
 import terminal from './terminal';
 import trash from './trash';
 
@@ -26,6 +29,7 @@ export default {
   commands,
   common,
   diff,
+  docs,
   editor,
   errors,
   files,
@@ -36,9 +40,11 @@ export default {
   navigation,
   problems,
   projects,
+  quickOpen,
   run,
   search,
   settings,
+  snippets,
   shell,
   terminal,
   trash,

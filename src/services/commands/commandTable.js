@@ -4,9 +4,36 @@
  * - `id`: its label is the string `commands.<id>`.
  * - `key`: its shortcut in CodeMirror notation; "Mod" is Cmd on iOS and Ctrl on Android.
  * - `scope`: "editor" commands run in the editor page; "app" commands run in a saga or screen.
- * - `needs`: "project", "file" (a shown text), "editableFile", "activeRun" or "pausedRun".
+ * - `needs`: "project", "file" (a shown text), "editableFile", "markdownFile", "activeRun" or "pausedRun".
  */
 export const COMMANDS = [
+  {
+    id: 'quickOpen',
+    key: 'Mod-p',
+    icon: 'file-search-outline',
+    scope: 'app',
+    needs: 'project',
+  },
+  {
+    id: 'showCommands',
+    key: 'Mod-Shift-p',
+    icon: 'apple-keyboard-command',
+    scope: 'app',
+  },
+  {
+    id: 'goToSymbol',
+    key: 'Mod-Shift-o',
+    icon: 'at',
+    scope: 'app',
+    needs: 'file',
+  },
+  {
+    id: 'togglePreview',
+    key: 'Mod-Shift-v',
+    icon: 'eye-outline',
+    scope: 'app',
+    needs: 'markdownFile',
+  },
   {
     id: 'save',
     key: 'Mod-s',

@@ -157,15 +157,16 @@ export class EditorService extends EventEmitter {
   }
 
   /** Selects a range of the active document and scrolls it to the centre. */
-  revealRange({anchor, head = anchor, takesFocus = false}) {
+  revealRange({anchor, head = anchor}) {
     if (this.activeDocument) {
       this.activeDocument.selection = {anchor, head};
-      this.page.sendMessage(TO_PAGE.revealRange, {anchor, head, takesFocus});
+      this.page.sendMessage(TO_PAGE.revealRange, {anchor, head});
     }
   }
 
+  /** Asks the editor's view to take the focus, which it can only do once it is on screen. */
   focusEditor() {
-    this.page.sendMessage(TO_PAGE.focus);
+    this.emit('focusRequested');
   }
 
   async transferDocument(textDocument) {

@@ -7,26 +7,20 @@ export const MAX_BODY_LENGTH = 10_000;
 
 // Each message is an error code.
 const snippetSchema = Joi.object({
-  title: Joi.string()
-    .trim()
-    .max(MAX_TITLE_LENGTH)
-    .messages({
-      'string.empty': 'SNIPPET_TITLE_EMPTY',
-      'string.max': 'SNIPPET_TITLE_TOO_LONG',
-    }),
+  title: Joi.string().trim().max(MAX_TITLE_LENGTH).messages({
+    'string.empty': 'SNIPPET_TITLE_EMPTY',
+    'string.max': 'SNIPPET_TITLE_TOO_LONG',
+  }),
   prefix: Joi.string()
     .trim()
     .allow('')
     .max(MAX_PREFIX_LENGTH)
     .pattern(/^[\p{L}_][\p{L}\p{N}_]*$/u)
     .messages({'*': 'SNIPPET_PREFIX_INVALID'}),
-  body: Joi.string()
-    .pattern(/\S/)
-    .max(MAX_BODY_LENGTH)
-    .messages({
-      '*': 'SNIPPET_BODY_EMPTY',
-      'string.max': 'SNIPPET_BODY_TOO_LONG',
-    }),
+  body: Joi.string().pattern(/\S/).max(MAX_BODY_LENGTH).messages({
+    '*': 'SNIPPET_BODY_EMPTY',
+    'string.max': 'SNIPPET_BODY_TOO_LONG',
+  }),
 }).unknown();
 
 /** Returns an AppError for each invalid field of `snippet`, by field name. */

@@ -5,6 +5,7 @@ import {selectIsRunActive, selectIsRunPaused} from 'store/run/runSelectors';
 import {
   selectHasActiveText,
   selectIsActiveFileEditable,
+  selectIsActiveFileMarkdown,
 } from 'store/tabs/tabsSelectors';
 
 /** The commands whose `needs` are met. */
@@ -13,14 +14,16 @@ export const selectAvailableCommands = createSelector(
     selectOpenProjectId,
     selectHasActiveText,
     selectIsActiveFileEditable,
+    selectIsActiveFileMarkdown,
     selectIsRunActive,
     selectIsRunPaused,
   ],
-  (projectId, hasText, isEditable, isRunActive, isRunPaused) => {
+  (projectId, hasText, isEditable, isMarkdown, isRunActive, isRunPaused) => {
     const isMetByNeed = {
       project: projectId !== null,
       file: hasText,
       editableFile: isEditable,
+      markdownFile: isMarkdown,
       activeRun: isRunActive,
       pausedRun: isRunPaused,
     };

@@ -3,7 +3,12 @@ import {ROUTES} from 'navigation/routes';
 import {takeCommand} from 'store/commands/commandsActions';
 import {getServices, reportErrors} from 'store/sagaHelpers';
 import {selectPaneSizes} from './layoutSelectors';
-import {destinationRequested, INITIAL_LAYOUT, paneResized} from './layoutSlice';
+import {
+  destinationRequested,
+  INITIAL_LAYOUT,
+  paneResized,
+  previewToggled,
+} from './layoutSlice';
 
 const PREFERENCE_KEY = 'paneSizes';
 const SAVE_DELAY_MS = 300;
@@ -24,7 +29,12 @@ function* showSettings() {
   yield put(destinationRequested({route: ROUTES.settings}));
 }
 
+function* togglePreview() {
+  yield put(previewToggled());
+}
+
 export function* layoutSaga() {
   yield debounce(SAVE_DELAY_MS, paneResized, reportErrors(savePaneSizes));
   yield takeCommand('showSettings', showSettings);
+  yield takeCommand('togglePreview', togglePreview);
 }

@@ -7,6 +7,7 @@ export const INITIAL_LAYOUT = {
   /** Which of "side" and "right" stays when only one fits. */
   preferredPosition: 'side',
   sizes: {side: 260, right: 380, bottom: 250},
+  isPreviewOn: false,
   /** The latest `{route, itemId}` that the navigator was asked to show. */
   destinationRequest: null,
 };
@@ -25,6 +26,9 @@ const layoutSlice = createSlice({
         state.preferredPosition = position;
       }
     },
+    previewToggled: state => {
+      state.isPreviewOn = !state.isPreviewOn;
+    },
     paneClosed: (state, {payload: position}) => {
       state.panes[position] = null;
     },
@@ -34,6 +38,11 @@ const layoutSlice = createSlice({
   },
 });
 
-export const {destinationRequested, paneOpened, paneClosed, paneResized} =
-  layoutSlice.actions;
+export const {
+  destinationRequested,
+  paneOpened,
+  paneClosed,
+  paneResized,
+  previewToggled,
+} = layoutSlice.actions;
 export default layoutSlice.reducer;

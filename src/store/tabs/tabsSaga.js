@@ -8,6 +8,7 @@ import {
 } from 'redux-saga/effects';
 import {ROUTES} from 'navigation/routes';
 import {getTextOffset, getTextPosition} from 'services/documents/textPositions';
+import {addRecentPath} from 'services/quickOpen/recentFiles';
 import {takeCommand} from 'store/commands/commandsActions';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {appBackgrounded} from 'store/lifecycle/lifecycleSlice';
@@ -131,6 +132,11 @@ function* showEditor() {
   yield put(destinationRequested({route: ROUTES.editor}));
 }
 
+function* rememberRecentFile({payload: {path}}) {
+  const {preferences} = yield getServices();
+  yield addRecentPath(preferences, yield select(selectOpenProjectId), path);
+}
+
 function* saveActiveTab() {
   const {documents, editor} = yield getServices();
   const textDocument = editor.activeDocument;
@@ -169,6 +175,7 @@ export function* tabsSaga() {
   yield takeLatest(TAB_LIST_ACTIONS, reportErrors(showActiveTab));
   yield takeEvery(TAB_LIST_ACTIONS, reportErrors(saveTabList));
   yield takeEvery(fileOpenRequested, showEditor);
+  yield takeEvery(fileOpenRequested, reportErrors(rememberRecentFile));
   yield takeEvery(tabsCloseRequested, reportErrors(closeTabs));
   yield takeEvery(appBackgrounded, reportErrors(persistDocuments));
 

@@ -22,3 +22,5 @@ export const selectHasActiveText = state =>
   KINDS_WITH_TEXT.includes(selectActiveStatus(state)?.kind);
 export const selectIsActiveFileEditable = state =>
   selectActiveStatus(state)?.kind === 'text';
+export const selectIsActiveFileMarkdown = state =>
+  selectHasActiveText(state) && selectActiveLanguageId(state) === 'markdown';

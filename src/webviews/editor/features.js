@@ -7,6 +7,8 @@ import {editingFeature} from './editing/editingFeature';
 import {touchFeature} from './editing/touchFeature';
 import {findFeature} from './find/findFeature';
 import {gitFeature} from './git/gitFeature';
+import {snippetsFeature} from './snippets/snippetsFeature';
+import {symbolsFeature} from './symbols/symbolsFeature';
 
 /**
  * The parts of the editor. Their order is the order of gutters and of keymap
@@ -24,6 +26,8 @@ export const FEATURES = [
   editingFeature,
   touchFeature,
   findFeature,
+  snippetsFeature,
+  symbolsFeature,
   diagnosticsFeature,
   debuggingFeature,
   gitFeature,

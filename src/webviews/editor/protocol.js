@@ -23,13 +23,19 @@ export const TO_PAGE = {
   runCommand: 'runCommand',
   /** `{text}`, handled as if typed. */
   typeText: 'typeText',
-  /** `{anchor, head, takesFocus}`: selects the range and scrolls to it. */
+  /** `{anchor, head}`: selects the range and scrolls to it. */
   revealRange: 'revealRange',
   focus: 'focus',
   /** `{pattern, options}`; an empty pattern ends the search. */
   setFindQuery: 'setFindQuery',
   /** `{replacement, replacesAll}` */
   replaceMatches: 'replaceMatches',
+  /** `{snippets}`, which completion offers. */
+  setSnippets: 'setSnippets',
+  /** `{snippet}` */
+  insertSnippet: 'insertSnippet',
+  /** Replies with the `{name, kind, line, column}` of each symbol in the shown document. */
+  listSymbols: 'listSymbols',
   /** `{documentId, baseText, isConflicted}`; `baseText` is the staged text, or null. */
   setGitState: 'setGitState',
 };

@@ -12,6 +12,7 @@ export default {
   INTO_ITSELF: 'A folder can’t go inside itself.',
   PROJECT_ROOT: 'The project’s own folder can’t be deleted here.',
   OUTSIDE_PROJECT: 'Outside project',
+  LINK_TARGET_MISSING: 'This project has no file at “{{href}}”.',
   DISK_FULL: 'This device is out of space. Free some up, then try again.',
   READ_FAILED: 'The file couldn’t be read.',
   WRITE_FAILED: 'The device didn’t accept the change. Please try again.',

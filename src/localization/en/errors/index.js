@@ -5,6 +5,7 @@ import gitErrors from './gitErrors';
 import patternErrors from './patternErrors';
 import runErrors from './runErrors';
 import searchErrors from './searchErrors';
+import snippetErrors from './snippetErrors';
 import trashErrors from './trashErrors';
 
 /** The user's text for each AppError code. */
@@ -12,6 +13,7 @@ export default {
   UNEXPECTED: 'Something went wrong. Please try again.',
   CANCELLED: 'Cancelled',
   NO_CONNECTION: 'No connection',
+  PROJECT_NEEDED: 'Open or create a project first.',
   DATABASE_RESET:
     'Tabstop’s settings were damaged and have been reset. Your projects are safe.',
   DATABASE_TOO_NEW:
@@ -24,4 +26,5 @@ export default {
   ...runErrors,
   ...searchErrors,
   ...trashErrors,
+  ...snippetErrors,
 };

@@ -28,7 +28,7 @@ export const editingFeature = page => ({
   messageHandlers: {
     [TO_PAGE.focus]: () => page.view.focus(),
     [TO_PAGE.typeText]: ({text}) => typeText(page.view, text),
-    [TO_PAGE.revealRange]: ({anchor, head, takesFocus}) => {
+    [TO_PAGE.revealRange]: ({anchor, head}) => {
       const {view} = page;
       const {length} = view.state.doc;
       view.dispatch({
@@ -40,9 +40,6 @@ export const editingFeature = page => ({
           y: 'center',
         }),
       });
-      if (takesFocus) {
-        view.focus();
-      }
     },
   },
 });
