@@ -3,9 +3,10 @@ import {Decoration, WidgetType} from '@codemirror/view';
 // In a narrower page the end of a line is usually off screen.
 const MIN_INLINE_NOTE_WIDTH_PX = 600;
 
-class NoteWidget extends WidgetType {
-  constructor(className, text) {
+export class NoteWidget extends WidgetType {
+  constructor(kind, className, text) {
     super();
+    this.kind = kind;
     this.className = className;
     this.text = text;
   }
@@ -27,7 +28,7 @@ export function createNoteDecoration(kind, text) {
   const isBlock = window.innerWidth < MIN_INLINE_NOTE_WIDTH_PX;
   const className = `run-note run-note-${kind}${isBlock ? ' run-note-block' : ''}`;
   return Decoration.widget({
-    widget: new NoteWidget(className, text),
+    widget: new NoteWidget(kind, className, text),
     side: 1,
     block: isBlock,
   });

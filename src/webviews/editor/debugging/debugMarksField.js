@@ -4,9 +4,10 @@ import {
   EditorView,
   GutterMarker,
   gutterLineClass,
+  gutterWidgetClass,
 } from '@codemirror/view';
 import {mapBreakpoints, mapRunMark} from 'services/runner/mapLineThroughEdit';
-import {createNoteDecoration} from './createNoteDecoration';
+import {createNoteDecoration, NoteWidget} from './createNoteDecoration';
 import {getInlineValues} from './getInlineValues';
 
 export const setDebugMarks = StateEffect.define();
@@ -77,6 +78,9 @@ export const debugMarksField = StateField.define({
   },
 
   provide: field => [
+    gutterWidgetClass.of((view, widget) =>
+      widget instanceof NoteWidget ? GUTTER_MARKERS[widget.kind] : null,
+    ),
     gutterLineClass.compute([field], state =>
       createGutterMarkers(state.doc, state.field(field)),
     ),

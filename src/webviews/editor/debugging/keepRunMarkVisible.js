@@ -1,8 +1,6 @@
 import {EditorView, ViewPlugin} from '@codemirror/view';
 import {debugMarksField} from './debugMarksField';
 
-const SCROLL_MARGIN_PX = 48;
-
 /** Scrolls back to the paused or failed line when the Run panel takes height from the editor. */
 export const keepRunMarkVisible = ViewPlugin.define(view => {
   let previousHeight = 0;
@@ -16,7 +14,7 @@ export const keepRunMarkVisible = ViewPlugin.define(view => {
     ) {
       view.dispatch({
         effects: EditorView.scrollIntoView(cursorLine.from, {
-          yMargin: SCROLL_MARGIN_PX,
+          y: 'center',
         }),
       });
     }
