@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   '@codemirror/language-data',
   'isomorphic-git',
   'detect-indent',
+  'fuzzysort',
   'nanoid',
   'yaml',
 ];

@@ -6,18 +6,24 @@ test('the empty workspace leads to the guide', async ({app}) => {
   await app.getButton('Read the guide').click();
   await app.getButton('Next: Edit a file').click();
 
-  await expect(app.getControl('heading', 'If another app changes the file')).toBeVisible();
+  await expect(
+    app.getControl('heading', 'If another app changes the file'),
+  ).toBeVisible();
 });
 
-test('a guide button opens its Settings page', {tag: '@phone'}, async ({app}) => {
-  await app.launch();
-  await app.openMenuItem('Docs');
-  await app.getButton('Ask an AI').click();
+test(
+  'a guide button opens its Settings page',
+  {tag: '@phone'},
+  async ({app}) => {
+    await app.launch();
+    await app.openMenuItem('Docs');
+    await app.getButton('Ask an AI').click();
 
-  await app.getButton('Add an API key').click();
+    await app.getButton('Add an API key').click();
 
-  await expect(app.getControl('heading', 'AI providers')).toBeVisible();
-});
+    await expect(app.getControl('heading', 'AI providers')).toBeVisible();
+  },
+);
 
 test('search finds a terminal option', {tag: '@tablet'}, async ({app}) => {
   await app.launch();
@@ -37,5 +43,7 @@ test('About lists open-source licences', {tag: '@phone'}, async ({app}) => {
   await app.getButton('Open-source licences').click();
   await app.getDialogButton('@babel/runtime').click();
 
-  await expect(app.page.getByText(/Permission is hereby granted/)).toBeVisible();
+  await expect(
+    app.page.getByText(/Permission is hereby granted/),
+  ).toBeVisible();
 });

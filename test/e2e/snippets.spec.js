@@ -13,7 +13,9 @@ async function typeAtFirstStop(app, text) {
   await app.page.keyboard.type(text);
 }
 
-test('the for loop is inserted with its first tab stop selected', async ({app}) => {
+test('the for loop is inserted with its first tab stop selected', async ({
+  app,
+}) => {
   await openSnippets(app);
 
   await app.getButton('For loop').click();
@@ -41,32 +43,48 @@ test('a user snippet is created, inserted and deleted', async ({app}) => {
   await expect(app.getButton('Greet')).toBeHidden();
 });
 
-test('the key row moves to the next tab stop', {tag: '@phone'}, async ({app, page}) => {
-  await app.launchProject({'a.js': ''}, {file: 'a.js', hasOnScreenKeyboard: true});
-  await app.openMenuItem('Snippets');
-  await app.getButton('For loop').click();
+test(
+  'the key row moves to the next tab stop',
+  {tag: '@phone'},
+  async ({app, page}) => {
+    await app.launchProject(
+      {'a.js': ''},
+      {file: 'a.js', hasOnScreenKeyboard: true},
+    );
+    await app.openMenuItem('Snippets');
+    await app.getButton('For loop').click();
 
-  await app.getButton('Tab').click();
-  await page.keyboard.type('9');
+    await app.getButton('Tab').click();
+    await page.keyboard.type('9');
 
-  await app.expectCode('for (let i = 0; i < 9; i++) {\n  \n}');
-});
+    await app.expectCode('for (let i = 0; i < 9; i++) {\n  \n}');
+  },
+);
 
 test('typing a prefix offers the snippet', {tag: '@tablet'}, async ({app}) => {
   await app.launchProject({'a.js': ''}, {file: 'a.js'});
 
   await app.typeCode('for');
-  await app.editorFrame.getByRole('option').filter({hasText: 'For loop'}).click();
+  await app.editorFrame
+    .getByRole('option')
+    .filter({hasText: 'For loop'})
+    .click();
   await typeAtFirstStop(app, 'n');
 
   await app.expectCode(FOR_LOOP);
 });
 
-test('without an editable file, a tap says so', {tag: '@tablet'}, async ({app}) => {
-  await app.launch();
-  await app.openMenuItem('Snippets');
+test(
+  'without an editable file, a tap says so',
+  {tag: '@tablet'},
+  async ({app}) => {
+    await app.launch();
+    await app.openMenuItem('Snippets');
 
-  await app.getButton('For…of loop').click();
+    await app.getButton('For…of loop').click();
 
-  await expect(app.page.getByText(/^Open a file that you can edit/)).toBeVisible();
-});
+    await expect(
+      app.page.getByText(/^Open a file that you can edit/),
+    ).toBeVisible();
+  },
+);

@@ -1,16 +1,25 @@
 import {createTestDevice} from 'test/createTestDevice';
 import {getSnippetErrors} from './snippetRules';
 
-const SNIPPET = {title: 'Greet', prefix: 'hi', language: 'python', body: 'print("${1:hi}")'};
+const SNIPPET = {
+  title: 'Greet',
+  prefix: 'hi',
+  language: 'python',
+  body: 'print("${1:hi}")',
+};
 
 const listUserSnippets = async services =>
-  (await (await services.loadSnippets()).listSnippets()).filter(snippet => !snippet.builtIn);
+  (await (await services.loadSnippets()).listSnippets()).filter(
+    snippet => !snippet.builtIn,
+  );
 
 test('a saved snippet survives a restart', async () => {
   const device = createTestDevice();
   await (await (await device.launchApp()).loadSnippets()).saveSnippet(SNIPPET);
 
-  expect(await listUserSnippets(await device.launchApp())).toMatchObject([SNIPPET]);
+  expect(await listUserSnippets(await device.launchApp())).toMatchObject([
+    SNIPPET,
+  ]);
 });
 
 test('saving with an id replaces that snippet', async () => {
@@ -39,5 +48,7 @@ test.each([
   ['body', '\n', 'SNIPPET_BODY_EMPTY'],
   ['body', 'a'.repeat(10_001), 'SNIPPET_BODY_TOO_LONG'],
 ])('an invalid %s is rejected (%#)', (fieldName, value, code) => {
-  expect(getSnippetErrors({...SNIPPET, [fieldName]: value})[fieldName].code).toBe(code);
+  expect(
+    getSnippetErrors({...SNIPPET, [fieldName]: value})[fieldName].code,
+  ).toBe(code);
 });

@@ -13,16 +13,33 @@ test.each([
 });
 
 test('createSnippetBody removes the base indentation and writes tabs', () => {
-  expect(createSnippetBody('if (a) {\n    b();\n  }', {baseIndent: '  ', indentUnit: '  '})).toBe('if (a) {\n\tb();\n}');
+  expect(
+    createSnippetBody('if (a) {\n    b();\n  }', {
+      baseIndent: '  ',
+      indentUnit: '  ',
+    }),
+  ).toBe('if (a) {\n\tb();\n}');
 });
 
 test('a body made from any code inserts that code', () => {
   fc.assert(
-    fc.property(fc.string({unit: fc.constantFrom('$', '{', '}', '${1', '\\', ':', 'a', '\n')}), code => {
-      const body = createSnippetBody(code, {baseIndent: '', indentUnit: '  '});
+    fc.property(
+      fc.string({
+        unit: fc.constantFrom('$', '{', '}', '${1', '\\', ':', 'a', '\n'),
+      }),
+      code => {
+        const body = createSnippetBody(code, {
+          baseIndent: '',
+          indentUnit: '  ',
+        });
 
-      expect(parseSnippet({language: 'javascript', body}).map(part => part.text).join('')).toBe(code);
-    }),
+        expect(
+          parseSnippet({language: 'javascript', body})
+            .map(part => part.text)
+            .join(''),
+        ).toBe(code);
+      },
+    ),
     {seed: 1, numRuns: 500},
   );
 });

@@ -122,8 +122,8 @@ function* importProject({payload: {pickedDirectory, name}}) {
   prompts.showToast(i18n.t('projects.imported', {name}));
 }
 
-function* forwardFilesChange({projectId, ...change}) {
-  if (projectId === (yield select(selectOpenProjectId))) {
+function* forwardFilesChange(change) {
+  if (change.projectId === (yield select(selectOpenProjectId))) {
     yield put(filesChanged(change));
   }
 }

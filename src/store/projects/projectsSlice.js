@@ -13,7 +13,7 @@ export const projectImportRequested = createAction('projects/importRequested');
 export const transferCancelRequested = createAction(
   'projects/transferCancelRequested',
 );
-/** `{type, path, previousPath?}`: a change that the app made in the open project. */
+/** `{projectId, type, path, previousPath?}`: a change that the app made in the open project. */
 export const filesChanged = createAction('projects/filesChanged');
 
 const projectsSlice = createSlice({

@@ -13,9 +13,11 @@ const KIND_PATTERNS = {
 };
 const NAME_NODE_PATTERN =
   /^(\w*Definition|\w*Identifier|VariableName|DefName|FieldName|Name|FunctionDeclarator)$/;
-// Stream modes mark a declared name with a single token.
-const DEFINITION_TOKEN_PATTERN =
-  /^(variableName|typeName)\.(function\.)?definition/;
+// Stream modes have only tokens, so a name counts if it follows a declaring keyword.
+const NAME_TOKEN_PATTERN = /^(variableName|typeName|propertyName)/;
+const DECLARING_KEYWORD_PATTERN =
+  /\b(?:(func|function|fun|fn|def|sub)|class|struct|enum|protocol|extension|interface|module|trait) $/;
+const MAX_KEYWORD_LENGTH = 12;
 
 const TOP_LEVEL_PATHS = {
   VariableDefinition: [
@@ -35,12 +37,15 @@ function findNameNode(node) {
 }
 
 /** Returns `{kind, from, to}` if the node declares a symbol; the range is that of its name. */
-function readSymbol(nodeRef) {
+function readSymbol(nodeRef, doc) {
   const {name, from, to} = nodeRef;
-  if (
-    DEFINITION_TOKEN_PATTERN.test(name) ||
-    TOP_LEVEL_PATHS[name]?.some(path => nodeRef.matchContext(path))
-  ) {
+  if (NAME_TOKEN_PATTERN.test(name)) {
+    const match = DECLARING_KEYWORD_PATTERN.exec(
+      doc.sliceString(Math.max(0, from - MAX_KEYWORD_LENGTH), from),
+    );
+    return match && {kind: match[1] ? 'function' : 'type', from, to};
+  }
+  if (TOP_LEVEL_PATHS[name]?.some(path => nodeRef.matchContext(path))) {
     return {kind: 'variable', from, to};
   }
   const kind = Object.keys(KIND_PATTERNS).find(key =>
@@ -64,7 +69,7 @@ export function listSymbols(state) {
   const symbols = [];
   tree.iterate({
     enter(nodeRef) {
-      const symbol = readSymbol(nodeRef);
+      const symbol = readSymbol(nodeRef, doc);
       if (symbol) {
         const line = doc.lineAt(symbol.from);
         const text = doc.sliceString(
