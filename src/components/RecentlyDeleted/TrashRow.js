@@ -5,6 +5,7 @@ import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {Icon} from 'common/Icon/Icon';
+import {useLayout} from 'hooks/useLayout';
 import {formatRelativeTime} from 'localization/formatters';
 import {
   getItemName,
@@ -17,8 +18,10 @@ import {useStyles} from './styles';
 export const TrashRow = ({item, onRestore, onDelete}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isCompact} = useLayout();
   const {path, projectName, isDirectory, deletedAt} = item;
   const name = getItemName(item);
+  const restoreLabel = t('trash.restoreItem', {name});
   const isProject = isProjectItem(item);
 
   return (
@@ -48,12 +51,21 @@ export const TrashRow = ({item, onRestore, onDelete}) => {
           })}
         </AppText>
       </View>
-      <Button
-        variant="tonal"
-        label={t('trash.restore')}
-        aria-label={t('trash.restoreItem', {name})}
-        onPress={onRestore}
-      />
+      {isCompact ? (
+        <IconButton
+          icon="restore"
+          color="accentText"
+          label={restoreLabel}
+          onPress={onRestore}
+        />
+      ) : (
+        <Button
+          variant="tonal"
+          label={t('trash.restore')}
+          aria-label={restoreLabel}
+          onPress={onRestore}
+        />
+      )}
       <IconButton
         icon="delete-forever-outline"
         label={t('trash.deleteItem', {name})}

@@ -31,7 +31,7 @@ export const FileRow = memo(({result, isCollapsed, onPreview}) => {
   const parentPath = getParentPath(path);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.fileRow]}>
       <Touchable
         label={path}
         aria-expanded={!isCollapsed}
@@ -102,7 +102,7 @@ export const MatchRow = memo(({result, match}) => {
         <AppText
           variant="code"
           color="textMuted"
-          numberOfLines={newText === null ? 1 : 2}
+          numberOfLines={newText === null ? 2 : 3}
           style={styles.preview}>
           {preview.before}
           <Text style={newText === null ? styles.match : styles.removed}>

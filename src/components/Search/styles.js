@@ -26,6 +26,7 @@ export const useStyles = createStyles(colors => ({
   notice: {paddingHorizontal: 8, paddingVertical: 12},
 
   list: {paddingHorizontal: 8, paddingBottom: 8},
+  fileRow: {borderTopWidth: 1, borderColor: colors.border},
   fileButton: {
     flex: 1,
     minHeight: TOUCH_TARGET,
@@ -42,10 +43,10 @@ export const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingRight: 4,
-    borderRadius: RADIUS.control,
+    paddingVertical: 4,
   },
   lineNumber: {minWidth: 24, fontSize: 11, textAlign: 'right'},
-  preview: {flex: 1, fontSize: 12},
+  preview: {flex: 1, fontSize: 12, lineHeight: 18},
   match: {
     color: colors.text,
     backgroundColor: withOpacity(colors.accent, MATCH_OPACITY),

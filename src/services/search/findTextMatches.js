@@ -1,4 +1,4 @@
-const PREVIEW_BEFORE_LENGTH = 12;
+const PREVIEW_BEFORE_LENGTH = 20;
 const PREVIEW_MATCH_LENGTH = 200;
 const PREVIEW_AFTER_LENGTH = 100;
 
@@ -9,12 +9,14 @@ const YIELD_INTERVAL_LENGTH = 2000;
 const sliceText = (line, from, to) =>
   line.slice(from, to).replace(/^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g, '');
 
+const dropPartialWord = text => text.replace(/^\w+(?=\W)\s*/, '');
+
 function createPreview(line, {from, to}) {
   const startOffset = Math.max(0, from - PREVIEW_BEFORE_LENGTH);
   const indentLength = Math.max(0, line.search(/\S/));
   const before = sliceText(line, startOffset, from).trimStart();
   return {
-    before: startOffset > indentLength ? `…${before}` : before,
+    before: startOffset > indentLength ? `…${dropPartialWord(before)}` : before,
     text: sliceText(line, from, Math.min(to, from + PREVIEW_MATCH_LENGTH)),
     after: sliceText(line, to, to + PREVIEW_AFTER_LENGTH),
   };

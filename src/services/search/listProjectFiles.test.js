@@ -1,4 +1,4 @@
-import {createTestProject} from '../../../test/createTestProject';
+import {createTestProject} from 'test/createTestProject';
 import {listProjectFiles} from './listProjectFiles';
 
 test('lists files depth first, without .git', async () => {
