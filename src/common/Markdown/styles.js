@@ -17,7 +17,8 @@ export const useStyles = createStyles(colors => ({
   h2: {...TEXT_STYLES.heading, marginTop: 12},
   minorHeading: {fontFamily: FONTS.semiBold, marginTop: 4},
   strong: {fontFamily: FONTS.semiBold},
-  em: {fontStyle: 'italic'},
+  // iOS does not slant a font without an italic face, so the weight marks emphasis too.
+  em: {fontFamily: FONTS.medium, fontStyle: 'italic'},
   s: {textDecorationLine: 'line-through'},
   link: {color: colors.accentText, textDecorationLine: 'underline'},
   inlineCode: {

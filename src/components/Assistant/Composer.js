@@ -7,6 +7,7 @@ import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {PlainTextInput} from 'common/TextField/PlainTextInput';
 import {useCommandItems} from 'hooks/useCommandItems';
+import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {
   selectActiveAccount,
@@ -97,9 +98,18 @@ export const Composer = () => {
   const context = useEditorContext();
   const [isFocused, setIsFocused] = useState(false);
   const hasDraft = draft.trim() !== '';
-  const {isShort} = useLayout();
+  const {isShort, isCompact} = useLayout();
+  const dismissKeyboard = useDismissKeyboard();
   const showsQuickActions =
     canSend && !hasDraft && !isShort && context?.isSelection;
+
+  const sendDraft = () => {
+    dispatch(draftSubmitted());
+    // On a phone the keyboard would cover most of the answer.
+    if (isCompact) {
+      dismissKeyboard();
+    }
+  };
   const buttonProps = isStreaming
     ? {
         icon: 'stop',
@@ -110,7 +120,7 @@ export const Composer = () => {
         icon: 'arrow-up',
         label: t('assistant.send'),
         disabled: !canSend || !hasDraft,
-        onPress: () => dispatch(draftSubmitted()),
+        onPress: sendDraft,
       };
 
   return (
