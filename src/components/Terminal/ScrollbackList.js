@@ -1,10 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {IconButton} from 'common/Button/IconButton';
+import {useFollowEnd} from 'hooks/useFollowEnd';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {MAX_SCROLLBACK_ROWS} from 'services/shell/screen/scrollbackRows';
 import {
@@ -15,7 +16,6 @@ import {linkOpenRequested} from 'store/terminal/terminalSlice';
 import {RowMenu} from './RowMenu';
 import {ScrollbackRow} from './ScrollbackRow';
 import {useStyles} from './styles';
-import {useFollowOutput} from './useFollowOutput';
 import {useTerminalFont} from './useTerminalFont';
 
 const getRowKey = row => String(row.id);
@@ -41,9 +41,10 @@ export const ScrollbackList = ({onFocusInput}) => {
   const isTruncated = useSelector(selectIsScrollbackTruncated);
   const {textStyle} = useTerminalFont();
   const menu = useOverlayState();
-  const {isFollowing, resumeFollowing, listProps} = useFollowOutput(
-    rows.at(-1)?.commandId,
-  );
+  const {isFollowing, followEnd, scrollViewProps} = useFollowEnd();
+  const commandId = rows.at(-1)?.commandId;
+
+  useEffect(followEnd, [followEnd, commandId]);
 
   const handlePress = useCallback(
     link => (link ? dispatch(linkOpenRequested(link)) : onFocusInput()),
@@ -70,14 +71,15 @@ export const ScrollbackList = ({onFocusInput}) => {
         ListHeaderComponent={isTruncated ? TruncationNotice : null}
         contentContainerStyle={styles.listContent}
         keyboardShouldPersistTaps="always"
-        {...listProps}
+        maintainVisibleContentPosition={{disabled: isFollowing}}
+        {...scrollViewProps}
       />
       {!isFollowing && (
         <IconButton
           icon="arrow-down"
           label={t('terminal.scrollToEnd')}
           style={styles.scrollButton}
-          onPress={resumeFollowing}
+          onPress={followEnd}
         />
       )}
       {menu.subject && <RowMenu menu={menu} rows={rows} />}

@@ -3,6 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
+import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {createLine} from 'services/shell/screen/lineEditing';
 import {
@@ -28,6 +29,7 @@ export const TerminalView = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const {isCompact} = useLayout();
+  const keyboard = useKeyboard();
   const {characterWidth} = useTerminalFont();
   const isOnScreen = useIsFocused();
   const isFocusPending = useSelector(selectIsFocusPending);
@@ -35,6 +37,10 @@ export const TerminalView = () => {
   const inputRef = useRef(null);
   const [hasFocus, setHasFocus] = useState(false);
   const [width, setWidth] = useState(0);
+
+  // A floating keyboard reports no height; a hardware one reports its shortcut bar.
+  const hasHardwareKeyboard = keyboard.height > 0 && !keyboard.isOnScreen;
+  const showsKeyRow = isCompact || (hasFocus && !hasHardwareKeyboard);
 
   const focusInput = useCallback(() => inputRef.current.focus(), []);
   const submitLine = () => {
@@ -86,7 +92,7 @@ export const TerminalView = () => {
         onBlur={() => setHasFocus(false)}
         onSubmitEditing={submitLine}
       />
-      {(isCompact || hasFocus) && <TerminalKeyRow />}
+      {showsKeyRow && <TerminalKeyRow />}
     </View>
   );
 };

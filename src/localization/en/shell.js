@@ -35,11 +35,6 @@ export default {
     discardTitle: 'Discard changes?',
     discardMessage: 'Unstaged changes in {{paths}} will be lost.',
     discard: 'Discard',
-    uncommittedTitle: 'You have uncommitted changes',
-    uncommittedMessage: 'They can be kept in a stash first.',
-    stashAndSwitch: 'Stash and switch',
-    stashAndMerge: 'Stash and merge',
-    stashAndPull: 'Stash and pull',
     stashedChanges: 'Your changes are in stash@{0}',
     switched: "Switched to branch '{{branch}}'",
     switchedToNew: "Switched to a new branch '{{branch}}'",
@@ -114,14 +109,9 @@ export default {
       'cannot stash only {{path}}; use -m for a message of that name',
     GIT_NO_REPOSITORY: 'not a git repository (use git init)',
     GIT_MESSAGE_EMPTY: 'a commit needs a message (use -m)',
-    GIT_AUTHOR_MISSING: 'add your name and e-mail in Settings first',
-    GIT_AUTH_REQUIRED: 'add a token for {{host}} in Settings first',
     GIT_BRANCH_UNMERGED: 'branch {{name}} is not fully merged (use -D)',
     GIT_PATH_IGNORED: '{{path}} is ignored (use -f)',
     GIT_ORPHANED_COMMITS:
       'commits made here belong to no branch; keep them with git switch -c',
-    GIT_UNCOMMITTED_CHANGES: 'commit or stash these changes first:',
-    GIT_STASH_CONFLICT:
-      'the stash entry was kept, because these files conflict:',
   },
 };

@@ -1,7 +1,8 @@
 export const MAX_HISTORY_LENGTH = 500;
 
-// User information runs to the last "@" before the path.
-const URL_CREDENTIALS_PATTERN = /:\/\/[^\s/]*@/g;
+// User information runs to the last "@" before the path. A pasted password,
+// unlike a port, may also contain an unescaped "/".
+const URL_CREDENTIALS_PATTERN = /:\/\/(?:[^\s/]*@|[^\s/:]*:(?!\d+\/)\S*@)/g;
 
 /** Returns `commandLine` without the user names, passwords and tokens of its URLs. */
 export function removeUrlCredentials(commandLine) {

@@ -47,8 +47,10 @@ test('a stored command has no URL credentials', async () => {
   ]);
 });
 
-test('an @ in the path of a URL is kept', () => {
-  expect(removeUrlCredentials('echo https://host.test/@scope/a')).toBe(
-    'echo https://host.test/@scope/a',
-  );
+test.each([
+  ['https://token@host.test/a', 'https://host.test/a'],
+  ['https://me:ab/cd@host.test/a', 'https://host.test/a'],
+  ['https://host.test:8080/@scope/a', 'https://host.test:8080/@scope/a'],
+])('removeUrlCredentials turns %s into %s', (url, expected) => {
+  expect(removeUrlCredentials(url)).toBe(expected);
 });

@@ -10,10 +10,14 @@ const WILDCARD_SOURCES = {'*': '.*', '?': '.'};
 function translateGlob(glob) {
   let source = '';
   let index = 0;
+  // Searching again from each later "[" would take quadratic time.
+  let hasUnclosedBracket = false;
   while (index < glob.length) {
     const character = glob[index];
+    const opensBracket = character === '[' && !hasUnclosedBracket;
     const bracket =
-      character === '[' && readBracketExpression(glob, index, {isGlob: true});
+      opensBracket && readBracketExpression(glob, index, {isGlob: true});
+    hasUnclosedBracket ||= bracket === null;
     if (bracket) {
       source += bracket.source;
       index = bracket.endIndex;

@@ -1,8 +1,9 @@
 /* eslint-disable no-control-regex -- terminal output consists of these characters */
 const SPECIAL_PATTERN = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/;
 const SEQUENCE_PATTERN = /\x1b\[([0-?]*)[ -/]*([@-~])/g;
-// With the u flag the range matches only lone surrogates, which are undecodable bytes.
-const UNPRINTABLE_PATTERN = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/gu;
+// A surrogate pair is matched so that it is kept; a lone surrogate is an undecodable byte.
+const UNPRINTABLE_PATTERN =
+  /[\ud800-\udbff][\udc00-\udfff]|[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/g;
 
 const COLOR_NAMES = [
   null,
@@ -17,7 +18,11 @@ const COLOR_NAMES = [
 const PLAIN_STYLE = {color: null, isBold: false};
 
 const toPrintable = text =>
-  text.replaceAll('\r', '').replace(UNPRINTABLE_PATTERN, '\ufffd');
+  text
+    .replaceAll('\r', '')
+    .replace(UNPRINTABLE_PATTERN, match =>
+      match.length === 2 ? match : '\ufffd',
+    );
 
 function applyCode(style, code) {
   if (code === 0) {

@@ -4,7 +4,9 @@ import {Buffer} from 'buffer';
 // surrogate U+DC00 + byte, as in Python's "surrogateescape", so that binary
 // data passes through unchanged.
 const ESCAPE_OFFSET = 0xdc00;
-const ESCAPED_BYTE_PATTERN = /[\udc80-\udcff]/u;
+const ESCAPED_BYTE_PATTERN = /[\udc80-\udcff]/;
+// A transpiled u flag mishandles lone surrogates, so pairs are matched explicitly.
+const WIDE_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\x80-\uffff]/g;
 
 // Over Latin-1 text: one well-formed multi-byte sequence, or one stray byte.
 const NON_ASCII_PATTERN =
@@ -31,8 +33,8 @@ export function encodeStreamText(text) {
   if (!ESCAPED_BYTE_PATTERN.test(text)) {
     return Buffer.from(text, 'utf8');
   }
-  const latin1Text = text.replace(/\P{ASCII}/gu, character =>
-    ESCAPED_BYTE_PATTERN.test(character)
+  const latin1Text = text.replace(WIDE_CHARACTER_PATTERN, character =>
+    character.length === 1 && ESCAPED_BYTE_PATTERN.test(character)
       ? String.fromCharCode(character.charCodeAt(0) - ESCAPE_OFFSET)
       : Buffer.from(character, 'utf8').toString('latin1'),
   );

@@ -5,7 +5,7 @@ export const MAX_COMMAND_LINE_LENGTH = 10_000;
 const OPERATOR_PATTERN =
   /\d*(?:>>|>&[\d-]?|>\||>|<<<?|<[&>]?)|&&|&>>?|\|[|&]?|;;?|[&()\n]/y;
 const EXPANSION_PATTERN = /`|\$(?:\w+|\{\w*\}?|[([@*#$!-])/y;
-const BRACE_EXPANSION_PATTERN = /\{[^{},]*(?:,|\.\.)[^{}]*\}/;
+const BRACES_PATTERN = /\{[^{}]*\}/g;
 const BLANK_PATTERN = /[ \t\r\u00a0]/;
 const WORD_END_PATTERN = /[ \t\r\u00a0\n|&;<>()]/;
 
@@ -146,7 +146,9 @@ function assertNoBraceExpansion(parts) {
   const unquotedText = parts
     .map(part => (part.isQuoted ? '…' : part.text))
     .join('');
-  const syntax = BRACE_EXPANSION_PATTERN.exec(unquotedText)?.[0];
+  const syntax = unquotedText
+    .match(BRACES_PATTERN)
+    ?.find(braces => /,|\.\./.test(braces));
   if (syntax) {
     throw createShellError('UNSUPPORTED_SYNTAX', {syntax});
   }

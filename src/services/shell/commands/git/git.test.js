@@ -96,7 +96,9 @@ test('a commit without an author points to Settings', async () => {
     'git init && git add . && git commit -m first',
   );
 
-  expect(errors).toBe('git: add your name and e-mail in Settings first\n');
+  expect(errors).toBe(
+    'git: Enter your name and e-mail in Settings, under Git.\n',
+  );
 });
 
 test('git add . stages only the working directory', async () => {
@@ -197,6 +199,16 @@ test.each(['git stash push -m wip', 'git stash push "wip"'])(
     ]);
   },
 );
+
+test('a conflicting pop keeps the entry and names the file', async () => {
+  const {execute} = await createGitShell();
+  await execute('echo b > a.txt; git stash; echo c > a.txt; git commit -am c');
+
+  const {errors, output} = await execute('git stash pop || git stash list');
+
+  expect(errors).toContain('a.txt');
+  expect(output).toContain('stash@{0}');
+});
 
 test('git stash without changes says so', async () => {
   const {execute} = await createGitShell();

@@ -1,3 +1,4 @@
+import {i18n} from 'localization/i18n';
 import {resolveOperand} from '../../fileOperations';
 import {createShellError, EXIT_CODES} from '../../shellErrors';
 import {getShellText} from '../../shellMessages';
@@ -40,17 +41,19 @@ export async function splitRevisionsAndPaths(context) {
  * Calls `operation({autoStash})`. If uncommitted changes are in its way, asks
  * whether to stash them, as the Git screen does, and calls it again.
  */
-export async function offerStash(context, labelKey, operation) {
+export async function offerStash(context, questionKey, operation) {
   try {
     return await operation({autoStash: false});
   } catch (error) {
     if (error.code !== 'GIT_UNCOMMITTED_CHANGES') {
       throw error;
     }
+    const getQuestionText = part =>
+      i18n.t(`git.questions.${questionKey}.${part}`, {replace: error.details});
     const choice = await context.shell.services.prompts.ask({
-      title: getGitText('uncommittedTitle'),
-      message: getGitText('uncommittedMessage'),
-      choices: [{id: 'stash', label: getGitText(labelKey)}],
+      title: getQuestionText('title'),
+      message: getQuestionText('message'),
+      choices: [{id: 'stash', label: getQuestionText('confirm')}],
     });
     if (choice === null) {
       throw error;

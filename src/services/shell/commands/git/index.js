@@ -1,6 +1,6 @@
 import {findCommandDefinition} from '../../commandDefinitions';
 import {formatCommandHelp} from '../../formatHelp';
-import {createShellError, isInterruption} from '../../shellErrors';
+import {createShellError} from '../../shellErrors';
 import {parseArguments} from '../../syntax/parseArguments';
 import {runBranch, runCheckout, runMerge, runSwitch} from './branches';
 import {runAdd, runCommit, runInit, runRestore} from './changes';
@@ -51,15 +51,5 @@ export async function runGit(context) {
   }
 
   const git = await shell.services.loadGit();
-  try {
-    await SUBCOMMANDS[name](context, git.getRepository(shell.projectId));
-  } catch (error) {
-    if (isInterruption(error)) {
-      throw error;
-    }
-    await context.reportError(error);
-    for (const path of error.details?.paths ?? []) {
-      await context.writeErrorLine(`  ${shell.getRelativePath(path)}`);
-    }
-  }
+  await SUBCOMMANDS[name](context, git.getRepository(shell.projectId));
 }

@@ -1,4 +1,3 @@
-import {removeUrlCredentials} from '../../CommandHistory';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {applyStyle} from '../../textStyles';
@@ -27,7 +26,7 @@ export async function runRemote(context, repository) {
     for (const remote of await repository.listRemotes()) {
       await context.writeLine(
         context.options.showsUrls
-          ? `${remote.name}\t${removeUrlCredentials(remote.url)}`
+          ? `${remote.name}\t${remote.url}`
           : remote.name,
       );
     }
