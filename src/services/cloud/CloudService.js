@@ -161,8 +161,12 @@ export class CloudService {
     const status = await this.runSync(projectId, options).catch(error =>
       createStatus('failed', {error: serializeError(error)}),
     );
-    this.services.events.emit('cloudStatusChanged', {projectId, status});
+    this.reportStatus(projectId, status);
     return status;
+  }
+
+  reportStatus(projectId, status) {
+    this.services.events.emit('cloudStatusChanged', {projectId, status});
   }
 
   async runSync(projectId, options) {
@@ -179,6 +183,7 @@ export class CloudService {
       isOverQuota,
     } = await this.store.syncProject(project, {
       ...options,
+      onTransfer: () => this.reportStatus(projectId, createStatus('syncing')),
       lockRepository: task => lockRepository(this.services, projectId, task),
     });
     // Repairing now keeps the copies from reaching other devices. It needs every file.

@@ -1,5 +1,5 @@
 import {getUnusedName, isNameTaken} from 'services/files/fileNames';
-import {AppError} from 'utils/AppError';
+import {AppError, throwIfCancelled} from 'utils/AppError';
 import {
   lockRepository,
   recordRepositoryHead,
@@ -32,6 +32,7 @@ export class ProjectMover {
     const isTaken = isNameTaken(target.name, takenNames);
 
     const commitMove = async () => {
+      throwIfCancelled(options.signal);
       if (
         isTaken &&
         !(
@@ -52,6 +53,8 @@ export class ProjectMover {
         : this.store.copyOut(project, projects.getRootPath(target), options));
       projects.attachFiles(target);
       await this.recoverMove();
+      // A getProject during that update attaches the previous directory.
+      projects.attachFiles(target);
     };
 
     await lockRepository(this.services, projectId, () =>

@@ -175,7 +175,11 @@ export class ProjectSearch {
       const {text} = await decodeText(bytes, encoding);
       return {text: text.replace(/^\uFEFF/, '')};
     } catch (error) {
-      if (!(error instanceof AppError)) {
+      // Each further cloud file would wait for the same timeout, so the search fails at the first.
+      if (
+        !(error instanceof AppError) ||
+        ['NOT_DOWNLOADED', 'CLOUD_UNAVAILABLE'].includes(error.code)
+      ) {
         throw error;
       }
       return {skipReason: 'unreadable'};

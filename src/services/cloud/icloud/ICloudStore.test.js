@@ -1,6 +1,9 @@
 import fs from 'node:fs';
+import {readSourceText} from 'services/runner/readSourceText';
+import {ProjectSearch} from 'services/search/ProjectSearch';
 import {createSyncedProject} from 'test/cloud/createCloudDevice';
 import {writeDiskFiles} from 'test/diskFiles';
+import {attachShell} from 'test/shell/createTestShell';
 
 async function createPlaceholderProject() {
   const app = await createSyncedProject('ios', {'a.js': 'text'});
@@ -53,6 +56,14 @@ describe('a file that is not downloaded', () => {
 
   test.each([
     ['read', app => app.files.readBytes('a.js')],
+    ['run', app => readSourceText(app.services, app.id, 'a.js')],
+    [
+      'search',
+      app =>
+        new ProjectSearch(app.services, app.id, {
+          text: 'text',
+        }).searchAllFiles({onResult: () => {}}),
+    ],
     ['share', app => app.services.systemFiles.shareEntry(app.id, 'a.js')],
     ['project share', app => app.services.systemFiles.shareEntry(app.id, '')],
   ])('fails a %s by name while offline', async (name, operation) => {
@@ -63,6 +74,15 @@ describe('a file that is not downloaded', () => {
       code: 'NOT_DOWNLOADED',
       details: {name: 'a.js'},
     });
+  });
+
+  test('is named by grep while offline', async () => {
+    const app = await createPlaceholderProject();
+    app.cloudHost.setOnline(false);
+
+    const {errors} = await attachShell(app).execute('grep -r text .');
+
+    expect(errors).toContain('“a.js” isn’t downloaded yet');
   });
 
   test('is downloaded by copyOut', async () => {
@@ -150,6 +170,17 @@ describe('without iCloud', () => {
       });
     },
   );
+
+  test('a read after a restart throws CLOUD_UNAVAILABLE', async () => {
+    const app = await createSyncedProject('ios', {'a.js': 'a'});
+    app.cloudHost.setAvailable(false);
+    await app.restart();
+    const files = app.services.projects.getFiles((await app.findProject()).id);
+
+    await expect(files.readBytes('a.js')).rejects.toMatchObject({
+      code: 'CLOUD_UNAVAILABLE',
+    });
+  });
 
   test('a new project is local', async () => {
     const app = await createSyncedProject('ios', {'a.js': 'a'});

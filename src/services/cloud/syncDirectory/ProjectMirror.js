@@ -1,4 +1,5 @@
 import {AppError, throwIfCancelled} from 'utils/AppError';
+import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getBaseName, getParentPath} from 'utils/paths';
 import {isGitIndex} from '../gitPaths';
 import {DIRECTORY_HASH, findBulkDeletion, planSync} from './planSync';
@@ -27,6 +28,7 @@ export class ProjectMirror {
    * Resolves with `{paths, bulkDeletion}`. With a `bulkDeletion`, nothing was
    * deleted; pass its paths as `approvedPaths` to proceed. `isThorough` hashes
    * every file, and `lockRepository(task)` keeps git idle while local files change.
+   * `onTransfer()` runs if there is anything to transfer.
    */
   async sync({
     approvedPaths = [],
@@ -132,7 +134,10 @@ export class ProjectMirror {
   }
 
   /** Returns false, and stops, at a path that has changed since the scan. */
-  async applyChanges(changes, baseline, {signal}) {
+  async applyChanges(changes, baseline, {signal, onTransfer}) {
+    if (changes.length > 0) {
+      onTransfer?.();
+    }
     try {
       for (const change of changes) {
         throwIfCancelled(signal);
@@ -198,9 +203,15 @@ export class ProjectMirror {
   }
 
   async saveUnchanged(kept, forgotten, baseline) {
-    const entries = kept
-      .map(({path}) => this.describeEntry(path))
-      .filter(entry => !hasSameFields(entry, baseline.get(entry.path)));
+    const yieldIfNeeded = createTimeSlicer();
+    const entries = [];
+    for (const {path} of kept) {
+      await yieldIfNeeded();
+      const entry = this.describeEntry(path);
+      if (!hasSameFields(entry, baseline.get(path))) {
+        entries.push(entry);
+      }
+    }
     await this.records.saveEntries(this.remoteName, entries);
     if (forgotten.length > 0) {
       await this.records.deleteEntries(
