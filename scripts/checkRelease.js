@@ -66,7 +66,7 @@ function checkSources(bundlePath) {
   );
 }
 
-/** Returns the size of the bytecode in bytes. */
+// The optimiser is off: it takes most of the time and rejects no further syntax.
 function compileBundle(bundlePath) {
   const packageDirectory = path.dirname(
     require.resolve('hermes-compiler/package.json'),
@@ -79,10 +79,9 @@ function compileBundle(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   execFileSync(
     hermescPath,
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    ['-emit-binary', '-O0', '-w', '-out', bytecodePath, bundlePath],
     {stdio: 'inherit'},
   );
-  return fs.statSync(bytecodePath).size;
 }
 
 function checkAutolinking(platform) {
@@ -134,8 +133,6 @@ for (const platform of Object.keys(AUTOLINKING_PLATFORMS)) {
   checkAutolinking(platform);
   const bundlePath = createBundle(platform);
   checkSources(bundlePath);
-  const megabytes = compileBundle(bundlePath) / 1024 ** 2;
-  console.log(
-    `${platform}: release check passed, ${megabytes.toFixed(1)} MB of bytecode`,
-  );
+  compileBundle(bundlePath);
+  console.log(`${platform}: release check passed`);
 }
