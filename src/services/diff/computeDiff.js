@@ -1,6 +1,6 @@
 import {diffArrays} from 'diff';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
-import {findAnchors} from './findAnchors';
+import {findChangedRegions} from './findChangedRegions';
 
 const LINES_PER_STEP = 2000;
 
@@ -42,7 +42,7 @@ function trimEqualEnds(oldIds, newIds, {oldStart, oldEnd, newStart, newEnd}) {
   return {oldStart, oldEnd, newStart, newEnd};
 }
 
-function findRegionChanges(oldIds, newIds, region) {
+function diffRegion(oldIds, newIds, region) {
   const trimmed = trimEqualEnds(oldIds, newIds, region);
   const oldSlice = oldIds.slice(trimmed.oldStart, trimmed.oldEnd);
   const newSlice = newIds.slice(trimmed.newStart, trimmed.newEnd);
@@ -87,8 +87,11 @@ export async function computeDiff(oldText, newText, {signal} = {}) {
   const idsByLine = new Map();
   const oldSide = await indexLines(oldText, idsByLine, yieldIfNeeded);
   const newSide = await indexLines(newText, idsByLine, yieldIfNeeded);
-  const anchors = await findAnchors(oldSide.ids, newSide.ids, yieldIfNeeded);
-  anchors.push([oldSide.ids.length, newSide.ids.length]);
+  const regions = await findChangedRegions(
+    oldSide.ids,
+    newSide.ids,
+    yieldIfNeeded,
+  );
 
   const diff = {
     oldLines: oldSide.lines,
@@ -97,23 +100,13 @@ export async function computeDiff(oldText, newText, {signal} = {}) {
     addedCount: 0,
     removedCount: 0,
   };
-  let [oldStart, newStart] = [0, 0];
-  for (const [oldEnd, newEnd] of anchors) {
-    if (oldStart < oldEnd || newStart < newEnd) {
-      const region = {oldStart, oldEnd, newStart, newEnd};
-      for (const change of findRegionChanges(
-        oldSide.ids,
-        newSide.ids,
-        region,
-      )) {
-        diff.changes.push(change);
-        diff.removedCount += change.oldEnd - change.oldStart;
-        diff.addedCount += change.newEnd - change.newStart;
-      }
-      await yieldIfNeeded();
+  for (const region of regions) {
+    for (const change of diffRegion(oldSide.ids, newSide.ids, region)) {
+      diff.changes.push(change);
+      diff.removedCount += change.oldEnd - change.oldStart;
+      diff.addedCount += change.newEnd - change.newStart;
     }
-    oldStart = oldEnd + 1;
-    newStart = newEnd + 1;
+    await yieldIfNeeded();
   }
   return diff;
 }
