@@ -81,6 +81,15 @@ test('a new run replaces the output of the last', async () => {
   expect(project.select(selectConsoleLines)).toHaveLength(1);
 });
 
+test('the entry file of the last run follows a rename', async () => {
+  const project = await openProject([{end: 'finished'}]);
+  await project.runner.start(project.id, 'a.js');
+
+  await project.files.move('a.js', 'main.js');
+
+  expect(project.select(selectRunSession).entryPath).toBe('main.js');
+});
+
 test('closing the project stops its run', async () => {
   const project = await openProject([]);
   const completion = project.runner.start(project.id, 'a.js');

@@ -57,8 +57,8 @@ const runSlice = createSlice({
       })
       .addCase(
         filesChanged,
-        ({session}, {payload: {projectId, type, path, previousPath}}) => {
-          if (type === 'moved' && projectId === session?.projectId) {
+        ({session}, {payload: {type, path, previousPath}}) => {
+          if (type === 'moved' && session) {
             session.entryPath = getMovedPath(
               session.entryPath,
               previousPath,
