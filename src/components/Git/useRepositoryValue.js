@@ -24,19 +24,16 @@ export function useRepositoryValue(readValue, {isImmutable = false} = {}) {
   );
   const [result, setResult] = useState({});
 
+  // The repository answers in order, so the last result is the newest.
   useEffect(() => {
-    let isCurrent = true;
     if (isVisible) {
       loadGit()
         .then(git => readValue(git.getRepository(projectId)))
         .then(
-          value => isCurrent && setResult({value}),
-          error => isCurrent && setResult({error: serializeError(error)}),
+          value => setResult({value}),
+          error => setResult({error: serializeError(error)}),
         );
     }
-    return () => {
-      isCurrent = false;
-    };
   }, [loadGit, projectId, readValue, isVisible, version]);
 
   return result;

@@ -26,12 +26,16 @@ export function* editorMarksSaga() {
     if (!textDocument) {
       return;
     }
-    const isConflicted = yield select(selectIsConflicted, textDocument.path);
-    const hasBase = (yield select(selectGitStatus)) !== null && !isConflicted;
-    const baseText = hasBase
+    const hasRepository = (yield select(selectGitStatus)) !== null;
+    const baseText = hasRepository
       ? yield readBaseText(services, textDocument)
       : null;
-    const gitState = {documentId: textDocument.id, baseText, isConflicted};
+    const isConflicted = yield select(selectIsConflicted, textDocument.path);
+    const gitState = {
+      documentId: textDocument.id,
+      baseText: isConflicted ? null : baseText,
+      isConflicted,
+    };
     if (Object.keys(gitState).some(key => gitState[key] !== sentState?.[key])) {
       sentState = gitState;
       editor.page.sendMessage(TO_PAGE.setGitState, gitState);

@@ -10,9 +10,14 @@ import {
 import {readRepositorySignature} from 'services/git/repositorySummary';
 import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
-import {filesChanged, projectOpened} from 'store/projects/projectsSlice';
+import {
+  filesChanged,
+  projectOpened,
+  projectsRefreshRequested,
+} from 'store/projects/projectsSlice';
 import {getServices, takeEveryEvent} from 'store/sagaHelpers';
 import {serializeError} from 'utils/AppError';
+import {selectGitStatus, selectStatusVersion} from './gitSelectors';
 import {
   screenShown,
   statusLoaded,
@@ -45,6 +50,21 @@ async function readStatus(services, projectId, signature) {
     return statusLoaded(await git.getRepository(projectId).getStatus());
   } catch (error) {
     return statusLoadFailed(serializeError(error));
+  }
+}
+
+const getHeadName = status => status?.branch ?? status?.headOid;
+
+/** The project's card and the drawer name the branch too, so they follow a change of HEAD. */
+function* storeStatus(action) {
+  const isFirstStatus = (yield select(selectStatusVersion)) === 0;
+  const previousName = getHeadName(yield select(selectGitStatus));
+  yield put(action);
+  if (
+    !isFirstStatus &&
+    previousName !== getHeadName(yield select(selectGitStatus))
+  ) {
+    yield put(projectsRefreshRequested());
   }
 }
 
@@ -95,7 +115,7 @@ export function* statusSaga() {
       knownSignature = yield readSignature(services, projectId);
       const action = yield readStatus(services, projectId, knownSignature);
       if (projectId === (yield select(selectOpenProjectId))) {
-        yield put(action);
+        yield call(storeStatus, action);
       }
     }
   }

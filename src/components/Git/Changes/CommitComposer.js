@@ -65,7 +65,7 @@ export const CommitComposer = ({
         {canAmend && (
           <>
             <IconButton
-              icon="undo-variant"
+              icon="undo"
               label={t('git.changes.undo')}
               onPress={() => runOperation('undoCommit')}
             />

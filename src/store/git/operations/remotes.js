@@ -15,6 +15,7 @@ function callRemote(context, methodName, recoveries) {
     PROGRESS_INTERVAL_MS,
   );
   const attempt = async options => {
+    onProgress({phase: 'connecting', loaded: 0, total: null});
     try {
       return await repository[methodName]({...options, signal, onProgress});
     } finally {

@@ -1,0 +1,107 @@
+import {once} from 'node:events';
+import {selectOpenProject} from 'store/projects/projectsSelectors';
+import {treeRefreshRequested} from 'store/tree/treeSlice';
+import {openGitProject} from 'test/git/openGitProject';
+import {openTestProject} from 'test/openTestProject';
+import {waitUntil} from 'test/waitUntil';
+import {
+  selectDrafts,
+  selectFileStatuses,
+  selectGitStatus,
+  selectStatusVersion,
+} from './gitSelectors';
+import {draftChanged} from './gitSlice';
+
+async function pollProject(project) {
+  const polling = once(project.services.events, 'polled');
+  project.dispatch(treeRefreshRequested());
+  await polling;
+}
+
+const getFileStatuses = project =>
+  Object.fromEntries(project.select(selectFileStatuses));
+
+test('a project without a repository does not load git', async () => {
+  const loadGit = jest.fn();
+  const project = await openTestProject(
+    {'a.txt': ''},
+    {serviceOverrides: {loadGit}},
+  );
+
+  await waitUntil(() => project.select(selectStatusVersion) > 0);
+  await project.openFile('a.txt');
+
+  expect(loadGit).not.toHaveBeenCalled();
+});
+
+test("the poll finds another app's edit of the same size", async () => {
+  const project = await openGitProject({'a.txt': '0\n'});
+
+  project.writeDiskFile('a.txt', '1\n');
+  await pollProject(project);
+  await waitUntil(() => project.select(selectFileStatuses).size > 0);
+
+  expect(getFileStatuses(project)).toEqual({'a.txt': 'modified'});
+});
+
+test("the poll finds another app's branch switch, and the card follows", async () => {
+  const project = await openGitProject({'a.txt': '0\n'});
+
+  project.runGit('switch', '--create', 'topic');
+  await pollProject(project);
+  await waitUntil(() => project.select(selectOpenProject).branch === 'topic');
+
+  expect(project.select(selectGitStatus).branch).toBe('topic');
+});
+
+test('an idle poll does not read the status', async () => {
+  const project = await openGitProject({'a.txt': '0\n'});
+  await pollProject(project);
+  await project.refreshStatus();
+  const getStatus = jest.spyOn(project.repository, 'getStatus');
+
+  await pollProject(project);
+  await pollProject(project);
+  await pollProject(project);
+
+  expect(getStatus).not.toHaveBeenCalled();
+});
+
+test('a file that was staged as new and then edited counts once, as added', async () => {
+  const project = await openGitProject({'a.txt': ''});
+  project.writeDiskFile('b.txt', 'staged');
+  project.runGit('add', 'b.txt');
+  project.writeDiskFile('b.txt', 'edited again');
+
+  await project.refreshStatus();
+
+  expect(getFileStatuses(project)).toEqual({'b.txt': 'added'});
+});
+
+test('the editor compares a CRLF file with its staged text in LF form', async () => {
+  const project = await openGitProject({'a.txt': '\uFEFFa\r\nb\r\n'});
+
+  await project.openFile('a.txt');
+  const json = await waitUntil(() =>
+    project.page.messageLog.find(message => message.includes('setGitState')),
+  );
+
+  expect(JSON.parse(json).baseText).toBe('a\nb\n');
+});
+
+test('the commit message draft survives a restart', async () => {
+  const project = await openTestProject({'a.txt': ''});
+  project.dispatch(draftChanged({kind: 'commit', message: 'Half a thought'}));
+  await waitUntil(() =>
+    project.services.preferences.getProjectValue(
+      project.id,
+      'commitMessageDraft',
+    ),
+  );
+
+  const restarted = await project.restartApp();
+
+  expect(await waitUntil(() => restarted.select(selectDrafts).commit)).toBe(
+    'Half a thought',
+  );
+});
