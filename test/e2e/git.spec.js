@@ -58,7 +58,7 @@ test('a stash round trip brings the change back and empties the list', async ({
   await app.getButton('Stash changes').click();
   await expect(app.getText('stash@{0}: wip')).toBeVisible();
   expect(project.readDiskFile('a.txt')).toBe('base\n');
-  await app.getButton('Pop stash@{0}: wip').click();
+  await app.getButton('Pop').first().click();
 
   await expect(app.getText('Nothing stashed')).toBeVisible();
   expect(project.readDiskFile('a.txt')).toBe('edited\n');
@@ -113,7 +113,8 @@ test('clone, edit, commit, pull a conflict, resolve it and push', async ({
     'c.txt': 'remote\n',
   });
   await app.getButton('Pull').click();
-  await app.getText('Changed on both sides').click();
+  await expect(app.getButton('Abort')).toBeVisible();
+  await app.getButton('a.txt').click();
   await app.editorFrame.getByRole('button', {name: 'Accept both'}).click();
   await app.getButton('Mark resolved').click();
   await app.getButton('Commit merge').click();

@@ -23,7 +23,7 @@ export const DetailLayout = ({
 
   return (
     <View style={styles.split}>
-      <View style={isCompact ? styles.fill : listStyle}>{children}</View>
+      <View style={isCompact ? styles.onlyColumn : listStyle}>{children}</View>
       {isCompact ? (
         <Dialog
           isFullHeight

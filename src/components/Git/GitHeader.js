@@ -12,16 +12,18 @@ import {useStyles} from './styles';
 
 const MIN_SINGLE_ROW_WIDTH = 960;
 const MIN_COMPACT_SINGLE_ROW_WIDTH = 780;
+const MIN_TAB_COUNT_WIDTH = 360;
 
 const TabPicker = ({style}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const tab = useSelector(selectGitTab);
   const count = useSelector(selectChangeCount);
+  const showsCount = useLayout().width >= MIN_TAB_COUNT_WIDTH && count > 0;
   const options = [
     {
       value: 'changes',
-      label: t(count > 0 ? 'git.tabs.changesWithCount' : 'git.tabs.changes', {
+      label: t(showsCount ? 'git.tabs.changesWithCount' : 'git.tabs.changes', {
         count,
       }),
     },

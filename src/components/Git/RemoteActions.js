@@ -13,7 +13,7 @@ import {useGitOperation} from './useGitOperation';
 
 /** Pull, Push, and a menu with the rarer actions. */
 export const RemoteActions = ({
-  status: {aheadCount, behindCount, upstream, hasRemote, headOid},
+  status: {aheadCount, behindCount, upstream, hasRemote, headOid, operation},
 }) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -25,16 +25,12 @@ export const RemoteActions = ({
   );
   const isUnpublished = hasRemote && !upstream && Boolean(headOid);
 
-  const getButtonProps = (name, commitCount) => {
-    const countText = commitCount > 0 ? String(commitCount) : '';
-    const label = `${t(`git.remote.${name}`)} ${countText}`.trim();
-    return {
-      label,
-      text: isCompact ? countText : label,
-      disabled: isTransferring,
-      onPress: () => runOperation(name),
-    };
-  };
+  const getButtonProps = (name, icon, commitCount) => ({
+    label: `${t(`git.remote.${name}`)} ${commitCount || ''}`.trim(),
+    icon: isCompact ? undefined : icon,
+    disabled: isTransferring || Boolean(operation),
+    onPress: () => runOperation(name),
+  });
   const items = [
     {
       label: t('git.remote.fetch'),
@@ -57,14 +53,10 @@ export const RemoteActions = ({
 
   return (
     <>
+      <HeaderButton {...getButtonProps('pull', 'arrow-down', behindCount)} />
       <HeaderButton
-        icon="arrow-down"
-        {...getButtonProps('pull', behindCount)}
-      />
-      <HeaderButton
-        icon="arrow-up"
         isPrimary={aheadCount > 0 || isUnpublished}
-        {...getButtonProps('push', aheadCount)}
+        {...getButtonProps('push', 'arrow-up', aheadCount)}
       />
       <IconButton
         icon="dots-horizontal"

@@ -3,6 +3,7 @@ import {READING_WIDTH, RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
 export const useStyles = createStyles(colors => ({
   fill: {flex: 1},
+  noShrink: {flexShrink: 0},
   shrink: {flexShrink: 1},
 
   header: {
@@ -12,7 +13,7 @@ export const useStyles = createStyles(colors => ({
   },
   headerActions: {flexDirection: 'row', alignItems: 'center', gap: 8},
   inlineTabs: {width: 372},
-  stackedTabs: {marginHorizontal: 12, marginBottom: 4},
+  stackedTabs: {marginHorizontal: 8, marginBottom: 4},
   headerButton: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -22,9 +23,14 @@ export const useStyles = createStyles(colors => ({
     gap: 6,
     paddingHorizontal: 12,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.inputBackground,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
   },
-  primaryHeaderButton: {backgroundColor: colors.accentFill},
+  primaryHeaderButton: {
+    borderColor: colors.accentFill,
+    backgroundColor: colors.accentFill,
+  },
   branchButton: {flexShrink: 1, maxWidth: 220},
   progress: {
     paddingLeft: 16,
@@ -37,6 +43,7 @@ export const useStyles = createStyles(colors => ({
   },
 
   split: {flex: 1, flexDirection: 'row'},
+  onlyColumn: {flex: 1, backgroundColor: colors.surface},
   narrowColumn: {flex: 2, minWidth: 320},
   wideColumn: {flex: 3},
   detailColumn: {
@@ -54,6 +61,7 @@ export const useStyles = createStyles(colors => ({
   },
 
   list: {padding: 8},
+  cardList: {paddingHorizontal: 12, paddingVertical: 8},
   readingColumn: {
     flex: 1,
     width: '100%',
@@ -71,7 +79,24 @@ export const useStyles = createStyles(colors => ({
     alignItems: 'center',
     borderRadius: RADIUS.control,
   },
-  selectedRow: {backgroundColor: colors.inputBackground},
+  selectedRow: {backgroundColor: colors.surfaceRaised},
+  cardRow: {
+    padding: 4,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCardRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+  },
+  lastCardRow: {
+    marginBottom: 8,
+    borderBottomLeftRadius: RADIUS.control,
+    borderBottomRightRadius: RADIUS.control,
+  },
   rowButton: {
     flex: 1,
     minHeight: 52,
@@ -87,6 +112,7 @@ export const useStyles = createStyles(colors => ({
     padding: 12,
     borderTopWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.background,
   },
   composerActions: {flexDirection: 'row', alignItems: 'center', gap: 8},
   messageInput: {maxHeight: 132},

@@ -95,7 +95,8 @@ export default {
     commitMerge: 'Commit merge',
     commitAmend: 'Amend commit',
     amend: 'Amend',
-    undo: 'Undo commit',
+    undo: 'Undo',
+    undoHint: 'Undoes the last commit',
   },
   conflicts: {
     remaining_one: 'Resolve the conflict in {{count}} file, or abort.',
@@ -138,7 +139,6 @@ export default {
     includeUntracked: 'Include new files',
     push: 'Stash changes',
     pop: 'Pop',
-    popEntry: 'Pop {{name}}',
     apply: 'Apply and keep',
     drop: 'Drop',
     entryTitle: 'Stashed changes',
@@ -315,8 +315,8 @@ export default {
     stashedAndSwitched: 'Stashed your changes and switched to {{name}}',
     branchDeleted: 'Deleted {{name}}',
     merged: 'Merged {{name}}',
-    conflicts_one: '{{count}} file has conflicts',
-    conflicts_other: '{{count}} files have conflicts',
+    stashPending:
+      'Your uncommitted changes are stashed, and return when the merge ends',
     resolved: 'Resolved “{{name}}”',
     aborted: 'Your files are back as they were',
     stashed: 'Changes stashed',

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
 import {getEventAnchor} from 'common/Touchable/Touchable';
+import {useLayout} from 'hooks/useLayout';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {tabSelected} from 'store/git/gitSlice';
 import {formatDivergence, formatHead} from '../formatters';
@@ -11,6 +12,7 @@ import {useGitOperation} from '../useGitOperation';
 import {useRepositoryValue} from '../useRepositoryValue';
 
 const MAX_BRANCH_COUNT = 8;
+const MIN_ICON_WIDTH = 375;
 
 const listBranches = repository => repository.listBranches();
 
@@ -62,6 +64,7 @@ const RecentBranchMenu = menuProps => {
 export const BranchPicker = ({status}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width} = useLayout();
   const menu = useOverlayState();
   const name = formatHead(status);
 
@@ -69,7 +72,10 @@ export const BranchPicker = ({status}) => {
     <>
       <HeaderButton
         hasMenu
-        icon={status.branch ? 'source-branch' : 'source-commit'}
+        icon={
+          width >= MIN_ICON_WIDTH &&
+          (status.branch ? 'source-branch' : 'source-commit')
+        }
         label={t('git.branchLabel', {name})}
         text={name}
         style={styles.branchButton}

@@ -39,6 +39,8 @@ function listItems({local, remote}, status) {
   ];
 }
 
+const isCardBoundary = item => !item || item.type.endsWith('Header');
+
 export const BranchesTab = ({status}) => {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -49,7 +51,8 @@ export const BranchesTab = ({status}) => {
     return <ReadFallback error={error} />;
   }
 
-  const renderItem = ({item: {type, branch}}) => {
+  const items = listItems(branches, status);
+  const renderItem = ({item: {type, branch}, index}) => {
     switch (type) {
       case 'localHeader':
         return (
@@ -75,22 +78,33 @@ export const BranchesTab = ({status}) => {
             )}
           </SectionHeader>
         );
-      case 'origin':
-        return <OriginRow url={branches.originUrl} />;
       default:
-        return <BranchRow branch={branch} onOpenMenu={menu.open} />;
+        return (
+          <View
+            style={[
+              styles.cardRow,
+              isCardBoundary(items[index - 1]) && styles.firstCardRow,
+              isCardBoundary(items[index + 1]) && styles.lastCardRow,
+            ]}>
+            {branch ? (
+              <BranchRow branch={branch} onOpenMenu={menu.open} />
+            ) : (
+              <OriginRow url={branches.originUrl} />
+            )}
+          </View>
+        );
     }
   };
 
   return (
     <View style={styles.readingColumn}>
       <FlashList
-        data={listItems(branches, status)}
+        data={items}
         keyExtractor={({type, branch}) => `${type}:${branch?.name}`}
         getItemType={item => item.type}
         renderItem={renderItem}
         maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={styles.cardList}
       />
       {menu.subject && (
         <BranchMenu

@@ -54,6 +54,7 @@ export const ChangeRow = ({
       subtitle={getParentPath(path)}
       leading={<FileIcon path={path} />}
       trailing={<StatusLetter status={status} />}
+      accessibilityValue={{text: t(`git.statuses.${status}`)}}
       isSelected={isSelected}
       onPress={onPress}>
       {area === 'staged' ? (

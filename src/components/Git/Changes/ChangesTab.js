@@ -10,8 +10,26 @@ import {useStyles} from '../styles';
 import {ChangeDetail} from './ChangeDetail';
 import {AreaHeader, ChangeRow} from './ChangeRows';
 import {CommitComposer} from './CommitComposer';
-import {ConflictMenu, ConflictRow} from './ConflictRow';
+import {ConflictDetail, ConflictMenu, ConflictRow} from './ConflictRow';
 import {findSelectedItem, listChangeItems} from './listChangeItems';
+
+const ItemDetail = ({item, onAction}) => {
+  const {t} = useTranslation();
+  if (!item) {
+    return (
+      <EmptyState
+        icon="file-compare"
+        title={t('git.changes.noSelectionTitle')}
+        message={t('git.changes.noSelectionMessage')}
+      />
+    );
+  }
+  return item.area === 'conflicts' ? (
+    <ConflictDetail conflict={item} />
+  ) : (
+    <ChangeDetail item={item} onAction={onAction} />
+  );
+};
 
 export const ChangesTab = ({status}) => {
   const {t} = useTranslation();
@@ -38,23 +56,16 @@ export const ChangesTab = ({status}) => {
       />
     );
   };
-  const detail = selectedItem ? (
-    <ChangeDetail
-      key={selectedItem.key}
-      item={selectedItem}
-      onAction={selection.close}
-    />
-  ) : (
-    <EmptyState
-      icon="file-compare"
-      title={t('git.changes.noSelectionTitle')}
-      message={t('git.changes.noSelectionMessage')}
-    />
-  );
 
   return (
     <DetailLayout
-      detail={detail}
+      detail={
+        <ItemDetail
+          key={selectedItem?.key}
+          item={selectedItem}
+          onAction={selection.close}
+        />
+      }
       sheetTitle={t(
         selectedItem?.area === 'staged'
           ? 'git.changes.stagedTitle'

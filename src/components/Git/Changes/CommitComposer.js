@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
-import {IconButton} from 'common/Button/IconButton';
 import {ToggleChip} from 'common/Chip/Chip';
 import {TextField} from 'common/TextField/TextField';
 import {useDismissKeyboard} from 'hooks/useKeyboard';
@@ -64,8 +63,9 @@ export const CommitComposer = ({
       <View style={styles.composerActions}>
         {canAmend && (
           <>
-            <IconButton
-              icon="undo"
+            <Button
+              variant="plain"
+              accessibilityHint={t('git.changes.undoHint')}
               label={t('git.changes.undo')}
               onPress={() => runOperation('undoCommit')}
             />
@@ -79,7 +79,6 @@ export const CommitComposer = ({
         )}
         <Button
           variant="primary"
-          icon="check"
           label={t(COMMIT_LABEL_KEYS[kind])}
           disabled={!canCommit}
           isBusy={isCommitting}

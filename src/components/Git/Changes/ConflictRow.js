@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
 import {IconButton} from 'common/Button/IconButton';
+import {EmptyState} from 'common/EmptyState/EmptyState';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {getEventAnchor} from 'common/Touchable/Touchable';
 import {GitRow} from '../GitRow';
@@ -48,7 +49,7 @@ export const ConflictRow = ({conflict, onOpenMenu}) => {
   );
 };
 
-export const ConflictMenu = ({conflict, ...menuProps}) => {
+function useConflictActions(conflict) {
   const {t} = useTranslation();
   const runOperation = useGitOperation();
   const {path, hasCurrent, hasIncoming} = conflict;
@@ -57,7 +58,7 @@ export const ConflictMenu = ({conflict, ...menuProps}) => {
     icon,
     onPress: () => runOperation('resolveConflict', {path, choice}),
   });
-  const items = [
+  return [
     hasMarkers(conflict) && {
       label: t('git.conflicts.openInEditor'),
       icon: 'code-tags',
@@ -74,13 +75,32 @@ export const ConflictMenu = ({conflict, ...menuProps}) => {
       'tray-arrow-down',
     ),
     createChoice('edited', 'markResolved', 'check'),
-  ];
+  ].filter(Boolean);
+}
+
+export const ConflictMenu = ({conflict, ...menuProps}) => {
+  const {t} = useTranslation();
+  const items = useConflictActions(conflict);
   return (
     <ActionMenu
-      title={path}
+      title={conflict.path}
       subtitle={t(getDescriptionKey(conflict))}
       items={items}
       {...menuProps}
+    />
+  );
+};
+
+export const ConflictDetail = ({conflict}) => {
+  const {t} = useTranslation();
+  const actions = useConflictActions(conflict);
+  return (
+    <EmptyState
+      icon="source-merge"
+      iconColor="warning"
+      title={conflict.path}
+      message={t(getDescriptionKey(conflict))}
+      actions={actions}
     />
   );
 };

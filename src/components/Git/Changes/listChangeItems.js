@@ -16,11 +16,9 @@ export function listChangeItems(status) {
     ]);
 }
 
-/** Returns the item to compare: `selection`, or the same file in its other area once it has moved. */
+/** Returns the item to detail: `selection`, else its file in another area, else the first. */
 export function findSelectedItem(items, selection) {
-  const fileItems = items.filter(
-    ({type, area}) => type === 'file' && area !== 'conflicts',
-  );
+  const fileItems = items.filter(({type}) => type === 'file');
   return (
     fileItems.find(({key}) => key === selection?.key) ??
     fileItems.find(({path}) => path === selection?.path) ??

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {getErrorMessage} from 'localization/i18n';
 import {serializeError} from 'utils/AppError';
 
@@ -19,6 +19,7 @@ export function useForm({
     isBusy: false,
     error: initialError,
   });
+  const inputsRef = useRef({});
   const errors = getErrors(values);
 
   const changeValues = changedValues => {
@@ -27,10 +28,10 @@ export function useForm({
   };
 
   const submit = async () => {
-    const isValid = !Object.values(errors).some(Boolean);
     if (submission.isBusy) {
       return;
     }
+    const isValid = !Object.values(errors).some(Boolean);
     setSubmission({wasTried: true, isBusy: isValid, error: null});
     if (isValid) {
       const error = await onSubmit(values).then(() => null, serializeError);
@@ -38,7 +39,20 @@ export function useForm({
     }
   };
 
+  /** The return key moves to the next text field, in the order of `initialValues`, and submits from the last. */
+  const finishField = name => {
+    const names = Object.keys(initialValues);
+    const nextInput = names
+      .slice(names.indexOf(name) + 1)
+      .map(nextName => inputsRef.current[nextName])
+      .find(Boolean);
+    return nextInput ? nextInput.focus() : submit();
+  };
+
   const getFieldProps = name => ({
+    ref: input => {
+      inputsRef.current[name] = input;
+    },
     value: values[name],
     error:
       errors[name] && (submission.wasTried || values[name] !== '')
@@ -46,7 +60,7 @@ export function useForm({
         : undefined,
     submitBehavior: 'submit',
     onChangeText: text => changeValues({[name]: text}),
-    onSubmitEditing: submit,
+    onSubmitEditing: () => finishField(name),
   });
 
   return {

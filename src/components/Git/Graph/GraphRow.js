@@ -10,7 +10,7 @@ import {useStyles} from '../styles';
 import {getLaneColor, LaneDrawing} from './LaneDrawing';
 
 const ROW_HEIGHT = 56;
-const MAX_LABEL_COUNT = 2;
+const MAX_TOTAL_LABEL_LENGTH = 20;
 
 // Lane colours are too light for small text; these are their readable counterparts, in the same order.
 const listLabelColors = colors => [
@@ -22,20 +22,34 @@ const listLabelColors = colors => [
   colors.syntax.property,
 ];
 
+/** Returns the first ref, those after it that fit, and a count of the rest. */
+function listLabels(refs) {
+  let totalLength = 0;
+  const labels = refs.filter(({name}, index) => {
+    totalLength += name.length;
+    return index === 0 || totalLength <= MAX_TOTAL_LABEL_LENGTH;
+  });
+  const hiddenCount = refs.length - labels.length;
+  return hiddenCount > 0
+    ? [...labels, {type: 'count', name: `+${hiddenCount}`}]
+    : labels;
+}
+
 const RefLabels = ({refs, lane}) => {
   const styles = useStyles();
   const {colors} = useTheme();
   const labelColors = listLabelColors(colors);
   const color = labelColors[lane % labelColors.length];
   const backgroundColor = withOpacity(getLaneColor(colors, lane), 0.12);
-  const hiddenCount = refs.length - MAX_LABEL_COUNT;
-  const labels = [
-    ...refs.slice(0, MAX_LABEL_COUNT),
-    ...(hiddenCount > 0 ? [{name: `+${hiddenCount}`}] : []),
-  ];
 
-  return labels.map(({name, type, isCurrent}) => (
-    <View key={`${type}:${name}`} style={[styles.refLabel, {backgroundColor}]}>
+  return listLabels(refs).map(({name, type, isCurrent}) => (
+    <View
+      key={`${type}:${name}`}
+      style={[
+        styles.refLabel,
+        type === 'count' && styles.noShrink,
+        {backgroundColor},
+      ]}>
       {type === 'tag' && <Icon name="tag-outline" size={12} color={color} />}
       <AppText
         variant="small"
@@ -53,7 +67,6 @@ const RefLabels = ({refs, lane}) => {
 export const GraphRow = memo(
   ({row, laneWidth, laneSpacing, isSelected, isStacked, onSelect}) => {
     const styles = useStyles();
-    const {colors} = useTheme();
     const {fontScale} = useWindowDimensions();
     const {oid, subject, authorName, timestamp, refs, lane} = row;
     const height = Math.round(ROW_HEIGHT * Math.max(1, fontScale));
@@ -76,7 +89,6 @@ export const GraphRow = memo(
           width={laneWidth}
           height={height}
           laneSpacing={laneSpacing}
-          ringFill={isSelected ? colors.inputBackground : colors.background}
         />
         <View style={styles.fill}>
           <View style={styles.graphLine}>
@@ -88,7 +100,11 @@ export const GraphRow = memo(
           {isStacked && (
             <View style={styles.graphLine}>
               {labels}
-              <AppText variant="small" color="textMuted" numberOfLines={1}>
+              <AppText
+                variant="small"
+                color="textMuted"
+                numberOfLines={1}
+                style={refs.length > 0 ? styles.noShrink : styles.shrink}>
                 {refs.length > 0 ? age : `${age} · ${authorName}`}
               </AppText>
             </View>

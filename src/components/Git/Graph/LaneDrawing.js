@@ -25,8 +25,8 @@ export function getLaneMetrics(laneCount, maxWidth) {
   };
 }
 
-/** One row's lines and dot. HEAD and merges are rings, filled with `ringFill`. */
-export const LaneDrawing = ({row, width, height, laneSpacing, ringFill}) => {
+/** One row's lines and dot. HEAD and merges are rings. */
+export const LaneDrawing = ({row, width, height, laneSpacing}) => {
   const {colors} = useTheme();
   const {lane, topEdges, bottomEdges, isHead, parentOids} = row;
   const getX = laneIndex => SIDE_PADDING + laneIndex * laneSpacing;
@@ -59,7 +59,7 @@ export const LaneDrawing = ({row, width, height, laneSpacing, ringFill}) => {
         cx={Math.min(getX(lane), width - SIDE_PADDING)}
         cy={centerY}
         r={dotRadius - LINE_WIDTH / 2}
-        fill={isHead || parentOids.length > 1 ? ringFill : dotColor}
+        fill={isHead || parentOids.length > 1 ? colors.surface : dotColor}
         stroke={dotColor}
         strokeWidth={LINE_WIDTH}
       />

@@ -32,7 +32,7 @@ const StashRow = ({entry, isSelected, onPress}) => {
       <Button
         variant="plain"
         label={t('git.stash.pop')}
-        aria-label={t('git.stash.popEntry', {name: entry.label})}
+        accessibilityHint={entry.label}
         onPress={() => runOperation('popStash', {entry})}
       />
     </GitRow>

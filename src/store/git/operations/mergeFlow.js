@@ -9,31 +9,31 @@ export const createStashRecovery =
     return {autoStash: true};
   };
 
-export function showConflicts(context, conflictPaths) {
-  context.dispatch(tabSelected('changes'));
-  showResult(context, 'conflicts', {count: conflictPaths.length});
-}
+export const showConflicts = ({dispatch}) => dispatch(tabSelected('changes'));
 
 /** Offers to resolve the changes that were stashed for a merge, if they no longer apply. */
 export async function offerStashResolution(context, stash) {
   if (stash?.state === 'conflict') {
     await askQuestion(context, 'restoreConflict', {paths: stash.paths});
-    const {conflictPaths} = await context.repository.popStash(0, {
+    await context.repository.popStash(0, {
       allowConflicts: true,
     });
-    showConflicts(context, conflictPaths);
+    showConflicts(context);
   }
 }
 
 /** Reports a MergeResult. `resultKey` is the toast for one that brought commits. */
 export async function reportMerge(
   context,
-  {outcome, conflictPaths, stash},
+  {outcome, stash},
   resultKey,
   values,
 ) {
   if (outcome === 'conflicts') {
-    showConflicts(context, conflictPaths);
+    showConflicts(context);
+    if (stash) {
+      showResult(context, 'stashPending');
+    }
     return;
   }
   showResult(context, outcome === 'upToDate' ? 'upToDate' : resultKey, values);

@@ -41,7 +41,7 @@ export async function popStash(context, {entry, keepEntry}) {
     },
   );
   if (conflictPaths.length > 0) {
-    showConflicts(context, conflictPaths);
+    showConflicts(context);
   } else {
     showResult(context, 'stashRestored');
   }

@@ -29,7 +29,7 @@ const createTheme = ({colors}) =>
     },
     '.cm-conflict-actions': {
       display: 'flex',
-      flexWrap: 'wrap',
+      whiteSpace: 'normal',
       gap: '4px',
       maxWidth: 'calc(100vw - 64px)',
       padding: '4px 0',
