@@ -23,6 +23,7 @@ const SKIP_REASONS = [
   'binary',
   'tooLarge',
   'unreadable',
+  'longLines',
 ];
 
 const getRowKey = ({result, match}) =>

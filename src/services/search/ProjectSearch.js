@@ -84,8 +84,8 @@ export class ProjectSearch {
   /**
    * Calls `onResult` for each file with a match, in order, and resolves with
    * `{searchedCount, skippedCounts, isTruncated}`. `skippedCounts` has the keys
-   * "ignoredFiles", "ignoredDirectories", "binary", "tooLarge" and "unreadable"
-   * that apply. Throws CANCELLED.
+   * "ignoredFiles", "ignoredDirectories", "binary", "tooLarge", "unreadable" and
+   * "longLines" (files searched except for such lines) that apply. Throws CANCELLED.
    */
   async searchAllFiles({signal, onResult}) {
     const yieldIfNeeded = createTimeSlicer(signal);
@@ -116,18 +116,22 @@ export class ProjectSearch {
         const order = this.ordersByPath.size;
         this.ordersByPath.set(path, order);
         // One match past the limit shows that the results are incomplete.
-        const {matches = [], skipReason} = await this.matchSource(
-          sources[index],
-          {
-            maxCount: remainingCount + 1,
-            yieldIfNeeded,
-          },
-        );
+        const {
+          matches = [],
+          skipReason,
+          hasSkippedLine,
+        } = await this.matchSource(sources[index], {
+          maxCount: remainingCount + 1,
+          yieldIfNeeded,
+        });
         if (skipReason) {
           countSkipped(skipReason);
           continue;
         }
         summary.searchedCount++;
+        if (hasSkippedLine) {
+          countSkipped('longLines');
+        }
         if (matches.length > 0 && remainingCount > 0) {
           onResult({path, order, matches: matches.slice(0, remainingCount)});
         }
@@ -191,12 +195,16 @@ export class ProjectSearch {
       return {skipReason};
     }
     const lines = text.split(text.includes('\r') ? /\r\n?|\n/ : '\n');
-    if (
-      text.length > this.maxLineLength &&
-      lines.some(line => line.length > this.maxLineLength)
-    ) {
-      return {skipReason: 'tooLarge'};
-    }
-    return {matches: await findTextMatches(lines, this.matcher, options)};
+    const isTooLong = line => line.length > this.maxLineLength;
+    const hasSkippedLine = lines.some(
+      line => isTooLong(line) && this.matcher.mayMatch(line),
+    );
+    const searchedLines = hasSkippedLine
+      ? lines.map(line => (isTooLong(line) ? '' : line))
+      : lines;
+    return {
+      matches: await findTextMatches(searchedLines, this.matcher, options),
+      hasSkippedLine,
+    };
   }
 }
