@@ -9,6 +9,7 @@ import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
 export class FakeEditorPage {
   /** The JSON of every message in either direction. */
   messageLog = [];
+  undeliveredCount = 0;
 
   constructor(connection) {
     this.connection = connection;
@@ -40,13 +41,24 @@ export class FakeEditorPage {
     this.replaceText(length, length, text);
   }
 
+  /** Resolves when no message is on its way. */
+  async waitUntilIdle() {
+    while (this.undeliveredCount > 0) {
+      await new Promise(setImmediate);
+    }
+  }
+
   deliverMessage(message, receiveMessage) {
     const {process} = this;
     const json = JSON.stringify(message);
     this.messageLog.push(json);
-    setImmediate(
-      () => process === this.process && receiveMessage(JSON.parse(json)),
-    );
+    this.undeliveredCount++;
+    setImmediate(() => {
+      this.undeliveredCount--;
+      if (process === this.process) {
+        receiveMessage(JSON.parse(json));
+      }
+    });
   }
 
   postToApp(message) {

@@ -1,6 +1,7 @@
 import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAsyncValue} from 'hooks/useAsyncValue';
+import {useEventListener} from 'hooks/useEventListener';
 import {useServices} from 'hooks/useServices';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {installPage} from 'services/pages/installPage';
@@ -16,6 +17,10 @@ const PageWebView = ({ref, label, loadPage, connection, onRestart}) => {
     ),
   );
 
+  useEventListener(connection, 'failed', failure => {
+    services.prompts.showError(failure);
+    onRestart();
+  });
   useImperativeHandle(ref, () => ({
     requestFocus: () => webViewRef.current?.requestFocus(),
   }));
@@ -74,7 +79,7 @@ const PageWebView = ({ref, label, loadPage, connection, onRestart}) => {
 
 /**
  * Hosts the generated page that `loadPage()` imports, and starts a new WebView
- * when the system terminates its process. `connection` gets `connect(postMessage)`
+ * when the system terminates its process or `connection` emits "failed". `connection` gets `connect(postMessage)`
  * when the page posts `{type: 'ready'}`, `receiveMessage(message)` for its other
  * messages, and `disconnect()` when the page is gone.
  */

@@ -23,6 +23,7 @@ export class DocumentService extends EventEmitter {
   timersByDocument = new Map();
   statusesByDocument = new WeakMap();
   loadMutex = new Mutex();
+  moveCount = 0;
 
   constructor({
     database,
@@ -84,12 +85,8 @@ export class DocumentService extends EventEmitter {
       if (openDocument) {
         return openDocument;
       }
-      const record = await this.records.getRecord(projectId, path);
-      const textDocument = await loadDocument(
-        this.disk.getSource(projectId),
-        {projectId, path},
-        record,
-      );
+      const textDocument = await this.loadSettledDocument(projectId, path);
+      this.timersByDocument.get(textDocument)?.cancelAll();
       this.timersByDocument.set(textDocument, this.createTimers(textDocument));
       this.handleEdit(textDocument);
       return textDocument;
@@ -217,6 +214,21 @@ export class DocumentService extends EventEmitter {
     });
   }
 
+  /** Loads again if an entry moved meanwhile, since `path` may then name another file. */
+  async loadSettledDocument(projectId, path) {
+    const {moveCount} = this;
+    const record = await this.records.getRecord(projectId, path);
+    const textDocument = await loadDocument(
+      this.disk.getSource(projectId),
+      {projectId, path},
+      record,
+    );
+    return moveCount === this.moveCount
+      ? textDocument
+      : (this.getDocument(projectId, path) ??
+          this.loadSettledDocument(projectId, path));
+  }
+
   async confirmSaving(dirtyDocuments) {
     const choiceId = await this.prompts.ask({
       title: i18n.t('editor.saveFirstTitle'),
@@ -271,11 +283,7 @@ export class DocumentService extends EventEmitter {
 
   async handleFilesChange({projectId, type, path, previousPath}) {
     if (type === 'moved') {
-      for (const textDocument of this.listDocuments(projectId, previousPath)) {
-        textDocument.path = getMovedPath(textDocument.path, previousPath, path);
-        this.publishStatus(textDocument);
-      }
-      await this.records.moveRecords(projectId, previousPath, path);
+      await this.moveDocuments(projectId, previousPath, path);
       return;
     }
     if (type === 'deleted') {
@@ -284,7 +292,43 @@ export class DocumentService extends EventEmitter {
         .forEach(textDocument => this.forgetDocument(textDocument));
       await this.records.deleteCleanRecords(projectId, path);
     }
-    await Promise.all(
+    await this.checkDocuments(projectId, path);
+  }
+
+  async moveDocuments(projectId, previousPath, newPath) {
+    this.moveCount++;
+    const collisions = [];
+    for (const movedDocument of this.listDocuments(projectId, previousPath)) {
+      const path = getMovedPath(movedDocument.path, previousPath, newPath);
+      // The tab of a file that was deleted on disk can still hold the new path.
+      const staleDocument = this.getDocument(projectId, path);
+      movedDocument.path = path;
+      if (staleDocument) {
+        const keepsStale = staleDocument.isDirty && !movedDocument.isDirty;
+        collisions.push(
+          keepsStale
+            ? [staleDocument, movedDocument]
+            : [movedDocument, staleDocument],
+        );
+      }
+    }
+    collisions.forEach(([, droppedDocument]) =>
+      this.forgetDocument(droppedDocument),
+    );
+    this.listDocuments(projectId, newPath).forEach(textDocument =>
+      this.publishStatus(textDocument),
+    );
+
+    await this.records.moveRecords(projectId, previousPath, newPath);
+    for (const [keptDocument, droppedDocument] of collisions) {
+      await this.history.saveDocument(droppedDocument, 'unsaved');
+      await this.records.saveDraft(keptDocument);
+    }
+    await this.checkDocuments(projectId, newPath);
+  }
+
+  checkDocuments(projectId, path) {
+    return Promise.all(
       this.listDocuments(projectId, path).map(textDocument =>
         this.checkDocument(textDocument),
       ),

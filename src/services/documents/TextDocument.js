@@ -89,6 +89,11 @@ export class TextDocument {
   adoptDiskVersion({kind, content, hash, size}) {
     this.kind = kind;
     this.content = content;
+    const {anchor, head} = this.selection;
+    this.selection = {
+      anchor: Math.min(anchor, content.text.length),
+      head: Math.min(head, content.text.length),
+    };
     this.indentUnit = detectIndentUnit(content.text);
     this.markSaved({content, hash, size});
   }

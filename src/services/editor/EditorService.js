@@ -14,6 +14,18 @@ const getDocumentOptions = ({path, languageId, isEditable, indentUnit}) => ({
   isReadOnly: !isEditable,
 });
 
+function assertSelection({anchor, head}, textLength) {
+  if (
+    ![anchor, head].every(
+      offset => Number.isInteger(offset) && offset >= 0 && offset <= textLength,
+    )
+  ) {
+    throw new RangeError(
+      `selection ${anchor}..${head} is outside textLength ${textLength}`,
+    );
+  }
+}
+
 /**
  * Mirrors TextDocuments into the editor page. While the page holds a document
  * it is the only writer, and the app's own edits are requests that it echoes.
@@ -159,8 +171,13 @@ export class EditorService extends EventEmitter {
   /** Selects a range of the active document and scrolls it to the centre. */
   revealRange({anchor, head = anchor}) {
     if (this.activeDocument) {
-      this.activeDocument.selection = {anchor, head};
-      this.page.sendMessage(TO_PAGE.revealRange, {anchor, head});
+      const {length} = this.activeDocument.text;
+      const selection = {
+        anchor: Math.min(anchor, length),
+        head: Math.min(head, length),
+      };
+      this.activeDocument.selection = selection;
+      this.page.sendMessage(TO_PAGE.revealRange, selection);
     }
   }
 
@@ -207,6 +224,7 @@ export class EditorService extends EventEmitter {
 
   commitEdit(textDocument, changeSet, {selection, editId}) {
     const previousText = textDocument.text;
+    assertSelection(selection, changeSet.newLength);
     textDocument.applyChanges(changeSet);
     textDocument.selection = selection;
     this.callbacksByEditId.get(editId)?.();
@@ -218,6 +236,7 @@ export class EditorService extends EventEmitter {
   receiveSelection({documentId, selection}) {
     const textDocument = this.documentsById.get(documentId);
     if (textDocument) {
+      assertSelection(selection, textDocument.text.length);
       textDocument.selection = selection;
       this.emit('selectionChanged', textDocument);
     }

@@ -4,7 +4,7 @@ const REQUEST_TIMEOUT_MS = 2000;
 
 /**
  * The app's end of a page's message channel; PageView drives it. It emits
- * "connected", "disconnected", and each message from the page under its `type`.
+ * "connected", "disconnected", "failed", and each message from the page under its `type`.
  */
 export class PageConnection extends EventEmitter {
   postMessage = null;
@@ -29,13 +29,19 @@ export class PageConnection extends EventEmitter {
     }
   }
 
+  /** A message that cannot be handled leaves the two sides out of step, so it ends the connection. */
   receiveMessage(message) {
-    if (message.type === 'reply') {
-      this.resolversByRequestId.get(message.requestId)?.(
-        message.result ?? null,
-      );
-    } else if (this.isConnected) {
-      this.emit(message.type, message);
+    try {
+      if (message.type === 'reply') {
+        this.resolversByRequestId.get(message.requestId)?.(
+          message.result ?? null,
+        );
+      } else if (this.isConnected) {
+        this.emit(message.type, message);
+      }
+    } catch (error) {
+      this.disconnect();
+      this.emit('failed', error);
     }
   }
 
