@@ -8,6 +8,7 @@ import {Chip} from 'common/Chip/Chip';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {expandReplacement} from 'services/textMatching/expandReplacement';
 import {selectCanReplace, selectSearch} from 'store/search/searchSelectors';
 import {replaceRequested, resultToggled} from 'store/search/searchSlice';
@@ -74,6 +75,7 @@ export const MatchRow = memo(({result, match}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
+  const dismissKeyboard = useDismissKeyboard();
   const {path} = result;
   const {line, column, groups, preview} = match;
   const newText = useSelector(state => {
@@ -83,6 +85,12 @@ export const MatchRow = memo(({result, match}) => {
       : null;
   });
 
+  const openMatch = () => {
+    // Otherwise typing would go on into the search field, while the editor shows the match.
+    dismissKeyboard();
+    dispatch(fileOpenRequested({path, line, column, length: groups[0].length}));
+  };
+
   return (
     <View style={styles.row}>
       <Touchable
@@ -91,11 +99,7 @@ export const MatchRow = memo(({result, match}) => {
           text: preview.before + preview.text + preview.after,
         })}
         style={styles.matchButton}
-        onPress={() =>
-          dispatch(
-            fileOpenRequested({path, line, column, length: groups[0].length}),
-          )
-        }>
+        onPress={openMatch}>
         <AppText variant="code" color="lineNumber" style={styles.lineNumber}>
           {line}
         </AppText>

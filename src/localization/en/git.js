@@ -209,7 +209,8 @@ export default {
     },
     deleteUntracked: {
       title: 'Delete “{{name}}”?',
-      message: 'This file was never committed, so discarding deletes it.',
+      message:
+        'This file was never committed, so discarding moves it to Recently deleted.',
       confirm: 'Delete',
     },
     discardFiles: {
@@ -221,7 +222,7 @@ export default {
     discardAndDeleteFiles: {
       title: 'Discard changes to {{fileCount}} files?',
       message:
-        'This affects {{paths, pathList}}. Files that were never committed are deleted.',
+        'This affects {{paths, pathList}}. Files that were never committed move to Recently deleted.',
       confirm: 'Discard',
     },
     stageAll: {

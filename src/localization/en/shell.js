@@ -33,7 +33,8 @@ export default {
       submodule: 'The submodule changed',
     },
     discardTitle: 'Discard changes?',
-    discardMessage: 'Unstaged changes in {{paths}} will be lost.',
+    discardMessage:
+      'Unstaged changes in {{paths}} will stay only in File history.',
     discard: 'Discard',
     stashedChanges: 'Your changes are in stash@{0}',
     switched: "Switched to branch '{{branch}}'",

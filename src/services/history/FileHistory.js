@@ -57,8 +57,12 @@ export class FileHistory {
     );
   }
 
-  readVersionBytes({hash}) {
-    return this.storage.readBytes(joinPath(this.directory, hash));
+  getContentPath({hash}) {
+    return joinPath(this.directory, hash);
+  }
+
+  readVersionBytes(version) {
+    return this.storage.readBytes(this.getContentPath(version));
   }
 
   /** Keeps the file's bytes as they are on disk. A missing file adds no version. */
@@ -153,7 +157,7 @@ export class FileHistory {
     }
 
     const {size, encoding} = content;
-    const contentPath = joinPath(this.directory, hash);
+    const contentPath = this.getContentPath({hash});
     if (!(await this.storage.exists(contentPath))) {
       await this.storage.createDirectory(this.directory);
       await content.writeTo(contentPath, hash);

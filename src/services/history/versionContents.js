@@ -3,7 +3,6 @@ import {
   readTextBytes,
 } from 'services/documents/readDiskVersion';
 import {decodeText, encodeText, UTF_8} from 'services/documents/textCodec';
-import {isBinary} from 'services/files/isBinary';
 import {getParentPath} from 'utils/paths';
 
 async function getFileEncoding({documents}, {projectId, path}) {
@@ -13,14 +12,16 @@ async function getFileEncoding({documents}, {projectId, path}) {
   return source?.encoding ?? UTF_8;
 }
 
-async function readVersionText({history}, version, encoding) {
+async function readVersionText({history, storage}, version, encoding) {
   if (version.size > MAX_EDITABLE_BYTES) {
     return {status: 'tooLarge'};
   }
-  const bytes = await history.readVersionBytes(version);
-  return encoding === UTF_8 && isBinary(bytes)
-    ? {status: 'binary'}
-    : decodeText(bytes, encoding);
+  const bytes = await readTextBytes(
+    storage,
+    history.getContentPath(version),
+    encoding,
+  );
+  return bytes ? decodeText(bytes, encoding) : {status: 'binary'};
 }
 
 async function readCurrentText(services, {projectId, path}, encoding) {
