@@ -10,6 +10,9 @@ const CASES = PLATFORMS.flatMap(platform =>
   ['fail', 'kill'].map(mode => [platform, mode]),
 );
 
+// Each test sets up a device for every native call of its operation.
+jest.setTimeout(180_000);
+
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(console, 'warn').mockImplementation(() => {});

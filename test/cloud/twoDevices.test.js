@@ -11,7 +11,7 @@ const pathArbitrary = fc.constantFrom(
   'b.js',
   'lib',
   'lib/a.js',
-  'lib/.git/objects/c',
+  'lib/deep/c.js',
 );
 
 const createStep = (type, weight, fields = {}) => ({

@@ -17,7 +17,7 @@ export class CloudLocation {
     this.isEnabled = await this.cloud.isEnabled();
     // The first lookup of the iCloud container is slow, so it waits until the cloud is used.
     const isNeeded = store.isContainerLocal || (await this.cloud.isInUse());
-    if (!isNeeded || !(await store.prepareContainer())) {
+    if (!isNeeded || !(await this.cloud.prepareContainer())) {
       return false;
     }
     await mover.recoverMove();

@@ -60,6 +60,16 @@ export class CloudService {
     });
   }
 
+  /** Resolves with whether the container's projects can be used. */
+  async prepareContainer() {
+    const {isContainerLocal, storage, containerPath} = this.store;
+    if (!isContainerLocal) {
+      return this.isAvailable();
+    }
+    await storage.createDirectory(containerPath);
+    return true;
+  }
+
   /** Resolves with `{isAvailable, isEnabled, syncDirectoryName}`. */
   async getState() {
     const syncDirectory = this.usesSyncDirectory
@@ -109,7 +119,7 @@ export class CloudService {
 
   /** Moves a project that was just created into the container, if sync is on. It stays local on failure. */
   async adoptProject(project) {
-    if (!(await this.isEnabled()) || !(await this.store.prepareContainer())) {
+    if (!(await this.isEnabled()) || !(await this.prepareContainer())) {
       return project;
     }
     try {

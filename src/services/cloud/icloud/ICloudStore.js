@@ -34,10 +34,6 @@ export class ICloudStore {
     return containerPath !== null;
   }
 
-  prepareContainer() {
-    return this.isAvailable();
-  }
-
   /** The container already lists every project of the account. */
   async listRemoteNames() {
     return [];

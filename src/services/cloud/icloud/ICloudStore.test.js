@@ -182,6 +182,16 @@ describe('without iCloud', () => {
     });
   });
 
+  test('a failed container lookup still lists the projects', async () => {
+    const app = await createSyncedProject('ios', {'a.js': 'a'});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest
+      .spyOn(app.cloudHost, 'getContainerPath')
+      .mockRejectedValue(new Error('lookup failed'));
+
+    expect(await app.findProject()).toMatchObject({isUnavailable: true});
+  });
+
   test('a new project is local', async () => {
     const app = await createSyncedProject('ios', {'a.js': 'a'});
     app.cloudHost.setAvailable(false);

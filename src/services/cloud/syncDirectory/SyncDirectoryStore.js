@@ -55,11 +55,6 @@ export class SyncDirectoryStore {
     );
   }
 
-  async prepareContainer() {
-    await this.storage.createDirectory(this.containerPath);
-    return true;
-  }
-
   async listRemoteNames() {
     const mirror = await this.loadMirror();
     await mirror.applyProjectDeletions();

@@ -1,4 +1,4 @@
-import {planSync} from './planSync';
+import {DIRECTORY_HASH, planSync} from './planSync';
 
 const toEntries = hashesByPath =>
   new Map(Object.entries(hashesByPath).map(([path, hash]) => [path, {hash}]));
@@ -31,5 +31,24 @@ test('a change of letter case frees the name first', async () => {
   expect(await listChanges({'notes.md': '1'}, {'Notes.md': '1'})).toEqual([
     'deleteRemote Notes.md',
     'upload notes.md',
+  ]);
+});
+
+test('the directories of a nested repository are created before its objects', async () => {
+  const directoryPaths = ['lib', 'lib/.git', 'lib/.git/objects'];
+  const directoryHashes = Object.fromEntries(
+    directoryPaths.map(path => [path, DIRECTORY_HASH]),
+  );
+
+  const changes = await listChanges(
+    {...directoryHashes, 'lib/.git/objects/c': '1'},
+    {},
+  );
+
+  expect(changes).toEqual([
+    'upload lib',
+    'upload lib/.git',
+    'upload lib/.git/objects',
+    'upload lib/.git/objects/c',
   ]);
 });

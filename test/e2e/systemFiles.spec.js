@@ -1,0 +1,39 @@
+import {unzipSync} from 'fflate';
+import fs from 'node:fs';
+import {expect, test} from './fixtures';
+
+async function chooseProjectAction(app, action) {
+  app.writeProject('demo', {'.gitignore': '*.log', 'a.js': 'a', 'a.log': ''});
+  await app.launch();
+  await app.getButton('Actions for demo').click();
+  await app.chooseMenuItem(action);
+}
+
+test(
+  'Share offers the project as a zip',
+  {tag: '@phone'},
+  async ({app, page}) => {
+    const downloadEvent = page.waitForEvent('download');
+
+    await chooseProjectAction(app, 'Share');
+
+    const archive = fs.readFileSync(await (await downloadEvent).path());
+    expect(Object.keys(unzipSync(archive))).toEqual([
+      'demo/',
+      'demo/.gitignore',
+      'demo/a.js',
+    ]);
+  },
+);
+
+test(
+  "Reveal opens the project's directory",
+  {tag: '@tablet'},
+  async ({app}) => {
+    await chooseProjectAction(app, 'Reveal');
+
+    await expect(app.getControl('dialog', 'System file browser')).toContainText(
+      'Documents › demo',
+    );
+  },
+);
