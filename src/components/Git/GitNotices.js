@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, ScrollView, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {Banner} from 'common/Banner/Banner';
@@ -46,22 +46,26 @@ export const RemoteProgress = () => {
   );
 };
 
+/** Scrolls, since a remote's message can be of any length. */
 export const OperationErrorBanner = () => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const error = useSelector(selectOperationError);
   return (
     error && (
-      <Banner
-        tone={error.code === 'GIT_NO_LOCAL_CHANGES' ? 'info' : 'danger'}
-        message={getErrorMessage(error)}
-        actions={[
-          {
-            label: t('git.dismiss'),
-            onPress: () => dispatch(operationErrorDismissed()),
-          },
-        ]}
-      />
+      <ScrollView style={styles.errorBanner}>
+        <Banner
+          tone={error.code === 'GIT_NO_LOCAL_CHANGES' ? 'info' : 'danger'}
+          message={getErrorMessage(error)}
+          actions={[
+            {
+              label: t('git.dismiss'),
+              onPress: () => dispatch(operationErrorDismissed()),
+            },
+          ]}
+        />
+      </ScrollView>
     )
   );
 };

@@ -32,6 +32,7 @@ export const useStyles = createStyles(colors => ({
     backgroundColor: colors.accentFill,
   },
   branchButton: {flexShrink: 1, maxWidth: 220},
+  errorBanner: {flexGrow: 0, flexShrink: 0, maxHeight: '40%'},
   progress: {
     paddingLeft: 16,
     paddingRight: 4,

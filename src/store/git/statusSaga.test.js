@@ -8,9 +8,10 @@ import {
   selectDrafts,
   selectFileStatuses,
   selectGitStatus,
+  selectStatusError,
   selectStatusVersion,
 } from './gitSelectors';
-import {draftChanged} from './gitSlice';
+import {draftChanged, operationRequested} from './gitSlice';
 
 async function pollProject(project) {
   const polling = once(project.services.events, 'polled');
@@ -52,6 +53,18 @@ test("the poll finds another app's branch switch, and the card follows", async (
   await waitUntil(() => project.select(selectOpenProject).branch === 'topic');
 
   expect(project.select(selectGitStatus).branch).toBe('topic');
+});
+
+test('the status returns once a damaged index is rebuilt', async () => {
+  const project = await openGitProject({'a.txt': '0\n'});
+  project.writeDiskFile('.git/index', 'damaged');
+  await pollProject(project);
+  const error = await waitUntil(() => project.select(selectStatusError));
+
+  project.dispatch(operationRequested({name: 'rebuildIndex'}));
+  const status = await waitUntil(() => project.select(selectGitStatus));
+
+  expect([error.code, status.branch]).toEqual(['GIT_INDEX_DAMAGED', 'main']);
 });
 
 test('an idle poll does not read the status', async () => {

@@ -27,7 +27,9 @@ export async function discardChanges(context, {changes}) {
     const key = untrackedCount > 0 ? 'discardAndDeleteFiles' : 'discardFiles';
     await confirmDestruction(context, key, {paths, fileCount: paths.length});
   }
-  await context.repository.discardPaths(paths);
+  await context.repository.discardPaths(paths, {
+    includeUntracked: untrackedCount > 0,
+  });
   showResult(context, 'discarded');
 }
 

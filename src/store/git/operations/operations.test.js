@@ -55,6 +55,20 @@ describe('changes', () => {
     expect(project.readDiskFile('a.txt')).toBe(expectedText);
   });
 
+  test('discarding a deletion keeps the new files of a directory in its place', async () => {
+    const project = await openGitProject({'a.txt': 'base\n'});
+    project.removeDiskFile('a.txt');
+    project.writeDiskFile('a.txt/new.txt', 'new\n');
+
+    await project.runOperation(
+      'discardChanges',
+      {changes: [{path: 'a.txt', status: 'deleted'}]},
+      ['confirm'],
+    );
+
+    expect(project.readDiskFile('a.txt/new.txt')).toBe('new\n');
+  });
+
   test('a commit with nothing staged offers to stage everything', async () => {
     const project = await openGitProject({'a.txt': 'base\n'});
     project.writeDiskFile('a.txt', 'edited\n');
