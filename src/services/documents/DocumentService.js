@@ -158,7 +158,14 @@ export class DocumentService extends EventEmitter {
 
   /** Does now what the timers would do later: before a tab switch, backgrounding or a restart. */
   async persistDocuments() {
+    // In the background Android delivers no message to the page and fires no
+    // timeout, so syncPage can last until the app resumes.
+    await this.flushTimers();
     await this.syncPage();
+    await this.flushTimers();
+  }
+
+  async flushTimers() {
     for (const textDocument of this.listDocuments()) {
       const {scheduleDraft, scheduleCursor} =
         this.timersByDocument.get(textDocument) ?? {};

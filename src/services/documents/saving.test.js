@@ -23,6 +23,18 @@ async function openFileWithEncoding(text, encoding) {
   return project;
 }
 
+test('persistDocuments saves before the page replies', async () => {
+  const project = await openFile('a');
+  await project.typeText('b');
+  project.documents.timersByDocument.get(project.textDocument).cancelAll();
+  project.services.editor.syncPage = () => new Promise(() => {});
+
+  project.documents.persistDocuments();
+  await waitUntil(() => !project.textDocument.isDirty);
+
+  expect(project.readDiskFile('src/a.js')).toBe('ab');
+});
+
 describe.each(PLATFORMS)('on %s', platform => {
   test('an edit is saved without a request', async () => {
     const project = await openFile('a', {platform});
