@@ -1,6 +1,6 @@
 import {getDrawerStatusFromState} from '@react-navigation/drawer';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
@@ -102,6 +102,7 @@ export const DrawerMenu = ({state, navigation}) => {
           paddingLeft: insets.left + 12,
         },
       ]}>
+      {isOpen && <StatusBar barStyle="light-content" />}
       <DrawerHeader project={project} />
       {[
         ...(project ? [EDITOR_DESTINATION] : groups.workspace),

@@ -79,27 +79,30 @@ export const Rail = ({state}) => {
     />
   );
 
+  // The system's status bar has one text colour, so the dark rail starts below it.
   return (
-    <ScrollView
-      role="navigation"
-      showsVerticalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      contentContainerStyle={[
-        styles.rail,
-        {
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom + 12,
-          paddingLeft: insets.left,
-        },
-      ]}>
-      <View style={styles.railLogo}>
-        <Logo />
-      </View>
-      {[...groups.workspace, ...groups.project]
-        .filter(({pane}) => pane !== 'bottom')
-        .map(renderItem)}
-      <View style={styles.spacer} />
-      {groups.app.map(renderItem)}
-    </ScrollView>
+    <>
+      <View style={[styles.statusBarBackground, {height: insets.top}]} />
+      <ScrollView
+        role="navigation"
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={[
+          styles.rail,
+          {
+            paddingBottom: insets.bottom + 12,
+            paddingLeft: insets.left,
+          },
+        ]}>
+        <View style={styles.railLogo}>
+          <Logo />
+        </View>
+        {[...groups.workspace, ...groups.project]
+          .filter(({pane}) => pane !== 'bottom')
+          .map(renderItem)}
+        <View style={styles.spacer} />
+        {groups.app.map(renderItem)}
+      </ScrollView>
+    </>
   );
 };

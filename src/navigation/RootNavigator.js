@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Screen} from 'common/Screen/Screen';
@@ -19,9 +20,15 @@ import {DESTINATIONS, getDestination} from './destinations';
 import {DrawerMenu} from './DrawerMenu';
 import {Rail} from './Rail';
 import {ROUTES} from './routes';
+import {useBackNavigation} from './useBackNavigation';
 import {useDestinationRequests} from './useDestinationRequests';
 
 const DRAWER_WIDTH = 292;
+
+// The editor's WebView, with its undo history, must outlive a change of screen.
+// An attached inactive screen gets `display: none`, which keeps its native views
+// on Android but destroys them on iOS. A detached screen on iOS keeps them.
+const DETACHES_INACTIVE_SCREENS = Platform.OS === 'ios';
 
 const Drawer = createDrawerNavigator();
 
@@ -50,6 +57,7 @@ export const RootNavigator = () => {
   const insets = useSafeAreaInsets();
   const navigationRef = useNavigationContainerRef();
   useDestinationRequests(navigationRef);
+  useBackNavigation(navigationRef);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -80,9 +88,8 @@ export const RootNavigator = () => {
       theme={navigationTheme}
       documentTitle={{enabled: false}}>
       <Drawer.Navigator
-        backBehavior="history"
-        // Detaching the editor's screen would discard its WebView, and with it the undo history.
-        detachInactiveScreens={false}
+        backBehavior="none"
+        detachInactiveScreens={DETACHES_INACTIVE_SCREENS}
         drawerContent={isCompact ? renderDrawerMenu : renderRail}
         screenOptions={screenOptions}>
         {DESTINATIONS.map(({route}) => (

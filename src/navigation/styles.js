@@ -5,6 +5,7 @@ export const useStyles = createStyles(colors => ({
   spacer: {flex: 1},
   activeItem: {backgroundColor: colors.accentFill},
 
+  statusBarBackground: {backgroundColor: colors.background},
   rail: {flexGrow: 1, alignItems: 'center', gap: 4},
   railLogo: {height: 64, justifyContent: 'center'},
   railItem: {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {Logo} from 'common/Logo/Logo';
 import {COLORS} from 'theme/colors';
@@ -10,6 +10,7 @@ export const LaunchScreen = ({error, onRetry}) => {
   const {t} = useTranslation();
   return (
     <ThemeContext value={THEMES.dark}>
+      <StatusBar barStyle="light-content" />
       <View style={styles.screen}>
         {error ? (
           <ErrorState
