@@ -8,14 +8,21 @@ export function createKeyboardFake({onDismiss} = {}) {
   function setHeight(newHeight) {
     if (newHeight !== height) {
       height = newHeight;
-      emitter.emit(height > 0 ? 'keyboardWillShow' : 'keyboardWillHide', {
-        height,
-      });
+      const eventNames =
+        height > 0
+          ? ['keyboardWillShow', 'keyboardDidShow']
+          : ['keyboardWillHide', 'keyboardDidHide'];
+      eventNames.forEach(eventName => emitter.emit(eventName, {height}));
     }
   }
 
   return {
     setHeight,
+    /** Plays Android moving the focus to a Modal's window, which skips keyboardWillHide. */
+    hideWithoutAnimation() {
+      height = 0;
+      emitter.emit('keyboardDidHide', {height});
+    },
     KeyboardProvider: ({children}) => children,
     KeyboardEvents: {
       addListener(eventName, listener) {

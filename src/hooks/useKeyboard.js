@@ -21,6 +21,8 @@ export function useKeyboard() {
         setHeight(event.height),
       ),
       KeyboardEvents.addListener('keyboardWillHide', () => setHeight(0)),
+      // Android sends only this event when a Modal takes the focus, and a component can mount after keyboardWillHide.
+      KeyboardEvents.addListener('keyboardDidHide', () => setHeight(0)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, [KeyboardEvents]);

@@ -42,7 +42,8 @@ export const PaneDivider = ({label, edge, size, onResize}) => {
       ]}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, so VoiceOver could not step it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuenow={Math.round(size)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
@@ -9,7 +9,9 @@ import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {MOTION_DURATION_MS} from 'theme/tokens';
 import {useTheme} from 'theme/useTheme';
+import {OverlayOpeningContext} from './OverlayOpeningContext';
 import {useStyles} from './styles';
+import {useModalCallbacks} from './useModalCallbacks';
 import {useOverlayTurn} from './useOverlayTurn';
 
 const WINDOW_MARGIN = 12;
@@ -99,22 +101,10 @@ export const Overlay = ({
   const {isCompact} = useLayout();
   const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
   const {phase, finishHiding} = useOverlayTurn(isVisible);
-
-  const hasAppearedRef = useRef(false);
-
-  const handleHide = () => {
-    hasAppearedRef.current = false;
+  const {isOpening, callbacks} = useModalCallbacks(phase, () => {
     finishHiding();
     if (!isVisible) {
       onHidden?.();
-    }
-  };
-
-  // A Modal that is covered before its first render never calls onModalHide.
-  useEffect(() => {
-    hasAppearedRef.current ||= phase === 'visible';
-    if (phase === 'hiding' && !hasAppearedRef.current) {
-      handleHide();
     }
   });
 
@@ -148,8 +138,10 @@ export const Overlay = ({
       navigationBarTranslucent
       style={styles.modal}
       onBackButtonPress={onClose}
-      onModalHide={handleHide}>
-      <OverlayContent width={width} onClose={onClose} {...contentProps} />
+      {...callbacks}>
+      <OverlayOpeningContext value={isOpening}>
+        <OverlayContent width={width} onClose={onClose} {...contentProps} />
+      </OverlayOpeningContext>
       {phase === 'visible' && <ToastView />}
     </Modal>
   );

@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** True inside an Overlay until its opening animation ends. */
+export const OverlayOpeningContext = createContext(false);

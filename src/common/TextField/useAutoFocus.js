@@ -1,0 +1,31 @@
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {Platform} from 'react-native';
+import {OverlayOpeningContext} from 'common/Overlay/OverlayOpeningContext';
+
+/**
+ * Returns the `ref` and `autoFocus` props of a TextInput. Android attaches a
+ * Modal's views before its window can take the focus, and then shows no
+ * keyboard, so there the field is focused once the Overlay has opened.
+ */
+export function useAutoFocus(forwardedRef, autoFocus) {
+  const inputRef = useRef(null);
+  const isOverlayOpening = useContext(OverlayOpeningContext);
+  const [isDeferred] = useState(
+    autoFocus && isOverlayOpening && Platform.OS === 'android',
+  );
+
+  useImperativeHandle(forwardedRef, () => inputRef.current, []);
+  useEffect(() => {
+    if (isDeferred && !isOverlayOpening) {
+      inputRef.current.focus();
+    }
+  }, [isDeferred, isOverlayOpening]);
+
+  return {ref: inputRef, autoFocus: autoFocus && !isDeferred};
+}
