@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
@@ -21,7 +21,7 @@ export const SearchPane = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const store = useStore();
-  const {isCompact} = useLayout();
+  const {isCompact, isShort} = useLayout();
   const dismissKeyboard = useDismissKeyboard();
   const hasQuery = useSelector(state => selectSearchQuery(state).text !== '');
   const {open: openDialog, ...preview} = useOverlayState();
@@ -57,11 +57,19 @@ export const SearchPane = () => {
           onPress={() => dispatch(searchRequested())}
         />
       </Header>
-      <SearchForm />
-      <View style={styles.body}>
-        <SearchResults onPreview={openPreview} />
+      <View style={[styles.body, isShort && styles.columns]}>
+        <ScrollView
+          style={[styles.formFrame, isShort && styles.formColumn]}
+          keyboardShouldPersistTaps="always">
+          <SearchForm />
+        </ScrollView>
+        <View style={styles.body}>
+          <View style={styles.body}>
+            <SearchResults onPreview={openPreview} />
+          </View>
+          <ReplaceFooter onPreview={openPreview} />
+        </View>
       </View>
-      <ReplaceFooter onPreview={openPreview} />
       {preview.subject && (
         <ReplacePreviewDialog
           key={preview.key}

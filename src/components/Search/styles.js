@@ -14,6 +14,9 @@ export const useStyles = createStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center'},
   fields: {gap: 8},
   body: {flex: 1},
+  columns: {flexDirection: 'row'},
+  formFrame: {flexGrow: 0},
+  formColumn: {width: '42%'},
 
   status: {
     minHeight: 32,
@@ -43,10 +46,10 @@ export const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingRight: 4,
-    paddingVertical: 4,
+    paddingVertical: 6,
   },
   lineNumber: {minWidth: 24, fontSize: 11, textAlign: 'right'},
-  preview: {flex: 1, fontSize: 12, lineHeight: 18},
+  preview: {flex: 1, minWidth: 0, fontSize: 12, lineHeight: 18},
   match: {
     color: colors.text,
     backgroundColor: withOpacity(colors.accent, MATCH_OPACITY),
