@@ -17,3 +17,8 @@ const descriptionsById = new Map(
 export async function loadLanguageSupport(id) {
   return descriptionsById.get(id)?.load() ?? null;
 }
+
+/** Returns the LanguageSupport for language `id` if it has already loaded, and otherwise null. */
+export function getLoadedLanguageSupport(id) {
+  return descriptionsById.get(id)?.support ?? null;
+}

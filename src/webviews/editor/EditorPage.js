@@ -2,7 +2,10 @@ import {isolateHistory} from '@codemirror/commands';
 import {indentUnit} from '@codemirror/language';
 import {Annotation, Compartment, EditorState, Text} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
-import {loadLanguageSupport} from 'languages/loadLanguageSupport';
+import {
+  getLoadedLanguageSupport,
+  loadLanguageSupport,
+} from 'languages/loadLanguageSupport';
 import {getTextOffset, getTextPosition} from 'services/documents/textPositions';
 import {COLORS} from 'theme/colors';
 import {documentOptions} from './documentOptions';
@@ -174,7 +177,10 @@ export class EditorPage {
         this.features.map(feature => feature.extension ?? []),
         themedCompartment.of(this.themedExtension),
         optionsCompartment.of(this.createOptionsExtension(tab)),
-        languageCompartment.of([]),
+        // A grammar that is already loaded saves rendering the text twice.
+        languageCompartment.of(
+          getLoadedLanguageSupport(options.languageId) ?? [],
+        ),
       ],
     });
     tab.scrollEffect = EditorView.scrollIntoView(tab.state.selection.main, {
@@ -203,7 +209,8 @@ export class EditorPage {
   async loadLanguage(tab) {
     const {languageId} = tab.options;
     const languageSupport = await loadLanguageSupport(languageId);
-    if (languageId === tab.options.languageId) {
+    const isInstalled = languageCompartment.get(tab.state) === languageSupport;
+    if (languageId === tab.options.languageId && !isInstalled) {
       this.dispatchToDocument(tab.documentId, {
         effects: languageCompartment.reconfigure(languageSupport ?? []),
       });
