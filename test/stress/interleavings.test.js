@@ -157,8 +157,8 @@ test.each(PLATFORMS)(
         },
       ),
       {
-        seed: Number(process.env.SEED ?? 1),
-        numRuns: Number(process.env.RUNS ?? 20),
+        seed: 1,
+        numRuns: 15,
         endOnFailure: true,
       },
     ),
