@@ -139,6 +139,21 @@ test('the toggle is disabled while the cloud is unavailable', async ({app}) => {
 });
 
 test(
+  'an unavailable project says why it does not open',
+  {tag: '@phone'},
+  async ({app}) => {
+    await launchCloudProject(app, {'a.js': 'a'});
+    app.hosts.iCloud.setAvailable(false);
+    await app.launch();
+
+    await app.getButton('demo').click();
+
+    // Once on the card, and once in the toast.
+    await expect(app.getText('Cloud storage not available')).toHaveCount(2);
+  },
+);
+
+test(
   'unsaved text survives a restart while the cloud is unavailable',
   {tag: '@tablet'},
   async ({app}) => {
