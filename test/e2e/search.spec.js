@@ -92,3 +92,15 @@ test('one match is replaced from its row', async ({app}) => {
     'let total = 1;\r\nsum += 2;\r\n',
   );
 });
+
+test('the shortcut opens Search with its field focused', async ({
+  app,
+  page,
+}) => {
+  await app.launchProject(FILES, {file: 'notes.md'});
+  await app.code.click();
+
+  await page.keyboard.press('ControlOrMeta+Shift+F');
+
+  await expect(app.getField('Search in project')).toBeFocused();
+});
