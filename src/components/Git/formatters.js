@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
 import {i18n} from 'localization/i18n';
+import {formatShortOid} from 'services/git/formatShortOid';
 
-const SHORT_OID_LENGTH = 7;
 const MAX_RELATIVE_DAY_COUNT = 30;
-
-export const formatShortOid = oid => oid.slice(0, SHORT_OID_LENGTH);
 
 /** Returns the branch name, or the short oid of a detached HEAD. */
 export const formatHead = ({branch, headOid}) =>

@@ -1,17 +1,15 @@
 import {call} from 'redux-saga/effects';
 import {i18n} from 'localization/i18n';
+import {requestForm} from 'services/gitPrompts/requestForm';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
 import {refreshProjects} from 'store/projects/projectsSaga';
 import {runTransfer} from 'store/projects/runTransfer';
 import {getServices} from 'store/sagaHelpers';
 import {serializeError} from 'utils/AppError';
 import {describeProgress} from './describeProgress';
-import {requestForm} from './requestForm';
 
 async function cloneRepository(services, values, {signal, onProgress}) {
-  const [git, {runWithRecovery}] = await Promise.all([
-    services.loadGit(),
-    import('./operations/runWithRecovery'),
-  ]);
+  const git = await services.loadGit();
   await runWithRecovery({services}, () =>
     git.cloneRepository({
       ...values,

@@ -62,6 +62,10 @@ test('pasted lines run in order', async () => {
   expect(output).toBe('a\nb\nc\n');
 });
 
+test('a comment ends only at a newline', () => {
+  expect(parseWords('ls # a\u2028b\rc')).toEqual(['ls']);
+});
+
 test('a line over the length limit is refused', () => {
   expect(() => parseCommandLine('a'.repeat(10_001))).toThrow(
     expect.objectContaining({code: 'COMMAND_TOO_LONG'}),

@@ -43,7 +43,7 @@ class Tokenizer {
       } else if (this.source.startsWith('\\\n', this.index)) {
         this.index += 2;
       } else if (character === '#') {
-        this.index += this.matchPattern(/.*/y).length;
+        this.index += this.matchPattern(/[^\n]*/y).length;
       } else if (operator) {
         tokens.push({operator});
         this.index += operator.length;

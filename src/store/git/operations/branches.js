@@ -1,35 +1,12 @@
-import {requestForm} from '../requestForm';
-import {createStashRecovery, reportMerge} from './mergeFlow';
-import {askQuestion, confirmDestruction, showResult} from './questions';
-import {runWithRecovery} from './runWithRecovery';
-
-async function requestBranchName({services, repository}, startLabel) {
-  const {local} = await repository.listBranches();
-  const existingNames = local.map(branch => branch.name);
-  const {name} = await requestForm(services, 'branch', {
-    existingNames,
-    startLabel,
-  });
-  return name;
-}
-
-async function offerBranchForOrphans(context, {commitCount}) {
-  const choiceId = await askQuestion(context, 'orphans', {count: commitCount}, [
-    {id: 'keep'},
-    {id: 'leave'},
-  ]);
-  if (choiceId === 'leave') {
-    return {allowOrphans: true};
-  }
-  await context.repository.createBranch(
-    await requestBranchName(context, 'HEAD'),
-  );
-}
-
-const SWITCH_RECOVERIES = {
-  GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndSwitch'),
-  GIT_ORPHANED_COMMITS: offerBranchForOrphans,
-};
+import {confirmDestruction} from 'services/gitPrompts/questions';
+import {
+  MERGE_RECOVERIES,
+  requestBranchName,
+  SWITCH_RECOVERIES,
+} from 'services/gitPrompts/recoveries';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
+import {reportMerge} from './mergeFlow';
+import {showResult} from './showResult';
 
 /** Creates a branch at the revision `startPoint`, or at HEAD, and switches to it. */
 export async function createBranch(
@@ -85,9 +62,7 @@ export async function mergeBranch(context, {name}) {
   const result = await runWithRecovery(
     context,
     options => context.repository.merge(name, options),
-    {
-      GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndMerge'),
-    },
+    MERGE_RECOVERIES,
   );
   await reportMerge(context, result, 'merged', {name});
 }

@@ -1,8 +1,9 @@
+import {askQuestion, confirmDestruction} from 'services/gitPrompts/questions';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
 import {getBaseName} from 'utils/paths';
 import {draftChanged} from '../gitSlice';
 import {offerStashResolution} from './mergeFlow';
-import {askQuestion, confirmDestruction, showResult} from './questions';
-import {runWithRecovery} from './runWithRecovery';
+import {showResult} from './showResult';
 
 export const initRepository = ({repository}) => repository.initRepository();
 

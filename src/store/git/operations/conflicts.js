@@ -1,11 +1,12 @@
 import {ROUTES} from 'navigation/routes';
+import {confirmAbort} from 'services/gitPrompts/questions';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {fileOpenRequested} from 'store/tabs/tabsSlice';
 import {getBaseName} from 'utils/paths';
 import {findConflictBlocks} from 'webviews/editor/git/conflictBlocks';
 import {tabSelected} from '../gitSlice';
 import {offerStashResolution} from './mergeFlow';
-import {confirmDestruction, showResult} from './questions';
+import {showResult} from './showResult';
 
 /** Opens the file in the editor, at its first conflict. */
 export async function openConflict({repository, dispatch}, {path}) {
@@ -23,10 +24,7 @@ export async function resolveConflict(context, {path, choice}) {
 }
 
 export async function abortMerge(context) {
-  await confirmDestruction(
-    context,
-    context.status.operation === 'merge' ? 'abortMerge' : 'abortStash',
-  );
+  await confirmAbort(context, context.status.operation);
   const {stash} = await context.repository.abortMerge();
   showResult(context, 'aborted');
   await offerStashResolution(context, stash);

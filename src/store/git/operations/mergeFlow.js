@@ -1,13 +1,6 @@
+import {askQuestion} from 'services/gitPrompts/questions';
 import {tabSelected} from '../gitSlice';
-import {askQuestion, showResult} from './questions';
-
-/** Returns the recovery for GIT_UNCOMMITTED_CHANGES that asks the question `key`. */
-export const createStashRecovery =
-  key =>
-  async (context, {paths}) => {
-    await askQuestion(context, key, {paths});
-    return {autoStash: true};
-  };
+import {showResult} from './showResult';
 
 export const showConflicts = ({dispatch}) => dispatch(tabSelected('changes'));
 

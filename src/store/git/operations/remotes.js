@@ -1,9 +1,11 @@
 import throttle from 'lodash.throttle';
+import {askQuestion, confirmDestruction} from 'services/gitPrompts/questions';
+import {PULL_RECOVERIES} from 'services/gitPrompts/recoveries';
+import {requestForm} from 'services/gitPrompts/requestForm';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
 import {remoteProgressChanged} from '../gitSlice';
-import {requestForm} from '../requestForm';
-import {createStashRecovery, reportMerge} from './mergeFlow';
-import {askQuestion, confirmDestruction, showResult} from './questions';
-import {runWithRecovery} from './runWithRecovery';
+import {reportMerge} from './mergeFlow';
+import {showResult} from './showResult';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -52,9 +54,7 @@ export async function fetch(context) {
 }
 
 export async function pull(context) {
-  const result = await callRemote(context, 'pull', {
-    GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndPull'),
-  });
+  const result = await callRemote(context, 'pull', PULL_RECOVERIES);
   await reportMerge(context, result, 'pulled');
 }
 

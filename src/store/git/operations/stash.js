@@ -1,8 +1,10 @@
+import {confirmDestruction} from 'services/gitPrompts/questions';
+import {POP_RECOVERIES} from 'services/gitPrompts/recoveries';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
 import {AppError} from 'utils/AppError';
 import {draftChanged} from '../gitSlice';
 import {showConflicts} from './mergeFlow';
-import {askQuestion, confirmDestruction, showResult} from './questions';
-import {runWithRecovery} from './runWithRecovery';
+import {showResult} from './showResult';
 
 /** Indexes shift when the stash changes, so an entry is found again by its commit. */
 async function findStashIndex({repository}, {commit, index}) {
@@ -33,12 +35,7 @@ export async function popStash(context, {entry, keepEntry}) {
         ...options,
         keepEntry,
       }),
-    {
-      GIT_STASH_CONFLICT: async (_context, {paths}) => {
-        await askQuestion(context, 'stashConflict', {paths});
-        return {allowConflicts: true};
-      },
-    },
+    POP_RECOVERIES,
   );
   if (conflictPaths.length > 0) {
     showConflicts(context);

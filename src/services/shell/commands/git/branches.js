@@ -1,14 +1,21 @@
+import {formatShortOid} from 'services/git/formatShortOid';
+import {confirmAbort} from 'services/gitPrompts/questions';
+import {
+  MERGE_RECOVERIES,
+  SWITCH_RECOVERIES,
+} from 'services/gitPrompts/recoveries';
+import {isSameOrDescendant} from 'utils/paths';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {discardChanges} from './changes';
 import {
   getGitText,
-  offerStash,
+  getRequiredStatus,
   reportAutoStash,
   reportMerge,
   resolvePaths,
-  shortenOid,
 } from './gitHelpers';
+import {requireConfirmation, runWithPrompts} from './gitPrompts';
 
 async function writeBranchList(context, repository) {
   const {includesAll, showsOnlyRemotes} = context.options;
@@ -36,7 +43,7 @@ export async function runBranch(context, repository) {
       const force = options.forcesDeletion;
       const {oid} = await repository.deleteBranch(name, {force});
       await context.writeLine(
-        getGitText('deletedBranch', {name, oid: shortenOid(oid)}),
+        getGitText('deletedBranch', {name, oid: formatShortOid(oid)}),
       );
     }
   } else if (operands.length > 0) {
@@ -50,23 +57,31 @@ export async function runBranch(context, repository) {
 async function switchToNewBranch(context, repository) {
   const branch = context.options.newBranchName;
   assertOperandCount(context.operands, 0, 1);
-  await offerStash(context, 'stashAndSwitch', ({autoStash}) =>
-    repository.createBranch(branch, {
-      startPoint: context.operands[0],
-      shouldSwitch: true,
-      autoStash,
-    }),
+  const {didStash} = await runWithPrompts(
+    context,
+    repository,
+    options =>
+      repository.createBranch(branch, {
+        ...options,
+        startPoint: context.operands[0],
+        shouldSwitch: true,
+      }),
+    SWITCH_RECOVERIES,
   );
+  if (didStash) {
+    await context.writeLine(getGitText('stashedChanges'));
+  }
   await context.writeLine(getGitText('switchedToNew', {branch}));
 }
 
 async function switchToTarget(context, repository, {detach}) {
   assertOperandCount(context.operands, 1, 1);
-  const {branch, oid, didStash} = await offerStash(
+  const {branch, oid, didStash} = await runWithPrompts(
     context,
-    'stashAndSwitch',
-    ({autoStash}) =>
-      repository.switchBranch(context.operands[0], {autoStash, detach}),
+    repository,
+    options =>
+      repository.switchBranch(context.operands[0], {...options, detach}),
+    SWITCH_RECOVERIES,
   );
   if (didStash) {
     await context.writeLine(getGitText('stashedChanges'));
@@ -74,7 +89,7 @@ async function switchToTarget(context, repository, {detach}) {
   await context.writeLine(
     branch
       ? getGitText('switched', {branch})
-      : getGitText('detachedAt', {oid: shortenOid(oid)}),
+      : getGitText('detachedAt', {oid: formatShortOid(oid)}),
   );
 }
 
@@ -93,9 +108,17 @@ async function isBranchName(repository, target) {
   );
 }
 
-// As in git, an operand is a branch, else a path that exists, else a commit.
+async function isWorkingTreePath({files}, repository, path) {
+  if (await files.exists(path)) {
+    return true;
+  }
+  const {unstaged} = await getRequiredStatus(repository);
+  return unstaged.some(change => isSameOrDescendant(change.path, path));
+}
+
+// As in git, an operand is a branch, else an existing or deleted path, else a commit.
 export async function runCheckout(context, repository) {
-  const {files, options, operands, separatorIndex} = context;
+  const {options, operands, separatorIndex} = context;
   if (options.newBranchName !== undefined) {
     return switchToNewBranch(context, repository);
   }
@@ -109,21 +132,35 @@ export async function runCheckout(context, repository) {
   if (await isBranchName(repository, operands[0])) {
     return switchToTarget(context, repository, {detach: false});
   }
-  return (await files.exists(resolvePaths(context)[0]))
+  const [path] = resolvePaths(context);
+  return (await isWorkingTreePath(context, repository, path))
     ? discardChanges(context, repository)
     : switchToTarget(context, repository, {detach: true});
+}
+
+async function abortMerge(context, repository) {
+  const {operation} = await getRequiredStatus(repository);
+  if (operation) {
+    await requireConfirmation(context, promptContext =>
+      confirmAbort(promptContext, operation),
+    );
+  }
+  await reportAutoStash(context, (await repository.abortMerge()).stash);
 }
 
 export async function runMerge(context, repository) {
   const {options, operands} = context;
   if (options.aborts) {
     assertOperandCount(operands, 0, 0);
-    await reportAutoStash(context, (await repository.abortMerge()).stash);
+    await abortMerge(context, repository);
     return;
   }
   assertOperandCount(operands, 1, 1);
-  const result = await offerStash(context, 'stashAndMerge', ({autoStash}) =>
-    repository.merge(operands[0], {autoStash}),
+  const result = await runWithPrompts(
+    context,
+    repository,
+    mergeOptions => repository.merge(operands[0], mergeOptions),
+    MERGE_RECOVERIES,
   );
   await reportMerge(context, result);
 }

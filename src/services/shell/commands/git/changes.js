@@ -1,3 +1,4 @@
+import {formatShortOid} from 'services/git/formatShortOid';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {
@@ -5,8 +6,8 @@ import {
   getRequiredStatus,
   reportAutoStash,
   resolvePaths,
-  shortenOid,
 } from './gitHelpers';
+import {runWithPrompts} from './gitPrompts';
 
 const ALL_PATHS = [''];
 
@@ -69,12 +70,13 @@ export async function runCommit(context, repository) {
   if (options.includesAll) {
     await repository.stagePaths(ALL_PATHS, {isTrackedOnly: true});
   }
-  const {oid, branch, subject, stash} = await repository.commit({
-    message,
-    amend: options.amends,
-  });
+  const {oid, branch, subject, stash} = await runWithPrompts(
+    context,
+    repository,
+    () => repository.commit({message, amend: options.amends}),
+  );
   await context.writeLine(
-    `[${branch ?? 'HEAD'} ${shortenOid(oid)}] ${subject}`,
+    `[${branch ?? 'HEAD'} ${formatShortOid(oid)}] ${subject}`,
   );
   await reportAutoStash(context, stash);
 }

@@ -1,11 +1,6 @@
-import {i18n} from 'localization/i18n';
 import {resolveOperand} from '../../fileOperations';
 import {createShellError, EXIT_CODES} from '../../shellErrors';
 import {getShellText} from '../../shellMessages';
-
-const SHORT_OID_LENGTH = 7;
-
-export const shortenOid = oid => oid.slice(0, SHORT_OID_LENGTH);
 
 export const getGitText = (key, values) => getShellText(`git.${key}`, values);
 
@@ -35,31 +30,6 @@ export async function splitRevisionsAndPaths(context) {
     revisions: operands.slice(0, pathIndex),
     paths: resolvePaths(context, operands.slice(pathIndex)),
   };
-}
-
-/**
- * Calls `operation({autoStash})`. If uncommitted changes are in its way, asks
- * whether to stash them, as the Git screen does, and calls it again.
- */
-export async function offerStash(context, questionKey, operation) {
-  try {
-    return await operation({autoStash: false});
-  } catch (error) {
-    if (error.code !== 'GIT_UNCOMMITTED_CHANGES') {
-      throw error;
-    }
-    const getQuestionText = part =>
-      i18n.t(`git.questions.${questionKey}.${part}`, {replace: error.details});
-    const choice = await context.shell.services.prompts.ask({
-      title: getQuestionText('title'),
-      message: getQuestionText('message'),
-      choices: [{id: 'stash', label: getQuestionText('confirm')}],
-    });
-    if (choice === null) {
-      throw error;
-    }
-    return operation({autoStash: true});
-  }
 }
 
 export async function reportConflicts(context, paths) {

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
+import {formatShortOid} from 'services/git/formatShortOid';
 import {joinLines} from '../../streams/streamText';
 import {assertOperandCount, parseCount} from '../../syntax/parseArguments';
-import {getGitText, shortenOid, splitRevisionsAndPaths} from './gitHelpers';
+import {getGitText, splitRevisionsAndPaths} from './gitHelpers';
 
 // On the screen, which has no pager, the log stops here unless -n says otherwise.
 const SCREEN_COMMIT_COUNT = 200;
@@ -20,7 +21,7 @@ function formatCommit(context, {oid, subject, message, author, refs}) {
   const refsText = formatRefs(context, refs);
   if (context.options.isOneLine) {
     return [
-      `${context.styleText('yellow', shortenOid(oid))}${refsText} ${subject}`,
+      `${context.styleText('yellow', formatShortOid(oid))}${refsText} ${subject}`,
     ];
   }
   const date = dayjs(author.timestamp).format('ddd MMM D HH:mm:ss YYYY ZZ');

@@ -1,12 +1,9 @@
+import {PULL_RECOVERIES} from 'services/gitPrompts/recoveries';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {applyStyle} from '../../textStyles';
-import {
-  getGitText,
-  getRequiredStatus,
-  offerStash,
-  reportMerge,
-} from './gitHelpers';
+import {getGitText, getRequiredStatus, reportMerge} from './gitHelpers';
+import {runWithPrompts} from './gitPrompts';
 
 const DEFAULT_REMOTE_NAME = 'origin';
 
@@ -77,9 +74,20 @@ function createTransferOptions({terminal, signal}) {
   return {signal, onProgress};
 }
 
+/** Calls the repository's method `methodName` with progress and Ctrl-C, asking for what is missing. */
+function callRemote(context, repository, methodName, recoveries) {
+  const transferOptions = createTransferOptions(context);
+  return runWithPrompts(
+    context,
+    repository,
+    options => repository[methodName]({...options, ...transferOptions}),
+    recoveries,
+  );
+}
+
 export async function runFetch(context, repository) {
   await assertDefaultTarget(context, repository, 1);
-  const {updatedRefs} = await repository.fetch(createTransferOptions(context));
+  const {updatedRefs} = await callRemote(context, repository, 'fetch');
   for (const name of updatedRefs) {
     await context.writeLine(getGitText('updatedRef', {name}));
   }
@@ -87,17 +95,16 @@ export async function runFetch(context, repository) {
 
 export async function runPull(context, repository) {
   await assertDefaultTarget(context, repository, 2);
-  const transferOptions = createTransferOptions(context);
-  const result = await offerStash(context, 'stashAndPull', ({autoStash}) =>
-    repository.pull({...transferOptions, autoStash}),
-  );
+  const result = await callRemote(context, repository, 'pull', PULL_RECOVERIES);
   await reportMerge(context, result);
 }
 
 export async function runPush(context, repository) {
   await assertDefaultTarget(context, repository, 2);
-  const {upstream, isUpToDate, messages} = await repository.push(
-    createTransferOptions(context),
+  const {upstream, isUpToDate, messages} = await callRemote(
+    context,
+    repository,
+    'push',
   );
   for (const message of messages) {
     await context.writeLine(`remote: ${message.trimEnd()}`);

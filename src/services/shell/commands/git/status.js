@@ -1,5 +1,6 @@
+import {formatShortOid} from 'services/git/formatShortOid';
 import {assertOperandCount} from '../../syntax/parseArguments';
-import {getGitText, getRequiredStatus, shortenOid} from './gitHelpers';
+import {getGitText, getRequiredStatus} from './gitHelpers';
 
 const STATUS_LETTERS = {added: 'A', modified: 'M', deleted: 'D'};
 const LABEL_WIDTH = 12;
@@ -50,7 +51,7 @@ async function writeLongStatus(context, status) {
   await context.writeLine(
     branch
       ? getGitText('onBranch', {branch})
-      : getGitText('detachedAt', {oid: shortenOid(headOid)}),
+      : getGitText('detachedAt', {oid: formatShortOid(headOid)}),
   );
   if (status.upstream) {
     const isLevel = status.aheadCount + status.behindCount === 0;

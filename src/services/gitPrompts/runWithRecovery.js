@@ -1,4 +1,4 @@
-import {requestForm} from '../requestForm';
+import {requestForm} from './requestForm';
 
 const SHARED_RECOVERIES = {
   GIT_AUTHOR_MISSING: async ({services}) => {

@@ -27,7 +27,9 @@ export async function askQuestion(
 export const confirmDestruction = (context, key, values) =>
   askQuestion(context, key, values, [{id: 'confirm', variant: 'danger'}]);
 
-/** Shows the string `git.results.<key>` as a toast. */
-export function showResult({prompts}, key, values) {
-  prompts.showToast(i18n.t(`git.results.${key}`, values));
-}
+/** `operation` is that of the repository's status: "merge" or "stash". */
+export const confirmAbort = (context, operation) =>
+  confirmDestruction(
+    context,
+    operation === 'merge' ? 'abortMerge' : 'abortStash',
+  );

@@ -1,0 +1,55 @@
+import {askQuestion} from './questions';
+import {requestForm} from './requestForm';
+
+// The `recoveries` of runWithRecovery, shared by the Git screen and the terminal.
+
+/** Returns the recovery for GIT_UNCOMMITTED_CHANGES that asks the question `key`. */
+const createStashRecovery =
+  key =>
+  async (context, {paths}) => {
+    await askQuestion(context, key, {paths});
+    return {autoStash: true};
+  };
+
+export async function requestBranchName({services, repository}, startLabel) {
+  const {local} = await repository.listBranches();
+  const existingNames = local.map(branch => branch.name);
+  const {name} = await requestForm(services, 'branch', {
+    existingNames,
+    startLabel,
+  });
+  return name;
+}
+
+async function offerBranchForOrphans(context, {commitCount}) {
+  const choiceId = await askQuestion(context, 'orphans', {count: commitCount}, [
+    {id: 'keep'},
+    {id: 'leave'},
+  ]);
+  if (choiceId === 'leave') {
+    return {allowOrphans: true};
+  }
+  await context.repository.createBranch(
+    await requestBranchName(context, 'HEAD'),
+  );
+}
+
+export const SWITCH_RECOVERIES = {
+  GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndSwitch'),
+  GIT_ORPHANED_COMMITS: offerBranchForOrphans,
+};
+
+export const MERGE_RECOVERIES = {
+  GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndMerge'),
+};
+
+export const PULL_RECOVERIES = {
+  GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndPull'),
+};
+
+export const POP_RECOVERIES = {
+  GIT_STASH_CONFLICT: async (context, {paths}) => {
+    await askQuestion(context, 'stashConflict', {paths});
+    return {allowConflicts: true};
+  },
+};

@@ -1,0 +1,41 @@
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
+import {createShellError} from '../../shellErrors';
+
+/** Returns the `context` that services/gitPrompts takes. */
+const getPromptContext = ({shell: {services}}, repository) => ({
+  services,
+  prompts: services.prompts,
+  repository,
+});
+
+/**
+ * Like `runWithRecovery`, but a dismissed dialog throws the error that opened
+ * it, so that the command prints why it did nothing.
+ */
+export async function runWithPrompts(context, repository, attempt, recoveries) {
+  let attemptError = null;
+  const recordFailure = error => {
+    attemptError = error;
+    throw error;
+  };
+  try {
+    return await runWithRecovery(
+      getPromptContext(context, repository),
+      options => attempt(options).catch(recordFailure),
+      recoveries,
+    );
+  } catch (error) {
+    throw error.code === 'CANCELLED' ? attemptError : error;
+  }
+}
+
+/** Calls `askUser(promptContext)`, and throws NOTHING_DISCARDED if its dialog is dismissed. */
+export async function requireConfirmation(context, askUser) {
+  try {
+    await askUser(getPromptContext(context));
+  } catch (error) {
+    throw error.code === 'CANCELLED'
+      ? createShellError('NOTHING_DISCARDED')
+      : error;
+  }
+}
