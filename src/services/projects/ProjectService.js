@@ -26,6 +26,8 @@ export class ProjectService {
     this.history = history;
     this.trash = trash;
     this.filesByProjectId = new Map();
+    /** Names of projects being added, whose new directories are not renames. */
+    this.pendingNames = new Set();
     this.mutex = new Mutex();
   }
 
@@ -76,13 +78,18 @@ export class ProjectService {
     assertNameAvailable(projectName, await this.listProjects());
     await this.records.deleteStaleRecord(projectName, 'local');
 
-    await createRootDirectory(
-      joinPath(this.locations.local.directory, projectName),
-      projectName,
-    );
-    const projects = await this.listProjects();
-    const project = projects.find(entry => entry.name === projectName);
-    return this.locations.cloud.adoptProject(project);
+    this.pendingNames.add(projectName);
+    try {
+      await createRootDirectory(
+        joinPath(this.locations.local.directory, projectName),
+        projectName,
+      );
+      const projects = await this.listProjects();
+      const project = projects.find(entry => entry.name === projectName);
+      return await this.locations.cloud.adoptProject(project);
+    } finally {
+      this.pendingNames.delete(projectName);
+    }
   }
 
   renameProject(projectId, name) {
@@ -160,6 +167,9 @@ export class ProjectService {
 
   /** Treats a new directory as a rename by another app if it has a missing project's open files. */
   async adoptRenamedRecord(name, missingRecords) {
+    if (this.pendingNames.has(name)) {
+      return null;
+    }
     for (const record of missingRecords) {
       const renamedRecord = {...record, name};
       const {storage} = this.locations[record.storage];

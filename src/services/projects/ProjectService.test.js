@@ -65,6 +65,21 @@ test('listProjects keeps the id of a directory that another app renamed', async 
   ]);
 });
 
+test('createProject does not take over the record of a missing project', async () => {
+  const {id, directory, services} = await createTestProject({'a.js': ''});
+  await services.projects.records.saveTabs(id, {
+    openTabs: ['a.js'],
+    activeFile: 'a.js',
+  });
+  fs.rmSync(directory, {recursive: true});
+
+  const project = await services.projects.createProject('other', files =>
+    files.createFile('a.js'),
+  );
+
+  expect(project.id).not.toBe(id);
+});
+
 test('renameProject keeps its ProjectFiles usable', async () => {
   const {id, files, services} = await createTestProject({'a.js': 'text'});
 

@@ -1,6 +1,6 @@
 import {getLanguageForFile, PLAIN_TEXT} from 'languages/languages';
+import {readHeadSummary} from 'services/git/repositorySummary';
 
-const BRANCH_PREFIX = 'ref: refs/heads/';
 const SHORT_HASH_LENGTH = 7;
 const SECONDARY_LANGUAGE_IDS = [
   PLAIN_TEXT.id,
@@ -12,14 +12,9 @@ const SECONDARY_LANGUAGE_IDS = [
 ];
 
 /** Resolves with the branch name, a short hash for a detached HEAD, or null without a repository. */
-export async function readBranchName(files) {
-  if (!(await files.exists('.git/HEAD'))) {
-    return null;
-  }
-  const head = (await files.readBytes('.git/HEAD')).toString().trim();
-  return head.startsWith(BRANCH_PREFIX)
-    ? head.slice(BRANCH_PREFIX.length)
-    : head.slice(0, SHORT_HASH_LENGTH);
+async function readBranchName(files) {
+  const head = await readHeadSummary(files);
+  return head && (head.branch ?? head.detachedOid.slice(0, SHORT_HASH_LENGTH));
 }
 
 /** Returns the most frequent language in the root and `src`, preferring code to data and prose. */
