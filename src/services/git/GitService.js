@@ -51,7 +51,10 @@ export class GitService {
   createRepository(projectId) {
     const {services} = this;
     const hooks = {
-      flushDocuments: () => services.documents.flushDocuments(),
+      flushDocuments: () =>
+        services.documents.flushDocuments(
+          services.documents.listDocuments(projectId),
+        ),
       notifyDiscard: async (paths, {isDeletion = false} = {}) => {
         for (const listener of paths.length > 0 ? this.discardListeners : []) {
           await listener({projectId, paths, isDeletion});

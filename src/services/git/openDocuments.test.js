@@ -39,3 +39,16 @@ test('text typed while a pull downloads stops the merge, and is saved', async ()
 
   expect(project.readDiskFile('a.txt')).toBe('a typed');
 });
+
+test('an unsaved file of another project does not stop an operation', async () => {
+  const project = await openTestProject({'a.txt': 'a'});
+  await project.openFile('a.txt');
+  await project.typeText(' typed');
+  project.writeDiskFile('a.txt', 'conflicting');
+  const {id} = await project.services.projects.createProject('other');
+  const repository = (await project.services.loadGit()).getRepository(id);
+
+  await repository.initRepository();
+
+  expect((await repository.getStatus()).branch).toBe('main');
+});
