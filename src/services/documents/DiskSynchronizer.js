@@ -78,7 +78,7 @@ export class DiskSynchronizer {
     textDocument.diskStamp = null;
     const diskState = await this.readDiskState(textDocument);
     if (diskState === 'changed' && !textDocument.isDirty) {
-      if (!(await this.reloadDocument(textDocument, {keepsEdits: true}))) {
+      if (!(await this.reloadCleanDocument(textDocument))) {
         return;
       }
     } else {
@@ -86,6 +86,18 @@ export class DiskSynchronizer {
     }
     if (entry && Date.now() - entry.modifiedAt > TIMESTAMP_RESOLUTION_MS) {
       textDocument.diskStamp = getStamp(entry);
+    }
+  }
+
+  async reloadCleanDocument(textDocument) {
+    try {
+      return await this.reloadDocument(textDocument, {keepsEdits: true});
+    } catch (error) {
+      // The file was moved or deleted after the check; the next check finds out which.
+      if (error.code === 'NOT_FOUND') {
+        return false;
+      }
+      throw error;
     }
   }
 

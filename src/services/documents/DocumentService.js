@@ -1,17 +1,12 @@
 import {Mutex} from 'async-mutex';
 import EventEmitter from 'eventemitter3';
-import {i18n} from 'localization/i18n';
-import {AppError} from 'utils/AppError';
-import {
-  getBaseName,
-  getMovedPath,
-  getParentPath,
-  isSameOrDescendant,
-} from 'utils/paths';
+import {getParentPath, isSameOrDescendant} from 'utils/paths';
+import {applyFilesChange} from './applyFilesChange';
 import {DiskSynchronizer} from './DiskSynchronizer';
 import {DocumentTimers} from './DocumentTimers';
 import {EditorStateRecords} from './EditorStateRecords';
 import {loadDocument} from './loadDocument';
+import {saveDirtyDocuments} from './saveDirtyDocuments';
 
 /**
  * Owns the text of open files, and keeps it saved: on disk by autosave, and
@@ -45,9 +40,10 @@ export class DocumentService extends EventEmitter {
     editor.on('selectionChanged', textDocument =>
       this.timersByDocument.get(textDocument)?.scheduleCursor(),
     );
-    events.on('filesChanged', change =>
-      this.runInBackground(this.handleFilesChange(change)),
-    );
+    events.on('filesChanged', change => {
+      this.moveCount += change.type === 'moved' ? 1 : 0;
+      this.runInBackground(applyFilesChange(this, change));
+    });
   }
 
   /** Returns the open documents, or those of `projectId` at or under `path`. */
@@ -85,7 +81,7 @@ export class DocumentService extends EventEmitter {
       if (openDocument) {
         return openDocument;
       }
-      const textDocument = await this.loadSettledDocument(projectId, path);
+      const textDocument = await this.loadDocumentWithRetry(projectId, path);
       this.timersByDocument.get(textDocument)?.cancelAll();
       this.timersByDocument.set(textDocument, this.createTimers(textDocument));
       this.handleEdit(textDocument);
@@ -93,21 +89,17 @@ export class DocumentService extends EventEmitter {
     });
   }
 
-  /** Forgets a document. Its unsaved text stays as a draft, or with `discardsEdits` in file history. */
+  /** Unsaved text stays as a draft, or with `discardsEdits` in file history. */
   async closeDocument(textDocument, {discardsEdits = false} = {}) {
-    this.timersByDocument.get(textDocument)?.cancelAll();
     await textDocument.mutex.runExclusive(async () => {
-      if (
-        discardsEdits &&
-        (textDocument.isDirty || textDocument.diskState === 'deleted')
-      ) {
-        await this.history.saveDocument(textDocument, 'unsaved');
+      let storedVersion = null;
+      // An edit can arrive from the page while the state is being stored.
+      while (storedVersion !== textDocument.version) {
+        storedVersion = textDocument.version;
+        this.timersByDocument.get(textDocument)?.cancelAll();
+        await this.storeFinalState(textDocument, discardsEdits);
       }
-      await (discardsEdits
-        ? this.records.clearDraft(textDocument)
-        : this.records.saveDraft(textDocument));
-      await this.records.saveCursor(textDocument);
-      this.forgetDocument(textDocument);
+      this.unregisterDocument(textDocument);
     });
   }
 
@@ -180,24 +172,7 @@ export class DocumentService extends EventEmitter {
    */
   async flushDocuments(textDocuments = this.listDocuments()) {
     await this.syncPage();
-    const dirtyDocuments = textDocuments.filter(
-      textDocument => textDocument.isDirty,
-    );
-    if (dirtyDocuments.length > 0 && !this.isAutosaveEnabled) {
-      await this.confirmSaving(dirtyDocuments);
-    }
-    for (const textDocument of dirtyDocuments) {
-      await this.saveDocument(textDocument);
-      if (
-        textDocument.isDirty &&
-        (textDocument.saveError || textDocument.diskState !== 'current')
-      ) {
-        const {path} = textDocument;
-        throw new AppError('UNSAVED_CHANGES', `cannot save ${path}`, {
-          name: getBaseName(path),
-        });
-      }
-    }
+    await saveDirtyDocuments(this, textDocuments);
   }
 
   /** Checks the documents in one directory against its listing. */
@@ -222,7 +197,7 @@ export class DocumentService extends EventEmitter {
   }
 
   /** Loads again if an entry moved meanwhile, since `path` may then name another file. */
-  async loadSettledDocument(projectId, path) {
+  async loadDocumentWithRetry(projectId, path) {
     const {moveCount} = this;
     const record = await this.records.getRecord(projectId, path);
     const textDocument = await loadDocument(
@@ -233,21 +208,19 @@ export class DocumentService extends EventEmitter {
     return moveCount === this.moveCount
       ? textDocument
       : (this.getDocument(projectId, path) ??
-          this.loadSettledDocument(projectId, path));
+          this.loadDocumentWithRetry(projectId, path));
   }
 
-  async confirmSaving(dirtyDocuments) {
-    const choiceId = await this.prompts.ask({
-      title: i18n.t('editor.saveFirstTitle'),
-      message: i18n.t('editor.saveFirstMessage', {
-        count: dirtyDocuments.length,
-        name: getBaseName(dirtyDocuments[0].path),
-      }),
-      choices: [{id: 'save', label: i18n.t('editor.saveAndContinue')}],
-    });
-    if (!choiceId) {
-      throw new AppError('CANCELLED', 'the user declined to save');
+  async storeFinalState(textDocument, discardsEdits) {
+    const {isDirty, diskState} = textDocument;
+    // A clean document has no draft, yet it holds the last copy of a deleted file.
+    if (isDirty ? discardsEdits : diskState === 'deleted') {
+      await this.history.saveDocument(textDocument, 'unsaved');
     }
+    await (discardsEdits
+      ? this.records.clearDraft(textDocument)
+      : this.records.saveDraft(textDocument));
+    await this.records.saveCursor(textDocument);
   }
 
   /** Runs `operation` alone on an open document, then publishes and stores the result. */
@@ -288,61 +261,7 @@ export class DocumentService extends EventEmitter {
     this.publishStatus(textDocument);
   }
 
-  async handleFilesChange({projectId, type, path, previousPath}) {
-    if (type === 'moved') {
-      await this.moveDocuments(projectId, previousPath, path);
-      return;
-    }
-    if (type === 'deleted') {
-      this.listDocuments(projectId, path)
-        .filter(textDocument => !textDocument.isDirty)
-        .forEach(textDocument => this.forgetDocument(textDocument));
-      await this.records.deleteCleanRecords(projectId, path);
-    }
-    await this.checkDocuments(projectId, path);
-  }
-
-  async moveDocuments(projectId, previousPath, newPath) {
-    this.moveCount++;
-    const collisions = [];
-    for (const movedDocument of this.listDocuments(projectId, previousPath)) {
-      const path = getMovedPath(movedDocument.path, previousPath, newPath);
-      // The tab of a file that was deleted on disk can still hold the new path.
-      const staleDocument = this.getDocument(projectId, path);
-      movedDocument.path = path;
-      if (staleDocument) {
-        const keepsStale = staleDocument.isDirty && !movedDocument.isDirty;
-        collisions.push(
-          keepsStale
-            ? [staleDocument, movedDocument]
-            : [movedDocument, staleDocument],
-        );
-      }
-    }
-    collisions.forEach(([, droppedDocument]) =>
-      this.forgetDocument(droppedDocument),
-    );
-    this.listDocuments(projectId, newPath).forEach(textDocument =>
-      this.publishStatus(textDocument),
-    );
-
-    await this.records.moveRecords(projectId, previousPath, newPath);
-    for (const [keptDocument, droppedDocument] of collisions) {
-      await this.history.saveDocument(droppedDocument, 'unsaved');
-      await this.records.saveDraft(keptDocument);
-    }
-    await this.checkDocuments(projectId, newPath);
-  }
-
-  checkDocuments(projectId, path) {
-    return Promise.all(
-      this.listDocuments(projectId, path).map(textDocument =>
-        this.checkDocument(textDocument),
-      ),
-    );
-  }
-
-  forgetDocument(textDocument) {
+  unregisterDocument(textDocument) {
     this.timersByDocument.get(textDocument)?.cancelAll();
     this.timersByDocument.delete(textDocument);
     this.editor.removeDocument(textDocument);

@@ -108,27 +108,17 @@ export class TextDocument {
 
   /** Returns what the interface shows about the document; it has no text. */
   getStatus() {
-    const {
-      kind,
-      isDirty,
-      diskState,
-      saveError,
-      encoding,
-      languageId,
-      indentUnit,
-      content,
-    } = this;
     return {
-      kind,
-      isDirty,
-      diskState,
-      saveError,
-      encoding,
-      languageId,
-      indentUnit,
+      kind: this.kind,
+      isDirty: this.isDirty,
+      diskState: this.diskState,
+      saveError: this.saveError,
+      encoding: this.encoding,
+      languageId: this.languageId,
+      indentUnit: this.indentUnit,
       size: this.isEditable ? null : this.size,
-      lineEnding: LINE_ENDING_NAMES[content.lineEnding],
-      hasMixedLineEndings: content.hasMixedLineEndings,
+      lineEnding: LINE_ENDING_NAMES[this.content.lineEnding],
+      hasMixedLineEndings: this.content.hasMixedLineEndings,
     };
   }
 }

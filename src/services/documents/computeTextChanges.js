@@ -1,5 +1,3 @@
-const DIFF_TIMEOUT_MS = 40;
-
 const isLowSurrogate = (text, index) =>
   (text.charCodeAt(index) & 0xfc00) === 0xdc00;
 
@@ -33,37 +31,33 @@ function trimChange(from, removed, inserted) {
 }
 
 /**
+ * Returns the offsets of the 0-based lines `[startIndex, endIndex)`, with the
+ * line break before them, or with the one after them at the start of `text`.
+ */
+function getLineRange(text, startIndex, endIndex) {
+  if (startIndex > 0) {
+    return [text.line(startIndex).to, text.line(endIndex).to];
+  }
+  return [
+    0,
+    endIndex < text.lines ? text.line(endIndex + 1).from : text.length,
+  ];
+}
+
+/**
  * Resolves with small `{from, to, insert}` changes that turn the CodeMirror Text
  * `oldText` into `newText`, so that cursors and breakpoints keep their lines.
  */
 export async function computeTextChanges(oldText, newText) {
-  const {diffArrays} = await import('diff');
-  const getLines = text =>
-    text.toJSON().map((line, index) => (index === 0 ? line : `\n${line}`));
-  const parts = diffArrays(getLines(oldText), getLines(newText), {
-    timeout: DIFF_TIMEOUT_MS,
+  const {computeDiff} = await import('services/diff/computeDiff');
+  // With a final terminator, the diff counts lines as CodeMirror does.
+  const {changes} = await computeDiff(`${oldText}\n`, `${newText}\n`);
+  return changes.map(({oldStart, oldEnd, newStart, newEnd}) => {
+    const [from, to] = getLineRange(oldText, oldStart, oldEnd);
+    return trimChange(
+      from,
+      oldText.sliceString(from, to),
+      newText.sliceString(...getLineRange(newText, newStart, newEnd)),
+    );
   });
-  if (!parts) {
-    return [trimChange(0, oldText.toString(), newText.toString())];
-  }
-
-  const hunks = [];
-  let position = 0;
-  let hunk = null;
-  for (const {added, removed, value} of parts) {
-    const partText = value.join('');
-    if (added || removed) {
-      if (!hunk) {
-        hunk = {from: position, removed: '', inserted: ''};
-        hunks.push(hunk);
-      }
-      hunk[added ? 'inserted' : 'removed'] += partText;
-    } else {
-      hunk = null;
-    }
-    position += added ? 0 : partText.length;
-  }
-  return hunks.map(({from, removed, inserted}) =>
-    trimChange(from, removed, inserted),
-  );
 }

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {listVersionTexts} from 'test/listVersionTexts';
 import {openTestProject} from 'test/openTestProject';
 
 async function openFile(contents) {
@@ -121,4 +122,47 @@ test('a text file that becomes binary stops being editable', async () => {
   await project.pollDisk();
 
   expect(project.textDocument.kind).toBe('binary');
+});
+
+test('a file deleted during its reload is marked as deleted', async () => {
+  const project = await openFile('old');
+  project.writeDiskFile('a.js', 'new');
+  project.device.onHostCall = ({methodName}) =>
+    methodName === 'read' &&
+    fs.rmSync(project.getDiskPath('a.js'), {force: true});
+
+  await project.pollDisk();
+  await project.pollDisk();
+
+  expect(project.textDocument.diskState).toBe('deleted');
+});
+
+test('closing a document whose file was deleted keeps its text in file history', async () => {
+  const project = await openFile('only copy');
+  project.removeDiskFile('a.js');
+  await project.pollDisk();
+
+  await project.documents.closeDocument(project.textDocument);
+
+  expect(await listVersionTexts(project, 'a.js')).toEqual([
+    'unsaved: only copy',
+  ]);
+});
+
+test('a keystroke while a document closes is kept as a draft', async () => {
+  const project = await openFile('a');
+  project.device.onHostCall = async ({args}) => {
+    if (String(args[0]).includes('cursorLine')) {
+      project.device.onHostCall = null;
+      await project.typeText('!');
+    }
+  };
+
+  await project.documents.closeDocument(project.textDocument);
+
+  const reopenedDocument = await project.documents.openDocument(
+    project.id,
+    'a.js',
+  );
+  expect(reopenedDocument.text.toString()).toBe('a!');
 });
