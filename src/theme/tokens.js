@@ -2,6 +2,7 @@ export const FONTS = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semiBold: 'Poppins-SemiBold',
+  // These three files have no ligatures, since fontVariant cannot turn them off on a device.
   code: 'JetBrainsMono-Regular',
   codeItalic: 'JetBrainsMono-Italic',
   codeBold: 'JetBrainsMono-Bold',
@@ -19,7 +20,6 @@ export const TEXT_STYLES = {
     fontFamily: FONTS.code,
     fontSize: 13,
     lineHeight: 20,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
   },
 };
 

@@ -24,7 +24,6 @@ export const useStyles = createStyles(colors => ({
   inlineCode: {
     fontFamily: FONTS.code,
     fontSize: TEXT_STYLES.code.fontSize,
-    fontVariant: TEXT_STYLES.code.fontVariant,
     borderRadius: 4,
     backgroundColor: colors.inputBackground,
   },
