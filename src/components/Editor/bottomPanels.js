@@ -1,7 +1,12 @@
+import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {PROBLEMS_PANEL} from 'components/Problems/ProblemsPanel';
-import {RunPanel} from 'components/Run/RunPanel';
 import {RunToolbar} from 'components/Run/RunToolbar';
 import {TERMINAL_PANEL} from 'components/Terminal/terminalPanel';
+
+const RunPanel = createLazyComponent(
+  () => import('components/Run/RunPanel'),
+  'RunPanel',
+);
 
 /**
  * The tabs of the panel under the editor, in order. `paneOpened({position: 'bottom', id})` shows one.
