@@ -18,6 +18,12 @@ export function createSharedFakes({
 }) {
   return {
     platform,
+    appearance: {
+      colorScheme: 'unspecified',
+      setColorScheme(colorScheme) {
+        this.colorScheme = colorScheme;
+      },
+    },
     fileSystem: createFileSystemFake(callHost, platform),
     sqlite: createSqliteFake(callHost),
     hardwareKeys: createHardwareKeysFake(),

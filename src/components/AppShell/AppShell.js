@@ -38,6 +38,13 @@ export const AppShell = () => {
   const theme = THEMES[themeSetting] ?? THEMES[systemThemeName] ?? THEMES.light;
   useAppStateActions();
 
+  // The editor's keyboard, the selection menu and system sheets follow the window's scheme.
+  useEffect(() => {
+    nativeModules.appearance.setColorScheme(
+      THEMES[themeSetting]?.name ?? 'unspecified',
+    );
+  }, [nativeModules, themeSetting]);
+
   useEffect(() => {
     if (wasDatabaseDamaged) {
       prompts.showError(
