@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
+import {FadeInView} from 'common/FadeInView/FadeInView';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
 import {createStyles} from 'theme/createStyles';
@@ -22,7 +23,7 @@ export const Banner = ({
   const styles = useStyles();
 
   return (
-    <View role="alert" style={[styles.banner, styles[tone], style]}>
+    <FadeInView role="alert" style={[styles.banner, styles[tone], style]}>
       <View style={styles.messageRow}>
         <Icon name={icon} size={18} color={tone} />
         <AppText variant="label" style={styles.message}>
@@ -42,7 +43,7 @@ export const Banner = ({
           </Touchable>
         ))}
       </View>
-    </View>
+    </FadeInView>
   );
 };
 

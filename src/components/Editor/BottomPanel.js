@@ -4,7 +4,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {IconButton} from 'common/Button/IconButton';
 import {PaneDivider} from 'common/Divider/PaneDivider';
+import {FadeInView} from 'common/FadeInView/FadeInView';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useCloseOnBack} from 'hooks/useBackButton';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {MIN_PANE_SIZES} from 'navigation/getPaneWidths';
@@ -55,6 +57,8 @@ export const BottomPanel = () => {
     panel => !(layout.isCompact && panel.isHiddenWhenCompact),
   );
   const activePanel = panels.find(panel => panel.id === activeId);
+  const closePanel = () => dispatch(paneClosed('bottom'));
+  useCloseOnBack(Boolean(activePanel), closePanel);
   if (!activePanel) {
     return null;
   }
@@ -68,7 +72,7 @@ export const BottomPanel = () => {
   const height = fitHeight(preferredHeight);
 
   return (
-    <View style={{height}}>
+    <FadeInView style={{height}}>
       <PaneDivider
         label={t('editor.resizePane')}
         edge="top"
@@ -91,12 +95,12 @@ export const BottomPanel = () => {
         <IconButton
           icon="chevron-down"
           label={t('editor.hidePanel')}
-          onPress={() => dispatch(paneClosed('bottom'))}
+          onPress={closePanel}
         />
       </View>
       <View style={styles.fill}>
         <Component />
       </View>
-    </View>
+    </FadeInView>
   );
 };

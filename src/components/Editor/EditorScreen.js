@@ -2,12 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {PaneDivider} from 'common/Divider/PaneDivider';
+import {FadeInView} from 'common/FadeInView/FadeInView';
 import {Screen} from 'common/Screen/Screen';
+import {useCloseOnBack} from 'hooks/useBackButton';
 import {getDestination} from 'navigation/destinations';
 import {MIN_PANE_SIZES} from 'navigation/getPaneWidths';
+import {ROUTES} from 'navigation/routes';
 import {usePaneWidths} from 'navigation/usePaneWidths';
 import {selectPanes} from 'store/layout/layoutSelectors';
-import {paneResized} from 'store/layout/layoutSlice';
+import {paneClosed, paneOpened, paneResized} from 'store/layout/layoutSlice';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {EditorColumn} from './EditorColumn';
 import {EditorKeyRow} from './EditorKeyRow';
@@ -17,14 +20,21 @@ const SidePane = ({position, width}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const {Component} = getDestination(useSelector(selectPanes)[position]);
+  const {Component, route} = getDestination(useSelector(selectPanes)[position]);
   const isRight = position === 'right';
+
+  // The file tree is part of the editor's screen, so Back returns to it and leaves it open.
+  useCloseOnBack(route !== ROUTES.files, () =>
+    dispatch(
+      isRight ? paneClosed(position) : paneOpened({position, id: ROUTES.files}),
+    ),
+  );
 
   return (
     <View style={isRight ? styles.rightPaneFrame : styles.leftPaneFrame}>
-      <View style={[{width}, isRight && styles.rightPane]}>
+      <FadeInView style={[{width}, isRight && styles.rightPane]}>
         <Component />
-      </View>
+      </FadeInView>
       <PaneDivider
         label={t('editor.resizePane')}
         edge={isRight ? 'left' : 'right'}

@@ -5,14 +5,17 @@ import {useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
+import {FadeInView} from 'common/FadeInView/FadeInView';
 import {
   DEFAULT_MATCH_OPTIONS,
   MatchOptions,
 } from 'common/MatchOptions/MatchOptions';
 import {TextField} from 'common/TextField/TextField';
+import {useCloseOnBack} from 'hooks/useBackButton';
 import {useCommandHandler} from 'hooks/useCommandHandler';
 import {useCommandItems} from 'hooks/useCommandItems';
 import {useEventListener} from 'hooks/useEventListener';
+import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
 import {useServices} from 'hooks/useServices';
 import {getErrorMessage} from 'localization/i18n';
 import {
@@ -102,6 +105,7 @@ export const FindBar = () => {
   const [pattern, setPattern] = useState('');
   const [options, setOptions] = useState(DEFAULT_MATCH_OPTIONS);
   const [result, setResult] = useState({});
+  const [hasFocus, setHasFocus] = useState(false);
   const activePattern = mode === 'closed' ? '' : pattern;
 
   useEffect(() => {
@@ -130,14 +134,18 @@ export const FindBar = () => {
   useCommandHandler('find', () => openBar('find'));
   useCommandHandler('replace', () => openBar('replace'));
 
-  if (mode === 'closed' || !hasText) {
+  const isOpen = mode !== 'closed' && hasText;
+  useCloseOnBack(isOpen, () => setMode('closed'));
+  useHardwareShortcuts({Escape: closeBar}, isOpen && hasFocus);
+
+  if (!isOpen) {
     return null;
   }
 
   const hasMatches = result.matchCount > 0;
   const findNext = getCommandItem('findNext');
   return (
-    <View role="search" style={styles.findBar}>
+    <FadeInView role="search" style={styles.findBar}>
       <View style={styles.findRow}>
         <TextField
           ref={inputRef}
@@ -158,7 +166,8 @@ export const FindBar = () => {
           style={styles.findField}
           onChangeText={setPattern}
           onSubmitEditing={findNext.onPress}
-          onKeyPress={event => event.nativeEvent.key === 'Escape' && closeBar()}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => setHasFocus(false)}
         />
         <View style={styles.findButtons}>
           <MatchOptions options={options} onChange={setOptions} />
@@ -187,6 +196,6 @@ export const FindBar = () => {
       {mode === 'replace' && isEditable && (
         <ReplaceRow hasMatches={hasMatches} />
       )}
-    </View>
+    </FadeInView>
   );
 };

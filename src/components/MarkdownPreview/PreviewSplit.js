@@ -1,10 +1,12 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {createLazyComponent} from 'common/Lazy/createLazyComponent';
+import {useCloseOnBack} from 'hooks/useBackButton';
 import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useServices} from 'hooks/useServices';
 import {selectShowsMarkdownPreview} from 'store/layout/layoutSelectors';
+import {previewToggled} from 'store/layout/layoutSlice';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
 import {createStyles} from 'theme/createStyles';
@@ -19,6 +21,7 @@ const MarkdownPreview = createLazyComponent(
 /** Puts the Markdown preview beside `children`, the editor, or over it where both do not fit. */
 export const PreviewSplit = ({children}) => {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const {documents} = useServices();
   const dismissKeyboard = useDismissKeyboard();
   const projectId = useSelector(selectOpenProjectId);
@@ -27,6 +30,7 @@ export const PreviewSplit = ({children}) => {
   const [fitsBoth, setFitsBoth] = useState(false);
   const textDocument = showsPreview && documents.getDocument(projectId, path);
   const coversEditor = Boolean(textDocument) && !fitsBoth;
+  useCloseOnBack(Boolean(textDocument), () => dispatch(previewToggled()));
 
   useEffect(() => {
     if (coversEditor) {
