@@ -5,6 +5,7 @@ export default {
   emptyTitle: 'Nothing to restore',
   loadFailed: 'Deleted items couldn’t be listed',
   project: 'Project',
+  recoveredName: 'Recovered',
   age_one: '{{time}} · last day',
   age_other: '{{time}} · {{count}} days left',
   itemCount_zero: 'Empty',

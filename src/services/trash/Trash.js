@@ -1,4 +1,5 @@
 import EventEmitter from 'eventemitter3';
+import {i18n} from 'localization/i18n';
 import {
   copyDirectoryContents,
   publishDirectory,
@@ -32,7 +33,9 @@ export class Trash extends EventEmitter {
 
   /** Returns the items that can be restored, newest first. */
   async listItems() {
-    const storedIds = new Set(await this.listStoredIds());
+    const storedIds = new Set(
+      (await this.listContents()).map(({name}) => name),
+    );
     const items = await this.records.listItems();
     return items.filter(
       item => storedIds.has(item.id) && getRemainingDays(item) > 0,
@@ -97,23 +100,42 @@ export class Trash extends EventEmitter {
   }
 
   async deleteExpiredItems() {
-    // Listing the contents first means that an item being added has its row.
-    const storedIds = await this.listStoredIds();
     const items = await this.records.listItems();
     await this.deleteItems(items.filter(item => getRemainingDays(item) <= 0));
+  }
 
-    // Contents lose their rows when a damaged database is replaced.
-    const knownIds = new Set(items.map(item => item.id));
-    for (const id of storedIds.filter(storedId => !knownIds.has(storedId))) {
-      await this.storage.remove(this.getContentPath({id}));
+  /**
+   * Contents lose their rows, and so their names, when a damaged database is
+   * replaced. Each gets a new row: a directory as a project, a file as a file of one.
+   */
+  async recoverOrphanedItems() {
+    // Listing the contents first means that an item being added has its row.
+    const entries = await this.listContents();
+    const knownIds = new Set(
+      (await this.records.listItems()).map(item => item.id),
+    );
+    const name = i18n.t('trash.recoveredName');
+    for (const {name: id, isDirectory, size} of entries.filter(
+      entry => !knownIds.has(entry.name),
+    )) {
+      await this.records.insertItem({
+        id,
+        projectId: createId(),
+        projectName: name,
+        path: isDirectory ? '' : name,
+        isDirectory,
+        size,
+        deletedAt: Date.now(),
+      });
+      this.emit('changed');
     }
   }
 
-  async listStoredIds() {
-    const entries = (await this.storage.exists(this.directory))
-      ? await this.storage.listDirectory(this.directory)
+  /** Returns the entries of the trash directory, each named by its item's id. */
+  async listContents() {
+    return (await this.storage.exists(this.directory))
+      ? this.storage.listDirectory(this.directory)
       : [];
-    return entries.map(entry => entry.name);
   }
 
   async moveContents(files, item) {

@@ -262,3 +262,24 @@ test.each([
     expect(listStoredContents(project)).toHaveLength(expectedCount);
   },
 );
+
+test.each([
+  ['a.js', {'Recovered/Recovered': 'a'}],
+  ['src', {'Recovered/b.js': 'b'}],
+])(
+  '%s can be restored after the database lost its row',
+  async (path, expectedFiles) => {
+    const project = await createTestProject(FILES);
+    const {database, trash} = project.services;
+    await project.files.remove(path);
+    await database.run('DELETE FROM trashItems');
+
+    await trash.deleteExpiredItems();
+    await trash.recoverOrphanedItems();
+    await trash.restoreItem((await trash.listItems())[0]);
+
+    expect(readDiskFiles(project.device.projectsDirectory)).toMatchObject(
+      expectedFiles,
+    );
+  },
+);

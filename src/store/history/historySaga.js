@@ -109,6 +109,11 @@ function* deleteItems({payload: items}) {
   }
 }
 
+function* recoverOrphanedItems() {
+  const {trash} = yield getServices();
+  yield trash.recoverOrphanedItems();
+}
+
 function* deleteExpiredData() {
   const {trash, history} = yield getServices();
   yield trash.deleteExpiredItems();
@@ -133,6 +138,7 @@ export function* historySaga() {
   yield fork(offerUndoOfDeletions, restoreRequests);
   yield takeEvery(trashDeleteRequested, reportErrors(deleteItems));
   yield takeLeading(appForegrounded, reportErrors(deleteExpiredData));
+  yield fork(reportErrors(recoverOrphanedItems));
   yield fork(reportErrors(deleteExpiredData));
   yield takeCommand('showFileHistory', showFileHistory);
   yield takeCommand('showRecentlyDeleted', showTrash);
