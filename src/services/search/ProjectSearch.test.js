@@ -151,6 +151,15 @@ test('aborting at the first result leaves later files unread', async () => {
   ).toHaveLength(8);
 });
 
+test('a pathological regular expression terminates, with the right matches', async () => {
+  expect(
+    await findPositions(
+      {a: `${'a'.repeat(9000)}!\naaa`},
+      {text: '^(a+)+$', isRegex: true},
+    ),
+  ).toEqual(['a:2:1']);
+});
+
 test('an invalid pattern names its field', async () => {
   const {services, id} = await createTestProject();
 
