@@ -19,6 +19,12 @@ test('TypeScript runs with enums, parameter properties and type-only code', asyn
   expect(output).toEqual(['Point { x: 1 } Green 7']);
 });
 
+test('an extension in capitals is TypeScript too', async () => {
+  const {output} = await runFiles({'A.TS': 'console.log(1 as number);'});
+
+  expect(output).toEqual(['1']);
+});
+
 test('require loads an ES module once, also when it is imported', async () => {
   const {output} = await runFiles({
     'a.js':

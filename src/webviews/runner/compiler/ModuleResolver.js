@@ -7,7 +7,7 @@ import {LoadError} from './LoadError';
 const EXTENSIONS = ['.js', '.ts', '.mjs', '.mts', '.cjs', '.cts', '.json'];
 const RELATIVE_SPECIFIER_PATTERN = /^(\/|\.\.?(\/|$))/;
 const PACKAGE_NAME_PATTERN = /^(@[^/]+\/)?[^/]+/;
-const TYPESCRIPT_PATTERN = /\.[mc]?ts$/;
+const TYPESCRIPT_PATTERN = /\.[mc]?ts$/i;
 
 export const isTypeScriptPath = path => TYPESCRIPT_PATTERN.test(path);
 
