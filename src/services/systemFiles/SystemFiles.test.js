@@ -177,6 +177,17 @@ describe.each(PLATFORMS)('on %s', platform => {
     },
   );
 
+  test.each([1970, 2101])('an archive takes a file dated %d', async year => {
+    const project = await createTestProject({'a.js': 'a'}, {platform});
+    const time = new Date(year, 6, 1);
+    fs.utimesSync(project.getDiskPath('a.js'), time, time);
+
+    await project.services.systemFiles.shareEntry(project.id, '');
+
+    const [sharedPath] = project.device.hosts.systemUi.sharedPaths;
+    expect(listArchive(fs.readFileSync(sharedPath))).toContain('demo/a.js');
+  });
+
   test('a directory over 100 MB is refused', async () => {
     const project = await createTestProject({'a.bin': ''}, {platform});
     fs.truncateSync(project.getDiskPath('a.bin'), 101 * 1024 ** 2);

@@ -6,18 +6,19 @@ import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getBaseName} from 'utils/paths';
 
 const MAX_ARCHIVE_MEGABYTES = 100;
-// The zip format without its 64-bit extension counts entries in 16 bits.
-const MAX_ENTRY_COUNT = 65_535;
+// The zip format without its 64-bit extension counts entries in 16 bits, and one is the root.
+const MAX_ENTRY_COUNT = 65_534;
 const CHUNK_BYTES = 32 * 1024;
-// The zip format cannot store a date before 1980.
+// fflate throws for a local date outside 1980 to 2099.
 const MIN_MODIFIED_AT = Date.UTC(1980, 0, 2);
+const MAX_MODIFIED_AT = Date.UTC(2099, 11, 30);
 
 function assertWithinLimits(entries) {
   const byteCount = entries
     .filter(entry => !entry.isDirectory)
     .reduce((sum, entry) => sum + entry.size, 0);
   if (
-    entries.length >= MAX_ENTRY_COUNT ||
+    entries.length > MAX_ENTRY_COUNT ||
     byteCount > MAX_ARCHIVE_MEGABYTES * 1024 ** 2
   ) {
     throw new AppError(
@@ -75,7 +76,10 @@ export async function writeArchive({
     const stream = isDirectory
       ? new ZipPassThrough(`${name}/`)
       : new ZipDeflate(name, {level: 1, mem: 4});
-    stream.mtime = Math.max(modifiedAt, MIN_MODIFIED_AT);
+    stream.mtime = Math.min(
+      Math.max(modifiedAt, MIN_MODIFIED_AT),
+      MAX_MODIFIED_AT,
+    );
     zip.add(stream);
 
     for (let offset = 0, isFinal = false; !isFinal; offset += CHUNK_BYTES) {
