@@ -6,6 +6,7 @@ import {Button} from 'common/Button/Button';
 import {DiffView} from 'common/DiffView/DiffView';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {useAsyncValue} from 'hooks/useAsyncValue';
+import {useCopyText} from 'hooks/useCopyText';
 import {useLayout} from 'hooks/useLayout';
 import {useServices} from 'hooks/useServices';
 import {compareVersion, restoreVersion} from 'services/history/versionContents';
@@ -18,7 +19,8 @@ export const VersionDetail = ({version, onRestored}) => {
   const styles = useStyles();
   const {isCompact} = useLayout();
   const services = useServices();
-  const {prompts, nativeModules} = services;
+  const {prompts} = services;
+  const copyText = useCopyText();
   const [isRestoring, setIsRestoring] = useState(false);
   const {value: comparison, error} = useAsyncValue(
     useCallback(() => compareVersion(services, version), [services, version]),
@@ -28,10 +30,6 @@ export const VersionDetail = ({version, onRestored}) => {
   }
   const {status, currentText, versionText} = comparison ?? {status: 'loading'};
 
-  const copyText = () => {
-    nativeModules.clipboard.setString(versionText);
-    prompts.showToast(t('history.copied'));
-  };
   const restoreFile = async () => {
     setIsRestoring(true);
     try {
@@ -66,7 +64,7 @@ export const VersionDetail = ({version, onRestored}) => {
           label={t('history.copy')}
           disabled={Boolean(status)}
           style={isCompact && styles.compactAction}
-          onPress={copyText}
+          onPress={() => copyText(versionText, t('history.copied'))}
         />
         <Button
           variant="primary"

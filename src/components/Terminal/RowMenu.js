@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
+import {useCopyText} from 'hooks/useCopyText';
 import {useOverlayState} from 'hooks/useOverlayState';
-import {useServices} from 'hooks/useServices';
 import {
   getCommandOutput,
   getLineText,
@@ -30,14 +30,9 @@ function getSelectableText(rows, row) {
 export const RowMenu = ({menu, rows}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {nativeModules, prompts} = useServices();
+  const copyText = useCopyText();
   const sheet = useOverlayState();
   const {row, link, anchor} = menu.subject;
-
-  const copyText = text => {
-    nativeModules.clipboard.setString(text);
-    prompts.showToast(t('terminal.copied'));
-  };
 
   const items = [
     link && {
@@ -48,12 +43,13 @@ export const RowMenu = ({menu, rows}) => {
     {
       label: t('terminal.copyLine'),
       icon: 'content-copy',
-      onPress: () => copyText(getLineText(rows, row)),
+      onPress: () => copyText(getLineText(rows, row), t('terminal.copied')),
     },
     {
       label: t('terminal.copyOutput'),
       icon: 'text-box-multiple-outline',
-      onPress: () => copyText(getCommandOutput(rows, row)),
+      onPress: () =>
+        copyText(getCommandOutput(rows, row), t('terminal.copied')),
     },
     {
       label: t('terminal.selectText'),

@@ -53,9 +53,9 @@ export default {
     message_zero:
       'New projects will be kept in the cloud, and projects from your other devices will appear here.',
     message_one:
-      '“{{names}}” will move to the cloud, and so will new projects. Projects from your other devices will appear here.',
+      '“{{names, pathList}}” will move to the cloud, and so will new projects. Projects from your other devices will appear here.',
     message_other:
-      '{{count}} projects will move to the cloud: {{names}}. So will new ones, and projects from your other devices will appear here.',
+      '{{count}} projects will move to the cloud: {{names, pathList}}. So will new ones, and projects from your other devices will appear here.',
     confirm: 'Turn on',
     done: 'Cloud sync is on',
   },
@@ -63,9 +63,9 @@ export default {
     title: 'Turn off cloud sync?',
     message_zero: 'New projects will stay on this device.',
     message_one:
-      '“{{names}}” will be copied back to this device. The cloud copy stays for your other devices.',
+      '“{{names, pathList}}” will be copied back to this device. The cloud copy stays for your other devices.',
     message_other:
-      '{{count}} projects will be copied back to this device: {{names}}. The cloud copies stay for your other devices.',
+      '{{count}} projects will be copied back to this device: {{names, pathList}}. The cloud copies stay for your other devices.',
     confirm: 'Turn off',
     done: 'Cloud sync is off',
   },

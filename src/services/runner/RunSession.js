@@ -1,6 +1,6 @@
 import {createId} from 'utils/createId';
 
-export const TIME_LIMIT_MS = 30_000;
+const TIME_LIMIT_MS = 30_000;
 
 /** The state of one run, and its clock, which counts only while the state is "running". */
 export class RunSession {

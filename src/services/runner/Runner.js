@@ -94,14 +94,16 @@ export class Runner {
 
   /** Resolves with the variables inside the value that `reference` identifies. */
   getProperties(projectId, reference) {
-    return this.askProgram(projectId, RunCommand.GET_PROPERTIES, {reference});
+    return this.sendProgramRequest(projectId, RunCommand.GET_PROPERTIES, {
+      reference,
+    });
   }
 
   /** Evaluates `expression` in the paused frame, and resolves with `{variable, isError}`. */
   async evaluate(projectId, expression) {
     const session = this.getPausedSession(projectId);
     const pause = session?.pause;
-    const {scopes, ...result} = await this.askProgram(
+    const {scopes, ...result} = await this.sendProgramRequest(
       projectId,
       RunCommand.EVALUATE,
       {expression},
@@ -119,7 +121,7 @@ export class Runner {
     return session?.state === 'paused' ? session : null;
   }
 
-  async askProgram(projectId, type, fields) {
+  async sendProgramRequest(projectId, type, fields) {
     const sessionId = this.getPausedSession(projectId)?.id;
     const result =
       sessionId && (await this.page.sendRequest(type, {...fields, sessionId}));

@@ -2,7 +2,7 @@ import {readDiskVersion} from 'services/documents/readDiskVersion';
 import {UTF_8} from 'services/documents/textCodec';
 import {AppError} from 'utils/AppError';
 
-export const MAX_SOURCE_BYTES = 5 * 1024 * 1024;
+const MAX_SOURCE_BYTES = 5 * 1024 * 1024;
 
 /** Resolves with the on-screen or else the stored text of `path`, or null if it is not a file. */
 export async function readSourceText(services, projectId, path) {

@@ -1,7 +1,7 @@
 import {RE2JS, RE2JSException} from 're2js';
 import {AppError} from 'utils/AppError';
 
-export const MAX_PATTERN_LENGTH = 10_000;
+const MAX_PATTERN_LENGTH = 10_000;
 
 export function assertPatternLength(pattern) {
   if (pattern.length > MAX_PATTERN_LENGTH) {

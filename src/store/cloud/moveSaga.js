@@ -11,17 +11,6 @@ import {
 } from './cloudSlice';
 import {readCloudState} from './syncSaga';
 
-const MAX_NAMED_PROJECT_COUNT = 5;
-
-function formatNames(projects) {
-  const names = projects
-    .slice(0, MAX_NAMED_PROJECT_COUNT)
-    .map(({name}) => name);
-  return [...names, ...(projects.length > names.length ? ['…'] : [])].join(
-    ', ',
-  );
-}
-
 /** Asks with the title, message and confirm label under `cloud.<key>`. */
 async function confirmStep(prompts, key, values) {
   const choiceId = await prompts.ask({
@@ -148,7 +137,7 @@ export function* toggleSync({payload: isEnabled}) {
     if (
       yield confirmStep(prompts, key, {
         count: projects.length,
-        names: formatNames(projects),
+        names: projects.map(({name}) => name),
       })
     ) {
       // The setting changes last, so the toggle repeats a move that failed or was cancelled.

@@ -6,7 +6,7 @@ import {AppText} from 'common/AppText/AppText';
 import {IconButton} from 'common/Button/IconButton';
 import {Chip} from 'common/Chip/Chip';
 import {getEventAnchor} from 'common/Touchable/Touchable';
-import {useServices} from 'hooks/useServices';
+import {useCopyText} from 'hooks/useCopyText';
 import {formatShortOid} from 'services/git/formatShortOid';
 import {FileDiffList} from '../FileDiffList';
 import {formatDateTime} from '../formatters';
@@ -70,11 +70,8 @@ export const CommitDetail = ({oid, refs, onOpenMenu}) => {
 export const CommitMenu = ({commit: {oid, subject}, ...menuProps}) => {
   const {t} = useTranslation();
   const runOperation = useGitOperation();
-  const {nativeModules, prompts} = useServices();
-  const copyHash = () => {
-    nativeModules.clipboard.setString(oid);
-    prompts.showToast(t('git.graph.hashCopied'));
-  };
+  const copyText = useCopyText();
+  const copyHash = () => copyText(oid, t('git.graph.hashCopied'));
   const items = [
     {label: t('git.graph.copyHash'), icon: 'content-copy', onPress: copyHash},
     {

@@ -3,8 +3,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
 import {IconButton} from 'common/Button/IconButton';
 import {getEventAnchor} from 'common/Touchable/Touchable';
+import {useCopyText} from 'hooks/useCopyText';
 import {useOverlayState} from 'hooks/useOverlayState';
-import {useServices} from 'hooks/useServices';
 import {getErrorMessage} from 'localization/i18n';
 import {selectConsoleLines, selectRunSession} from 'store/run/runSelectors';
 import {outputCleared} from 'store/run/runSlice';
@@ -19,7 +19,7 @@ const formatFailure = failure => [
 export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {nativeModules, prompts} = useServices();
+  const copyText = useCopyText();
   const menu = useOverlayState();
   const lines = useSelector(selectConsoleLines);
   const failure = useSelector(state => selectRunSession(state)?.failure);
@@ -27,10 +27,10 @@ export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
 
   const copyOutput = () => {
     const texts = filterLines(lines, level).map(getPlainText);
-    nativeModules.clipboard.setString(
+    copyText(
       [...texts, ...(failure ? formatFailure(failure) : [])].join('\n'),
+      t('run.outputCopied'),
     );
-    prompts.showToast(t('run.outputCopied'));
   };
   const actions = [
     {

@@ -4,6 +4,7 @@ import {
 } from 'services/files/transferEntries';
 import {AppError, throwIfCancelled} from 'utils/AppError';
 import {joinPath} from 'utils/paths';
+import {waitForDelay} from 'utils/waitForDelay';
 import {hashDirectory} from '../hashDirectory';
 import {ICloudStorage, createNotDownloadedError} from './ICloudStorage';
 import {getRealPath} from './placeholders';
@@ -146,7 +147,7 @@ export class ICloudStore {
             );
           });
       }
-      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_POLL_MS));
+      await waitForDelay(DOWNLOAD_POLL_MS);
     }
   }
 

@@ -1,5 +1,6 @@
 import {assertPathSegment} from 'services/systemFiles/documentNames';
 import {AppError} from 'utils/AppError';
+import {waitForDelay} from 'utils/waitForDelay';
 import {getConflictName} from '../conflictNames';
 
 const LISTING_RETRY_MS = 1000;
@@ -52,7 +53,7 @@ export class DocumentProvider {
           rethrowAsSyncError(error);
         }
       }
-      await new Promise(resolve => setTimeout(resolve, LISTING_RETRY_MS));
+      await waitForDelay(LISTING_RETRY_MS);
     }
   }
 

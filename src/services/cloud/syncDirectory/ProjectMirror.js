@@ -155,8 +155,8 @@ export class ProjectMirror {
 
   async applyChange({type, path}, baseEntry) {
     const isApplied = await {
-      upload: () => this.upload(path),
-      download: () => this.download(path),
+      upload: () => this.uploadEntry(path),
+      download: () => this.downloadEntry(path),
       deleteLocal: () => this.localTree.deleteEntry(path),
       deleteRemote: () => this.remoteTree.deleteEntry(path),
     }[type]();
@@ -177,7 +177,7 @@ export class ProjectMirror {
     return type.startsWith('delete') && baseEntry.hash === DIRECTORY_HASH;
   }
 
-  async upload(path) {
+  async uploadEntry(path) {
     const {hash} = this.localTree.entries.get(path);
     if (hash === DIRECTORY_HASH) {
       return this.remoteTree.putDirectory(path);
@@ -191,7 +191,7 @@ export class ProjectMirror {
     return isUploaded;
   }
 
-  async download(path) {
+  async downloadEntry(path) {
     const {hash} = this.remoteTree.entries.get(path);
     if (hash === DIRECTORY_HASH) {
       return this.localTree.putDirectory(path);

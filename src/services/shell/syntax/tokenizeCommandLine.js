@@ -1,6 +1,6 @@
 import {createShellError} from '../shellErrors';
 
-export const MAX_COMMAND_LINE_LENGTH = 10_000;
+const MAX_COMMAND_LINE_LENGTH = 10_000;
 
 const OPERATOR_PATTERN =
   /\d*(?:>>|>&[\d-]?|>\||>|<<<?|<[&>]?)|&&|&>>?|\|[|&]?|;;?|[&()\n]/y;

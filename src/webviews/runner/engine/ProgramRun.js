@@ -1,3 +1,4 @@
+import {waitForDelay} from 'utils/waitForDelay';
 import {ModuleGraph} from '../compiler/ModuleGraph';
 import guestSource from '../guest/main.js?bundle';
 import {
@@ -14,8 +15,6 @@ const STACK_OVERFLOW_PATTERN =
   /^(InternalError|SyntaxError): stack overflow|^RangeError: Maximum call stack/;
 // QuickJS throws null when it cannot allocate the error object.
 const ALLOCATION_FAILURE_PATTERN = /^Uncaught null$/;
-
-const waitFor = delayMs => new Promise(resolve => setTimeout(resolve, delayMs));
 
 /** One run of a program: loads its modules, then drives the guest's event loop. */
 export class ProgramRun {
@@ -34,7 +33,11 @@ export class ProgramRun {
     try {
       await this.runProgram();
     } catch (error) {
-      this.fail({message: String(error), frames: [], isEngineError: true});
+      this.reportFailure({
+        message: String(error),
+        frames: [],
+        isEngineError: true,
+      });
     }
   }
 
@@ -89,7 +92,7 @@ export class ProgramRun {
         await this.graph.loadDynamicImport(task.importRequest);
         this.compileModules();
       } else if (task.delayMs > 0) {
-        await waitFor(Math.ceil(task.delayMs));
+        await waitForDelay(Math.ceil(task.delayMs));
       }
       await this.machine.callGuest('runNextTask');
     }
@@ -106,7 +109,7 @@ export class ProgramRun {
     return {
       ...createPlatformFunctions(),
       writeLine: line => this.postEvent({type: RunEvent.OUTPUT, lines: [line]}),
-      reportError: error => this.fail(error),
+      reportError: error => this.reportFailure(error),
       reportUnsettledAwait: () =>
         this.postEvent({
           type: RunEvent.ENDED,
@@ -119,7 +122,7 @@ export class ProgramRun {
     };
   }
 
-  fail({message, frames, isEngineError = false}) {
+  reportFailure({message, frames, isEngineError = false}) {
     const isMemoryScarce =
       this.machine?.getMemoryBytes() > MEMORY_LIMIT_BYTES / 2;
     let code = isEngineError ? 'RUN_ENGINE_FAILED' : 'RUN_UNCAUGHT_ERROR';

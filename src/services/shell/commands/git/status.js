@@ -54,9 +54,9 @@ async function writeLongStatus(context, status) {
       : getGitText('detachedAt', {oid: formatShortOid(headOid)}),
   );
   if (status.upstream) {
-    const isLevel = status.aheadCount + status.behindCount === 0;
+    const isUpToDate = status.aheadCount + status.behindCount === 0;
     await context.writeLine(
-      getGitText(isLevel ? 'upToDateWith' : 'aheadBehind', status),
+      getGitText(isUpToDate ? 'upToDateWith' : 'aheadBehind', status),
     );
   }
   if (status.operation === 'merge') {

@@ -1,0 +1,11 @@
+import {useServices} from './useServices';
+
+/** Returns `copyText(text, toastMessage)`, which puts `text` on the clipboard and says so. */
+export function useCopyText() {
+  const {nativeModules, prompts} = useServices();
+
+  return (text, toastMessage) => {
+    nativeModules.clipboard.setString(text);
+    prompts.showToast(toastMessage);
+  };
+}

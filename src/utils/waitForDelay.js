@@ -1,0 +1,2 @@
+export const waitForDelay = delayMs =>
+  new Promise(resolve => setTimeout(resolve, delayMs));
