@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
@@ -15,6 +15,9 @@ import {useModalCallbacks} from './useModalCallbacks';
 import {useOverlayTurn} from './useOverlayTurn';
 
 const WINDOW_MARGIN = 12;
+
+// The default omits upside-down portrait, which would rotate an iPad that is held that way.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 const clamp = (value, minimum, maximum) =>
   Math.max(minimum, Math.min(value, maximum));
@@ -101,12 +104,21 @@ export const Overlay = ({
   const {isCompact} = useLayout();
   const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
   const {phase, finishHiding} = useOverlayTurn(isVisible);
+  const [closeCount, setCloseCount] = useState(0);
   const {isOpening, callbacks} = useModalCallbacks(phase, () => {
     finishHiding();
     if (!isVisible) {
-      onHidden?.();
+      setCloseCount(count => count + 1);
     }
   });
+
+  // An effect runs after the Modal has unmounted and given the focus back, so `onHidden` can move it.
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => {
+    if (closeCount > 0) {
+      notifyHidden();
+    }
+  }, [closeCount]);
 
   if (phase === 'hidden') {
     return null;
@@ -134,6 +146,7 @@ export const Overlay = ({
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={contentProps.anchor && !isCompact ? 0.1 : 0.5}
       customBackdrop={backdrop}
+      supportedOrientations={ORIENTATIONS}
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}

@@ -1,0 +1,21 @@
+import {expect, test} from './fixtures';
+
+async function openFindBar(app) {
+  await app.launchProject({'a.js': 'let a;'}, {file: 'a.js'});
+  await app.getButton('More').click();
+  await app.chooseMenuItem('Find and replace');
+  await expect(app.getField('Find')).toBeFocused();
+  return app.page.getByRole('search');
+}
+
+test('the find bar fades in', {tag: '@tablet'}, async ({app}) => {
+  await app.page.emulateMedia({reducedMotion: 'no-preference'});
+
+  await expect(await openFindBar(app)).toHaveCSS('animation-duration', '0.2s');
+});
+
+test('Reduce Motion turns the fade off', {tag: '@tablet'}, async ({app}) => {
+  await app.page.emulateMedia({reducedMotion: 'reduce'});
+
+  await expect(await openFindBar(app)).toHaveCSS('animation-name', 'none');
+});
