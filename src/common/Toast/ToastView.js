@@ -9,8 +9,8 @@ import {COLORS} from 'theme/colors';
 import {createStyles} from 'theme/createStyles';
 import {OVERLAY_SHADOW, RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
-// Clears the status bar or key row at the bottom of a screen.
-const BOTTOM_OFFSET = 64;
+// Clears the terminal's command line and key row, the tallest pair of bottom bars.
+const BOTTOM_OFFSET = 112;
 
 // The toast is dark in both themes.
 const TOAST_COLORS = COLORS.dark;
@@ -53,19 +53,34 @@ const TOAST_CONFIG = {
 
 /** Where toasts appear. A Modal covers the root view, so each Overlay has its own. */
 export const ToastView = () => {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboard();
+  // Toast reads `bottomOffset` once per message, so the container follows the keyboard.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboard.height) + BOTTOM_OFFSET}
-    />
+    <View
+      style={[
+        styles.container,
+        {bottom: Math.max(insets.bottom, keyboard.height)},
+      ]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={BOTTOM_OFFSET}
+      />
+    </View>
   );
 };
 
 const useStyles = createStyles(() => ({
+  container: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   card: {
     maxWidth: 480,
     minHeight: TOUCH_TARGET,
