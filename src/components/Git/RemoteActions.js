@@ -12,9 +12,8 @@ import {HeaderButton} from './HeaderButton';
 import {useGitOperation} from './useGitOperation';
 
 /** Pull, Push, and a menu with the rarer actions. */
-export const RemoteActions = ({
-  status: {aheadCount, behindCount, upstream, hasRemote, headOid, operation},
-}) => {
+export const RemoteActions = ({status}) => {
+  const {aheadCount, behindCount, upstream, hasRemote, operation} = status;
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const runOperation = useGitOperation();
@@ -23,7 +22,8 @@ export const RemoteActions = ({
   const isTransferring = useSelector(
     state => selectRemoteProgress(state) !== null,
   );
-  const isUnpublished = hasRemote && !upstream && Boolean(headOid);
+  const isUnpublished =
+    hasRemote && !upstream && Boolean(status.branch && status.headOid);
 
   const getButtonProps = (name, icon, commitCount) => ({
     label: `${t(`git.remote.${name}`)} ${commitCount || ''}`.trim(),

@@ -16,16 +16,18 @@ const MIN_ICON_WIDTH = 375;
 
 const listBranches = repository => repository.listBranches();
 
-const RecentBranchMenu = menuProps => {
+const RecentBranchMenu = ({currentName, ...menuProps}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const runOperation = useGitOperation();
   // The Branches tab, which the last item opens, shows a failed read.
   const {value: branches} = useRepositoryValue(listBranches);
+  // The list is read after the status, so its own `isCurrent` lags behind a switch.
+  const isCurrent = branch => branch.name === currentName;
   const branchItems = [...(branches?.local ?? [])]
     .sort(
       (first, second) =>
-        second.isCurrent - first.isCurrent ||
+        isCurrent(second) - isCurrent(first) ||
         second.timestamp - first.timestamp,
     )
     .slice(0, MAX_BRANCH_COUNT)
@@ -33,9 +35,9 @@ const RecentBranchMenu = menuProps => {
       label: branch.name,
       icon: 'source-branch',
       detail: formatDivergence(branch),
-      isChecked: branch.isCurrent,
+      isChecked: isCurrent(branch),
       onPress: () =>
-        branch.isCurrent || runOperation('switchBranch', {name: branch.name}),
+        isCurrent(branch) || runOperation('switchBranch', {name: branch.name}),
     }));
   const items = [
     ...branchItems,
@@ -84,6 +86,7 @@ export const BranchPicker = ({status}) => {
       {menu.subject && (
         <RecentBranchMenu
           {...menu.subject}
+          currentName={status.branch}
           isVisible={menu.isVisible}
           onClose={menu.close}
         />
