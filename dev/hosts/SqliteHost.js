@@ -15,6 +15,11 @@ class SqliteHost {
     // node-sqlite3-wasm locks with a directory, which a killed process leaves behind.
     fs.rmSync(`${hostPath}.lock`, {recursive: true, force: true});
     this.connection = new Database(hostPath);
+    // Locking and fsync for each statement are most of its cost. Without them the
+    // file still survives a killed process, though not a power cut.
+    this.connection.exec(
+      'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF',
+    );
   }
 
   close() {
