@@ -6,7 +6,7 @@ import {getBaseName} from 'utils/paths';
 import {tabsClosed} from './tabsSlice';
 
 /** Saves or asks as needed. Resolves with false if the tab must stay open. */
-async function settleUnsavedText({documents, prompts}, textDocument) {
+async function resolveUnsavedText({documents, prompts}, textDocument) {
   await documents.autosaveDocument(textDocument);
   if (!textDocument.isDirty) {
     return true;
@@ -36,15 +36,19 @@ export function* closeTabs({payload: paths}) {
   yield documents.syncPage();
 
   const closedPaths = [];
-  for (const path of paths) {
-    const textDocument = documents.getDocument(projectId, path);
-    if (textDocument) {
-      if (!(yield settleUnsavedText(services, textDocument))) {
-        break;
+  try {
+    for (const path of paths) {
+      const textDocument = documents.getDocument(projectId, path);
+      if (textDocument) {
+        if (!(yield resolveUnsavedText(services, textDocument))) {
+          break;
+        }
+        yield documents.closeDocument(textDocument, {discardsEdits: true});
       }
-      yield documents.closeDocument(textDocument, {discardsEdits: true});
+      closedPaths.push(path);
     }
-    closedPaths.push(path);
+  } finally {
+    // After a failure too, since a tab whose document is closed shows no text.
+    yield put(tabsClosed(closedPaths));
   }
-  yield put(tabsClosed(closedPaths));
 }

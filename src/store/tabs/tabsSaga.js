@@ -132,7 +132,7 @@ function* showEditor() {
   yield put(destinationRequested({route: ROUTES.editor}));
 }
 
-function* rememberRecentFile({payload: {path}}) {
+function* saveRecentFile({payload: {path}}) {
   const {preferences} = yield getServices();
   yield addRecentPath(preferences, yield select(selectOpenProjectId), path);
 }
@@ -175,7 +175,7 @@ export function* tabsSaga() {
   yield takeLatest(TAB_LIST_ACTIONS, reportErrors(showActiveTab));
   yield takeEvery(TAB_LIST_ACTIONS, reportErrors(saveTabList));
   yield takeEvery(fileOpenRequested, showEditor);
-  yield takeEvery(fileOpenRequested, reportErrors(rememberRecentFile));
+  yield takeEvery(fileOpenRequested, reportErrors(saveRecentFile));
   yield takeEvery(tabsCloseRequested, reportErrors(closeTabs));
   yield takeEvery(appBackgrounded, reportErrors(persistDocuments));
 

@@ -3,6 +3,7 @@ import {settingsChanged} from 'store/settings/settingsSlice';
 import {entryDeleteRequested} from 'store/tree/treeSlice';
 import {openTestProject} from 'test/openTestProject';
 import {waitUntil} from 'test/waitUntil';
+import {AppError} from 'utils/AppError';
 import {
   selectActivePath,
   selectActiveStatus,
@@ -87,6 +88,22 @@ test.each([
     expect(project.readDiskFile('a.js')).toBe(expectedText);
   },
 );
+
+test('when one tab cannot close, the tabs before it are still removed', async () => {
+  const project = await openTestProject({'a.js': 'a', 'b.js': 'b'});
+  await project.openFile('a.js');
+  await project.openFile('b.js');
+  project.device.onHostCall = ({args}) => {
+    if (JSON.stringify(args).includes('"b.js",0,null]')) {
+      throw new AppError('DISK_FULL', 'database or disk is full');
+    }
+  };
+
+  project.dispatch(tabsCloseRequested(['a.js', 'b.js']));
+
+  await waitUntil(() => project.toasts.length > 0);
+  expect(project.select(selectTabPaths)).toEqual(['b.js']);
+});
 
 test('a new page gets the unsaved text', async () => {
   const project = await openDirtyTab();
