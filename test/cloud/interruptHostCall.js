@@ -1,18 +1,23 @@
 /**
- * Runs `operation`, and at its native call number `callIndex` (from 0) either
- * fails that call (`mode` "fail") or stops the app there ("kill"). Resolves
- * with whether the operation made that many calls. Restart the app afterwards.
+ * Runs `operation`, and at its native call number `callIndex` (from 0, among those
+ * that `isTarget` accepts) either fails that call (`mode` "fail") or stops the app
+ * there ("kill"). Resolves with whether the operation made that many calls.
+ * Restart the app afterwards.
  */
-export async function interruptHostCall(device, {callIndex, mode}, operation) {
+export async function interruptHostCall(
+  device,
+  {callIndex, mode, isTarget = () => true},
+  operation,
+) {
   let callCount = 0;
   const killed = new Promise(resolve => {
-    device.onHostCall = () => {
-      const index = callCount++;
-      if (mode === 'kill' && index >= callIndex) {
+    device.onHostCall = hostCall => {
+      const isInterrupted = isTarget(hostCall) && callCount++ === callIndex;
+      if (mode === 'kill' && callCount > callIndex) {
         resolve();
         return new Promise(() => {});
       }
-      if (index === callIndex) {
+      if (isInterrupted) {
         throw new Error(`injected failure at callIndex ${callIndex}`);
       }
     };

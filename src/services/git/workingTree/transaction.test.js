@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {createTemporaryDirectory} from 'test/cleanup';
+import {interruptHostCall} from 'test/cloud/interruptHostCall';
 import {PLATFORMS} from 'test/createTestDevice';
 import {cloneGitProject, createGitProject} from 'test/git/createGitProject';
 import {startGitServer} from 'test/git/startGitServer';
@@ -88,8 +89,7 @@ const SCENARIOS = {
 // A termination before a read leaves the same disk as one before the next write.
 const FAULTS = {
   failure: {
-    isTarget: () => true,
-    inject: () => Promise.reject(new Error('injected failure')),
+    mode: 'fail',
     // Git has no other state in memory, and this is much quicker than a launch.
     restartGit(project) {
       project.repository.releaseCaches();
@@ -98,30 +98,26 @@ const FAULTS = {
   },
   termination: {
     isTarget: ({methodName}) => WRITING_METHODS.includes(methodName),
-    inject(onTermination) {
-      onTermination();
-      return new Promise(() => {});
-    },
+    mode: 'kill',
     restartGit: project => project.restartApp(),
   },
 };
 
 /** Runs `task` with `fault` at its target call number `callIndex`. Returns false if there is none. */
 async function runWithFault(device, fault, callIndex, task) {
-  let callCount = 0;
-  await new Promise((resolve, reject) => {
-    device.onHostCall = hostCall =>
-      fault.isTarget(hostCall) && callCount++ === callIndex
-        ? fault.inject(resolve)
-        : null;
-    task().then(resolve, error => {
-      const isReported =
-        error instanceof AppError || error.message === 'injected failure';
-      return isReported && callCount > callIndex ? resolve() : reject(error);
-    });
-  });
-  device.onHostCall = null;
-  return callCount > callIndex;
+  let taskError = null;
+  const didInject = await interruptHostCall(device, {...fault, callIndex}, () =>
+    task().catch(error => {
+      taskError = error;
+      throw error;
+    }),
+  );
+  if (taskError && !(taskError instanceof AppError)) {
+    expect(taskError.message).toBe(
+      `injected failure at callIndex ${callIndex}`,
+    );
+  }
+  return didInject;
 }
 
 async function readStashedTexts(repository) {
