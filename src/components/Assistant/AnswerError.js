@@ -12,7 +12,7 @@ import {RequestError} from './RequestError';
 import {useStyles} from './styles';
 import {useOpenProviderSettings} from './useOpenProviderSettings';
 
-const REMEDIES = {
+const ACTION_IDS_BY_ERROR_CODE = {
   AI_ACCESS_DENIED: 'chooseModel',
   AI_CONTEXT_TOO_LONG: 'newChat',
   AI_KEY_MISSING: 'openSettings',
@@ -22,18 +22,18 @@ const REMEDIES = {
   AI_UNKNOWN_MODEL: 'chooseModel',
 };
 
-/** Says why an answer is missing or partial. Only the last answer offers Retry and a remedy. */
+/** Says why an answer is missing or partial. Only the last answer offers Retry and a recovery action. */
 export const AnswerError = ({error, isLast, onChooseModel}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
   const canSend = useSelector(selectCanSend);
-  const remedyHandlers = {
+  const actionHandlers = {
     chooseModel: onChooseModel,
     newChat: () => dispatch(conversationChosen(null)),
     openSettings: useOpenProviderSettings(),
   };
-  const remedy = REMEDIES[error.code];
+  const actionId = ACTION_IDS_BY_ERROR_CODE[error.code];
   const retryAction = {
     label: t('common.retry'),
     icon: 'refresh',
@@ -49,18 +49,18 @@ export const AnswerError = ({error, isLast, onChooseModel}) => {
       </View>
     );
   }
-  const remedyActions = remedy
+  const recoveryActions = actionId
     ? [
         {
-          label: t(`assistant.${remedy}`),
-          onPress: () => remedyHandlers[remedy](),
+          label: t(`assistant.${actionId}`),
+          onPress: () => actionHandlers[actionId](),
         },
       ]
     : [];
   return (
     <RequestError
       error={error}
-      actions={isLast ? [retryAction, ...remedyActions] : []}
+      actions={isLast ? [retryAction, ...recoveryActions] : []}
     />
   );
 };

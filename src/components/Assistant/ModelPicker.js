@@ -15,6 +15,7 @@ import {
 } from 'store/assistant/assistantSelectors';
 import {accountsInvalidated, modelChosen} from 'store/assistant/assistantSlice';
 import {serializeError} from 'utils/AppError';
+import {includesAllWords} from 'utils/searchWords';
 import {RequestError} from './RequestError';
 import {useStyles} from './styles';
 import {useOpenProviderSettings} from './useOpenProviderSettings';
@@ -22,9 +23,8 @@ import {useOpenProviderSettings} from './useOpenProviderSettings';
 /** Returns the models that contain every word of `query`, then `query` itself if it is a new id. */
 function getModelRows(account, query) {
   const models = [...new Set([account.model, ...account.models])];
-  const words = query.toLowerCase().split(/\s+/);
   const rows = models
-    .filter(model => words.every(word => model.toLowerCase().includes(word)))
+    .filter(model => includesAllWords(model, query))
     .map(model => ({model, isTyped: false}));
   return query === '' || models.includes(query)
     ? rows

@@ -6,6 +6,7 @@ import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
 import {ScrollPage} from 'common/Screen/ScrollPage';
 import {SearchField} from 'common/TextField/SearchField';
+import {getSearchWords, includesAllWords} from 'utils/searchWords';
 import {useStyles} from './styles';
 import {useDocsPages} from './useDocsPages';
 
@@ -14,7 +15,7 @@ const EXCERPT_LENGTH = 72;
 
 /** Returns the pages that hold every word of `query`, each with an excerpt around the first word. */
 function searchPages(pages, query) {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  const words = getSearchWords(query);
   if (words.length === 0) {
     return pages;
   }
@@ -22,13 +23,12 @@ function searchPages(pages, query) {
     const plainText = page.text
       .replace(/[*`#\\]|---/g, '')
       .replace(/[\s|]+/g, ' ');
-    const searchedText = `${plainText} ${page.title}`.toLowerCase();
     const start = Math.max(
       0,
       plainText.toLowerCase().indexOf(words[0]) - EXCERPT_LEAD_LENGTH,
     );
     const excerpt = `${start > 0 ? '…' : ''}${plainText.slice(start, start + EXCERPT_LENGTH).trim()}…`;
-    return words.every(word => searchedText.includes(word))
+    return includesAllWords(`${plainText} ${page.title}`, query)
       ? [{...page, excerpt}]
       : [];
   });

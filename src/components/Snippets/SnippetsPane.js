@@ -15,6 +15,7 @@ import {
   selectActiveLanguageId,
   selectHasSelection,
 } from 'store/tabs/tabsSelectors';
+import {includesAllWords} from 'utils/searchWords';
 import {LanguageFilter} from './LanguageFilter';
 import {SnippetForm} from './SnippetForm';
 import {SnippetList} from './SnippetList';
@@ -25,15 +26,14 @@ import {useSelectionBody} from './useSelectionBody';
 const DEFAULT_LANGUAGE_ID = 'javascript';
 
 function filterSnippets(snippets, query, languageId) {
-  const words = query.toLowerCase().split(/\s+/);
-  return snippets.filter(snippet => {
-    const text =
-      `${snippet.title} ${snippet.prefix} ${snippet.body}`.toLowerCase();
-    return (
+  return snippets.filter(
+    snippet =>
       (!languageId || appliesToLanguage(snippet, languageId)) &&
-      words.every(word => text.includes(word))
-    );
-  });
+      includesAllWords(
+        `${snippet.title} ${snippet.prefix} ${snippet.body}`,
+        query,
+      ),
+  );
 }
 
 /** The language filter follows the open file until the user picks another; null is "All". */

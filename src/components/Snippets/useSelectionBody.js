@@ -1,5 +1,6 @@
 import {useSelector} from 'react-redux';
 import {useServices} from 'hooks/useServices';
+import {getSelectedRange} from 'services/documents/textPositions';
 import {createSnippetBody} from 'services/snippets/snippetSyntax';
 import {selectSettings} from 'store/settings/settingsSelectors';
 
@@ -9,9 +10,8 @@ export function useSelectionBody() {
   const {tabWidth} = useSelector(selectSettings);
 
   return function getSelectionBody() {
-    const {text, selection, indentUnit} = editor.activeDocument;
-    const from = Math.min(selection.anchor, selection.head);
-    const to = Math.max(selection.anchor, selection.head);
+    const {text, indentUnit} = editor.activeDocument;
+    const {from, to} = getSelectedRange(editor.activeDocument);
     const [baseIndent] = /^[ \t]*/.exec(text.lineAt(from).text);
     return createSnippetBody(text.sliceString(from, to), {
       baseIndent,

@@ -8,35 +8,35 @@ const CLOSING_TAG = '</think>';
 export class ThinkTagFilter {
   isThinking = false;
   hasAnswerStarted = false;
-  heldText = '';
+  bufferedText = '';
 
   /** Returns the part of the stream so far that is now known to be answer text. */
   filterText(text) {
     if (this.hasAnswerStarted) {
       return text;
     }
-    this.heldText += text;
+    this.bufferedText += text;
     return this.isThinking ? this.skipReasoning() : this.findAnswerStart();
   }
 
   /** Returns text that was held back because it could have become a tag. */
   flushText() {
-    return this.isThinking ? '' : this.heldText.trim();
+    return this.isThinking ? '' : this.bufferedText.trim();
   }
 
   skipReasoning() {
-    const tagIndex = this.heldText.indexOf(CLOSING_TAG);
+    const tagIndex = this.bufferedText.indexOf(CLOSING_TAG);
     if (tagIndex === -1) {
-      this.heldText = this.heldText.slice(-CLOSING_TAG.length);
+      this.bufferedText = this.bufferedText.slice(-CLOSING_TAG.length);
       return '';
     }
     this.isThinking = false;
-    this.heldText = this.heldText.slice(tagIndex + CLOSING_TAG.length);
+    this.bufferedText = this.bufferedText.slice(tagIndex + CLOSING_TAG.length);
     return this.findAnswerStart();
   }
 
   findAnswerStart() {
-    const visibleText = this.heldText.trimStart();
+    const visibleText = this.bufferedText.trimStart();
     if (visibleText.startsWith(OPENING_TAG)) {
       this.isThinking = true;
       return this.skipReasoning();
@@ -44,9 +44,9 @@ export class ThinkTagFilter {
     if (OPENING_TAG.startsWith(visibleText)) {
       return '';
     }
-    const answerText = this.heldText.replace(/^\s*\n/, '');
+    const answerText = this.bufferedText.replace(/^\s*\n/, '');
     this.hasAnswerStarted = true;
-    this.heldText = '';
+    this.bufferedText = '';
     return answerText;
   }
 }

@@ -1,6 +1,6 @@
+import {getSelectedRange} from 'services/documents/textPositions';
 import {AppError} from 'utils/AppError';
 import {createReplacement} from './answerCode';
-import {getSelectedRange} from './fileContext';
 
 async function getEditableDocument(editor) {
   await editor.syncPage();

@@ -1,4 +1,6 @@
-export const MAX_CONTEXT_LENGTH = 100_000;
+import {getSelectedRange} from 'services/documents/textPositions';
+
+const MAX_CONTEXT_LENGTH = 100_000;
 
 const SENSITIVE_PATH_PATTERNS = [
   /(^|\/)\.(env|envrc|dev\.vars)([.\-_][^/]*)?$/i,
@@ -37,11 +39,6 @@ export function createFileContext(path, doc, selection = {from: 0, to: 0}) {
       PRIVATE_KEY_PATTERN.test(text),
   };
 }
-
-export const getSelectedRange = ({selection: {anchor, head}}) => ({
-  from: Math.min(anchor, head),
-  to: Math.max(anchor, head),
-});
 
 /** Returns the context of an open TextDocument, from its unsaved text, or null if it has no text. */
 export function getDocumentContext(

@@ -1,3 +1,4 @@
+import {getEntryStamp} from 'services/files/getEntryStamp';
 import {serializeError} from 'utils/AppError';
 import {getParentPath} from 'utils/paths';
 import {computeTextChanges} from './computeTextChanges';
@@ -12,8 +13,6 @@ const DISK_STATES_BY_ERROR_CODE = {
   NOT_FOUND: 'deleted',
   IS_DIRECTORY: 'deleted',
 };
-
-const getStamp = entry => `${entry.size}:${entry.modifiedAt}`;
 
 /**
  * Moves text between documents and the disk without overwriting either side
@@ -72,7 +71,7 @@ export class DiskSynchronizer {
    * marked "changed". The file's directory `entry`, if known, can spare the hashing.
    */
   async checkDocument(textDocument, entry) {
-    if (entry && getStamp(entry) === textDocument.diskStamp) {
+    if (entry && getEntryStamp(entry) === textDocument.diskStamp) {
       return;
     }
     textDocument.diskStamp = null;
@@ -85,7 +84,7 @@ export class DiskSynchronizer {
       textDocument.diskState = diskState;
     }
     if (entry && Date.now() - entry.modifiedAt > TIMESTAMP_RESOLUTION_MS) {
-      textDocument.diskStamp = getStamp(entry);
+      textDocument.diskStamp = getEntryStamp(entry);
     }
   }
 

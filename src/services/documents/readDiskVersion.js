@@ -1,30 +1,21 @@
 import {Buffer} from 'buffer';
 import {isBinary} from 'services/files/isBinary';
+import {readChunks} from 'services/files/readChunks';
 import {AppError} from 'utils/AppError';
 import {EMPTY_CONTENT, parseContent} from './DocumentContent';
 import {decodeText, UTF_8} from './textCodec';
 
 export const MAX_EDITABLE_BYTES = 2 * 1024 * 1024;
-export const MAX_VIEWABLE_BYTES = 50 * 1024 * 1024;
-
-// Base64 is decoded in JavaScript; one chunk of this size fits in a time slice.
-const READ_CHUNK_BYTES = 128 * 1024;
+const MAX_VIEWABLE_BYTES = 50 * 1024 * 1024;
 
 /** Resolves with the bytes of a file in `encoding`, or with null if the file is binary. */
 export async function readTextBytes(files, path, encoding) {
-  const firstChunk = await files.readBytes(path, {
-    offset: 0,
-    length: READ_CHUNK_BYTES,
-  });
-  if (encoding === UTF_8 && isBinary(firstChunk)) {
-    return null;
-  }
-  const chunks = [firstChunk];
-  while (chunks.at(-1).length === READ_CHUNK_BYTES) {
-    const offset = chunks.length * READ_CHUNK_BYTES;
-    chunks.push(
-      await files.readBytes(path, {offset, length: READ_CHUNK_BYTES}),
-    );
+  const chunks = [];
+  for await (const chunk of readChunks(files, path)) {
+    if (chunks.length === 0 && encoding === UTF_8 && isBinary(chunk)) {
+      return null;
+    }
+    chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }

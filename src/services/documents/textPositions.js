@@ -9,3 +9,9 @@ export function getTextOffset(text, {line, column = 1}) {
   const {from, to} = text.line(Math.max(1, Math.min(line, text.lines)));
   return Math.min(from + Math.max(0, column - 1), to);
 }
+
+/** Returns the ordered `{from, to}` of a TextDocument's selection. */
+export const getSelectedRange = ({selection: {anchor, head}}) => ({
+  from: Math.min(anchor, head),
+  to: Math.max(anchor, head),
+});

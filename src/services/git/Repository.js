@@ -57,9 +57,9 @@ export class Repository {
     }
   }
 
-  /** Forgets what is known about the content at `path`; a move or copy can keep size and time. */
+  /** Invalidates what is known about the content at `path`; a move or copy can keep size and time. */
   invalidatePath(path, changeType) {
-    this.context?.indexFile.forgetStats(path, {
+    this.context?.indexFile.invalidateStats(path, {
       isRecursive: changeType !== 'written',
     });
   }

@@ -110,9 +110,9 @@ function formatStatus({staged, unstaged, conflicts}) {
 }
 
 /** Expects the service and git to both succeed or both refuse. */
-async function runBoth(twin, promise, args) {
+async function runBoth(reference, promise, args) {
   const errorCode = await getErrorCode(promise);
-  const didGitSucceed = tryGit(twin.directory, ...args);
+  const didGitSucceed = tryGit(reference.directory, ...args);
   expect({args, errorCode, didGitSucceed}).toEqual({
     args,
     errorCode,
@@ -120,28 +120,28 @@ async function runBoth(twin, promise, args) {
   });
 }
 
-async function runWhenClean(twin, promise, args) {
-  if (isDirty(twin.directory)) {
+async function runWhenClean(reference, promise, args) {
+  if (isDirty(reference.directory)) {
     await getErrorCode(promise);
   } else {
-    await runBoth(twin, promise, args);
+    await runBoth(reference, promise, args);
   }
 }
 
-async function concludeMerge({repository, twin}, conflicts, {number}) {
+async function concludeMerge({repository, reference}, conflicts, {number}) {
   if (number % 3 === 0) {
-    await runBoth(twin, repository.abortMerge(), ['merge', '--abort']);
+    await runBoth(reference, repository.abortMerge(), ['merge', '--abort']);
     return;
   }
   for (const {path, hasIncoming} of conflicts) {
     await repository.resolveConflict(path, 'incoming');
     if (hasIncoming) {
-      runGit(twin.directory, 'checkout', 'MERGE_HEAD', '--', path);
+      runGit(reference.directory, 'checkout', 'MERGE_HEAD', '--', path);
     } else {
-      runGit(twin.directory, 'rm', '--force', '--', path);
+      runGit(reference.directory, 'rm', '--force', '--', path);
     }
   }
-  await runBoth(twin, repository.commit({message: 'Merge'}), [
+  await runBoth(reference, repository.commit({message: 'Merge'}), [
     'commit',
     '-m',
     'Merge',
@@ -149,83 +149,101 @@ async function concludeMerge({repository, twin}, conflicts, {number}) {
 }
 
 const COMMANDS = {
-  edit({project, twin}, {path, number, label}) {
-    const text = twin.hasDiskFile(path)
-      ? twin.readDiskFile(path)
+  edit({project, reference}, {path, number, label}) {
+    const text = reference.hasDiskFile(path)
+      ? reference.readDiskFile(path)
       : createText(path);
     const lines = text.split('\n');
     lines[number] = label;
-    [project, twin].forEach(side => side.writeDiskFile(path, lines.join('\n')));
+    [project, reference].forEach(side =>
+      side.writeDiskFile(path, lines.join('\n')),
+    );
   },
-  remove({project, twin}, {path}) {
-    if (twin.hasDiskFile(path)) {
-      [project, twin].forEach(side => side.removeDiskFile(path));
+  remove({project, reference}, {path}) {
+    if (reference.hasDiskFile(path)) {
+      [project, reference].forEach(side => side.removeDiskFile(path));
     }
   },
-  stage: ({repository, twin}, {path}) =>
-    runBoth(twin, repository.stagePaths([path]), ['add', '--', path]),
-  unstage: ({repository, twin}, {path}) =>
-    runBoth(twin, repository.unstagePaths([path]), [
+  stage: ({repository, reference}, {path}) =>
+    runBoth(reference, repository.stagePaths([path]), ['add', '--', path]),
+  unstage: ({repository, reference}, {path}) =>
+    runBoth(reference, repository.unstagePaths([path]), [
       'restore',
       '--staged',
       '--',
       path,
     ]),
-  discard: ({repository, twin}, {path}) =>
-    runBoth(twin, repository.discardPaths([path], {includeUntracked: false}), [
-      'restore',
-      '--',
-      path,
+  discard: ({repository, reference}, {path}) =>
+    runBoth(
+      reference,
+      repository.discardPaths([path], {includeUntracked: false}),
+      ['restore', '--', path],
+    ),
+  commit: ({repository, reference}, {label}) =>
+    runBoth(reference, repository.commit({message: label}), [
+      'commit',
+      '-m',
+      label,
     ]),
-  commit: ({repository, twin}, {label}) =>
-    runBoth(twin, repository.commit({message: label}), ['commit', '-m', label]),
   async editAndCommit(sides, step) {
     COMMANDS.edit(sides, step);
-    await runBoth(sides.twin, sides.repository.stagePaths(['']), [
+    await runBoth(sides.reference, sides.repository.stagePaths(['']), [
       'add',
       '--all',
     ]);
     await COMMANDS.commit(sides, step);
   },
-  amend: ({repository, twin}, {label}) =>
-    runBoth(twin, repository.commit({message: label, amend: true}), [
+  amend: ({repository, reference}, {label}) =>
+    runBoth(reference, repository.commit({message: label, amend: true}), [
       'commit',
       '--amend',
       '--allow-empty',
       '-m',
       label,
     ]),
-  branch: ({repository, twin}, {branch}) =>
-    runBoth(twin, repository.createBranch(branch, {shouldSwitch: true}), [
+  branch: ({repository, reference}, {branch}) =>
+    runBoth(reference, repository.createBranch(branch, {shouldSwitch: true}), [
       'switch',
       '-c',
       branch,
     ]),
-  deleteBranch: ({repository, twin}, {branch}) =>
-    runBoth(twin, repository.deleteBranch(branch), ['branch', '-d', branch]),
-  switch: ({repository, twin}, {branch}) =>
-    runWhenClean(twin, repository.switchBranch(branch), ['switch', branch]),
+  deleteBranch: ({repository, reference}, {branch}) =>
+    runBoth(reference, repository.deleteBranch(branch), [
+      'branch',
+      '-d',
+      branch,
+    ]),
+  switch: ({repository, reference}, {branch}) =>
+    runWhenClean(reference, repository.switchBranch(branch), [
+      'switch',
+      branch,
+    ]),
   async merge(sides, step) {
-    const {repository, twin} = sides;
-    const wasDirty = isDirty(twin.directory);
+    const {repository, reference} = sides;
+    const wasDirty = isDirty(reference.directory);
     const errorCode = await getErrorCode(repository.merge(step.branch));
     const status = await repository.getStatus();
     if (!wasDirty) {
-      const isClean = tryGit(twin.directory, 'merge', '--no-edit', step.branch);
+      const isClean = tryGit(
+        reference.directory,
+        'merge',
+        '--no-edit',
+        step.branch,
+      );
       expect(isClean).toBe(!errorCode && !status.operation);
     }
     if (status.operation) {
-      expect(formatStatus(status)).toEqual(readStatus(twin.directory));
+      expect(formatStatus(status)).toEqual(readStatus(reference.directory));
       await concludeMerge(sides, status.conflicts, step);
     }
   },
-  async stash({repository, twin}, {label, number}) {
+  async stash({repository, reference}, {label, number}) {
     const includeUntracked = number === 0;
     await getErrorCode(
       repository.pushStash({message: label, includeUntracked}),
     );
     runGit(
-      twin.directory,
+      reference.directory,
       'stash',
       'push',
       '-m',
@@ -233,12 +251,14 @@ const COMMANDS = {
       ...(includeUntracked ? ['-u'] : []),
     );
   },
-  async pop({repository, twin}, {number}) {
+  async pop({repository, reference}, {number}) {
     const args = ['stash', 'pop', String(number % 2)];
     const errorCode = await getErrorCode(repository.popStash(number % 2));
-    const directory = errorCode ? createTemporaryDirectory() : twin.directory;
+    const directory = errorCode
+      ? createTemporaryDirectory()
+      : reference.directory;
     if (errorCode) {
-      fs.cpSync(twin.directory, directory, {recursive: true});
+      fs.cpSync(reference.directory, directory, {recursive: true});
       readStatus(directory);
     }
     expect({errorCode, didGitSucceed: tryGit(directory, ...args)}).toEqual({
@@ -276,33 +296,37 @@ const readRefTrees = directory =>
     '--format=%(HEAD) %(refname) %(tree) %(numparent)',
   );
 
-async function expectSameState({project, repository, twin}) {
+async function expectSameState({project, repository, reference}) {
   expect(formatStatus(await repository.getStatus())).toEqual(
-    readStatus(twin.directory),
+    readStatus(reference.directory),
   );
-  expect(project.readDiskFiles()).toEqual(twin.readDiskFiles());
+  expect(project.readDiskFiles()).toEqual(reference.readDiskFiles());
   expect(project.runGit('ls-files', '--stage')).toBe(
-    runGit(twin.directory, 'ls-files', '--stage'),
+    runGit(reference.directory, 'ls-files', '--stage'),
   );
 }
 
-async function expectSameHistory({project, repository, twin}) {
-  const gitList = runGit(twin.directory, 'stash', 'list');
+async function expectSameHistory({project, repository, reference}) {
+  const gitList = runGit(reference.directory, 'stash', 'list');
   const labels = (await repository.listStashes()).map(({label}) => label);
   expect(labels.join('\n')).toBe(gitList.replace(/On [^:]+: /g, ''));
   expect(project.runGit('stash', 'list')).toBe(gitList);
-  expect(readRefTrees(project.directory)).toBe(readRefTrees(twin.directory));
-  expect(readStatus(project.directory)).toEqual(readStatus(twin.directory));
+  expect(readRefTrees(project.directory)).toBe(
+    readRefTrees(reference.directory),
+  );
+  expect(readStatus(project.directory)).toEqual(
+    readStatus(reference.directory),
+  );
   expect(project.runGit('fsck', '--strict', '--no-dangling')).toBe('');
 }
 
 async function runSteps(platform, steps) {
   const project = await createGitProject(INITIAL_FILES, {platform});
-  const twin = createDiskAccess(createTemporaryDirectory());
-  runGit(twin.directory, 'init', '--initial-branch=main');
-  runGit(twin.directory, 'config', 'merge.renames', 'false');
-  commitWithGit(twin.directory, INITIAL_FILES, 'Initial commit');
-  const sides = {project, repository: project.repository, twin};
+  const reference = createDiskAccess(createTemporaryDirectory());
+  runGit(reference.directory, 'init', '--initial-branch=main');
+  runGit(reference.directory, 'config', 'merge.renames', 'false');
+  commitWithGit(reference.directory, INITIAL_FILES, 'Initial commit');
+  const sides = {project, repository: project.repository, reference};
   await COMMANDS.branch(sides, {branch: 'topic'});
 
   for (const [index, step] of steps.entries()) {

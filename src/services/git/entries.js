@@ -3,7 +3,7 @@
 
 export const FILE_MODE = 0o100644;
 export const SYMLINK_MODE = 0o120000;
-export const SUBMODULE_MODE = 0o160000;
+const SUBMODULE_MODE = 0o160000;
 export const TREE_MODE = 0o40000;
 
 export const isRegularFile = entry => entry?.mode >> 12 === FILE_MODE >> 12;

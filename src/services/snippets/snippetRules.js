@@ -2,8 +2,8 @@ import Joi from 'joi';
 import {AppError} from 'utils/AppError';
 
 export const MAX_TITLE_LENGTH = 60;
-export const MAX_PREFIX_LENGTH = 30;
-export const MAX_BODY_LENGTH = 10_000;
+const MAX_PREFIX_LENGTH = 30;
+const MAX_BODY_LENGTH = 10_000;
 
 // Each message is an error code.
 const snippetSchema = Joi.object({

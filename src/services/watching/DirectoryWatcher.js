@@ -1,7 +1,6 @@
-const MISSING_DIRECTORY_CODES = ['NOT_FOUND', 'NOT_DIRECTORY'];
+import {getEntryStamp} from 'services/files/getEntryStamp';
 
-const getStamp = entry =>
-  entry.isDirectory ? 'directory' : `${entry.size}:${entry.modifiedAt}`;
+const MISSING_DIRECTORY_CODES = ['NOT_FOUND', 'NOT_DIRECTORY'];
 
 /**
  * Reads single directories, and emits "directoryRead" on `events` with
@@ -22,7 +21,7 @@ export class DirectoryWatcher {
     const entries = await this.listEntries(projectId, path);
     const directoryKey = `${projectId}/${path}`;
     const stamps = new Map(
-      entries?.map(entry => [entry.path, getStamp(entry)]),
+      entries?.map(entry => [entry.path, getEntryStamp(entry)]),
     );
     const previousStamps = this.stampsByDirectory.get(directoryKey) ?? stamps;
     this.stampsByDirectory.set(directoryKey, stamps);

@@ -1,7 +1,7 @@
 import {CommitQueue} from './CommitQueue';
 
 // Excluded commits that are read after the dates say stop, in case a clock was wrong.
-const CLOCK_SKEW_ALLOWANCE = 20;
+const CLOCK_SKEW_COMMIT_COUNT = 20;
 
 /** Returns the commits reachable from `includedOids` but not from `excludedOids`. */
 export async function listExclusiveCommits(
@@ -38,13 +38,13 @@ export async function listExclusiveCommits(
     await visitCommit(oid, false);
   }
   let oldestIncludedTime = Infinity;
-  let allowance = CLOCK_SKEW_ALLOWANCE;
-  while (queue.size > 0 && included.size > 0 && allowance > 0) {
+  let remainingCount = CLOCK_SKEW_COMMIT_COUNT;
+  while (queue.size > 0 && included.size > 0 && remainingCount > 0) {
     const {oid, parentOids, committedAt} = queue.takeCommit();
     if (pendingOids.delete(oid)) {
       oldestIncludedTime = Math.min(oldestIncludedTime, committedAt);
     } else if (pendingOids.size === 0 && committedAt < oldestIncludedTime) {
-      allowance--;
+      remainingCount--;
     }
     for (const parentOid of parentOids) {
       await visitCommit(parentOid, visited.get(oid));

@@ -121,21 +121,21 @@ async function downloadObjects(context, connection, request, options) {
   const commonOids = await listCommonOids(context);
   // Only a ref proves that a commit's history is complete.
   const knownOids = new Set(commonOids);
-  const wantedOids = [...new Set(request.oids)].filter(
+  const requestedOids = [...new Set(request.oids)].filter(
     oid => !knownOids.has(oid),
   );
-  if (wantedOids.length === 0) {
+  if (requestedOids.length === 0) {
     return;
   }
   const {pack, shallowOids} = await requestPack(connection, {
     ...request,
-    wantedOids,
+    requestedOids,
     commonOids,
     shallowOids: [...context.commits.shallowOids],
   });
   await storePack(context, pack, options);
   await addShallowOids(context, shallowOids);
-  for (const oid of wantedOids) {
+  for (const oid of requestedOids) {
     if (!(await context.objects.hasObject(oid))) {
       throw createRemoteError(`Object ${oid} was not sent`);
     }

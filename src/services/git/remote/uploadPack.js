@@ -25,7 +25,7 @@ const formatPacket = line =>
 
 function formatRequest({
   capabilities,
-  wantedOids,
+  requestedOids,
   commonOids,
   shallowOids,
   depth,
@@ -33,7 +33,7 @@ function formatRequest({
   const sharedCapabilities = CAPABILITIES.filter(name =>
     capabilities.includes(name),
   );
-  const [firstOid, ...otherOids] = wantedOids;
+  const [firstOid, ...otherOids] = requestedOids;
   const requestLines = [
     `want ${firstOid} ${sharedCapabilities.join(' ')}`,
     ...otherOids.map(oid => `want ${oid}`),
@@ -80,7 +80,7 @@ function parseResponse(bytes) {
   return {pack: Buffer.concat(packChunks), shallowOids};
 }
 
-/** Downloads the objects of `request.wantedOids`, and returns `{pack, shallowOids}`. */
+/** Downloads the objects of `request.requestedOids`, and returns `{pack, shallowOids}`. */
 export async function requestPack(connection, request) {
   const response = await connection.sendRequest('/git-upload-pack', {
     method: 'POST',

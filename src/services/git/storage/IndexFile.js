@@ -86,8 +86,8 @@ export class IndexFile {
     this.unsavedStatCount++;
   }
 
-  /** Forgets the stats of the file at `path`, or of the files below it. */
-  forgetStats(path, {isRecursive}) {
+  /** Invalidates the stats of the file at `path`, or of the files below it. */
+  invalidateStats(path, {isRecursive}) {
     if (this.stats.delete(path) || !isRecursive) {
       return;
     }

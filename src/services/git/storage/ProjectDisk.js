@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {READ_CHUNK_BYTES, readChunks} from 'services/files/readChunks';
 import {walkDirectory} from 'services/files/walkDirectory';
 
 import {createTimeSlicer} from 'utils/createTimeSlicer';
@@ -6,8 +7,6 @@ import {getAncestorPaths, getBaseName, getParentPath} from 'utils/paths';
 
 // The coarsest timestamp resolution of a supported volume.
 export const TIMESTAMP_RESOLUTION_MS = 2000;
-
-const READ_CHUNK_BYTES = 128 * 1024;
 
 /** Only a stable file is certain to get another `modifiedAt` from its next write. */
 export const isStable = diskEntry =>
@@ -72,7 +71,7 @@ export class ProjectDisk {
   }
 
   /** Returns what a write to `path` would replace, in any letter case that the volume equates. */
-  getOccupant(path) {
+  statEntry(path) {
     return this.files.getEntry(path);
   }
 
@@ -91,11 +90,10 @@ export class ProjectDisk {
       return this.files.readBytes(path);
     }
     const chunks = [];
-    do {
-      const offset = chunks.length * READ_CHUNK_BYTES;
-      chunks.push(await this.readRange(path, offset, READ_CHUNK_BYTES));
+    for await (const chunk of readChunks(this.files, path)) {
+      chunks.push(chunk);
       await this.yieldIfNeeded();
-    } while (chunks[chunks.length - 1].length === READ_CHUNK_BYTES);
+    }
     return Buffer.concat(chunks);
   }
 
@@ -161,7 +159,7 @@ export class ProjectDisk {
 
   /** Removes `path` if it is a directory with no file at any depth. */
   async removeEmptyTree(path) {
-    const isDirectory = (await this.getOccupant(path))?.isDirectory;
+    const isDirectory = (await this.statEntry(path))?.isDirectory;
     if (isDirectory && !(await this.hasFileBelow(path))) {
       await this.remove(path);
     }

@@ -5,7 +5,7 @@ const COMPRESSION_CHUNK_BYTES = 32 * 1024;
 const COMPRESSION_LEVEL = 1;
 
 /** Returns a Buffer that shares the memory of `bytes`. */
-export const toBuffer = bytes =>
+const toBuffer = bytes =>
   Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 export const toDataView = bytes =>

@@ -1,13 +1,7 @@
-import {getNameKey} from 'services/files/fileNames';
+import {getNameKey, isNameTooLong} from 'services/files/fileNames';
 import {getAncestorPaths} from 'utils/paths';
 import {createChange} from '../entries';
 import {applyIndexChanges} from '../storage/IndexFile';
-
-const MAX_NAME_BYTES = 255;
-
-const isTooLong = name =>
-  name.length * 3 > MAX_NAME_BYTES &&
-  new TextEncoder().encode(name).length > MAX_NAME_BYTES;
 
 /** Returns a function that maps paths naming the same file on this volume to one key. */
 export async function loadPathKeyFunction(disk) {
@@ -94,7 +88,8 @@ export async function excludeUnwritablePaths(
     const entry = newIndex.get(path);
     // Only content that the index also holds may stay unwritten.
     const isTracked = entry?.oid === newEntry.oid;
-    const isWritable = !path.split('/').some(isTooLong) && table.addPath(path);
+    const isWritable =
+      !path.split('/').some(isNameTooLong) && table.addPath(path);
     if (isWritable || !isTracked) {
       result.fileChanges.push(change);
     }

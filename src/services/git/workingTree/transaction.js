@@ -119,13 +119,13 @@ export function applyTransaction(
 async function rollBackFiles({disk, workingTree}, fileChanges) {
   const changes = fileChanges.map(invertChange);
   const hasEntry = async (path, entry) => {
-    const occupant = await disk.getOccupant(path);
-    if (!entry || !occupant) {
-      return !entry && !occupant;
+    const diskEntry = await disk.statEntry(path);
+    if (!entry || !diskEntry) {
+      return !entry && !diskEntry;
     }
     return isSubmodule(entry)
-      ? occupant.isDirectory
-      : workingTree.hasContent(path, occupant, entry);
+      ? diskEntry.isDirectory
+      : workingTree.hasContent(path, diskEntry, entry);
   };
 
   for (const change of changes.filter(needsRemoval)) {

@@ -29,8 +29,8 @@ class ChangeVerifier {
   async verifyAncestors({path, newEntry}) {
     for (const ancestorPath of getAncestorPaths(path)) {
       if (!this.ancestorEntries.has(ancestorPath)) {
-        const occupant = await this.disk.getOccupant(ancestorPath);
-        this.ancestorEntries.set(ancestorPath, occupant);
+        const diskEntry = await this.disk.statEntry(ancestorPath);
+        this.ancestorEntries.set(ancestorPath, diskEntry);
       }
       const ancestor = this.ancestorEntries.get(ancestorPath);
       if (!ancestor?.isDirectory) {
@@ -46,17 +46,17 @@ class ChangeVerifier {
   async verifyChange(change) {
     const {path, oldEntry, newEntry} = change;
     assertSafePath(path);
-    const occupant = (await this.verifyAncestors(change))
-      ? await this.disk.getOccupant(path)
+    const diskEntry = (await this.verifyAncestors(change))
+      ? await this.disk.statEntry(path)
       : null;
     const hasContent = entry =>
-      entry && this.workingTree.hasContent(path, occupant, entry);
+      entry && this.workingTree.hasContent(path, diskEntry, entry);
 
     if ((await this.disk.findEntry(path))?.isSymlink) {
       this.verifySymlink(change);
-    } else if (occupant?.isDirectory) {
+    } else if (diskEntry?.isDirectory) {
       await this.verifyDirectory(change);
-    } else if (!occupant || (!oldEntry && this.isBeingDeleted(path))) {
+    } else if (!diskEntry || (!oldEntry && this.isBeingDeleted(path))) {
       if (newEntry) {
         this.verifiedChanges.push(createChange(path, null, newEntry));
       }
