@@ -9,12 +9,15 @@ const NON_ASCII = /[\u0080-\uffff]/;
 
 const layoutsByIndex = new WeakMap();
 
-/** Returns the tracked directories, and the tracked spelling of each path that is not NFC. */
+/** Returns the tracked directories, and the tracked spelling of each path that is not NFC. Skipped entries are not on disk. */
 function getIndexLayout(index) {
   if (!layoutsByIndex.has(index)) {
     const directoryPaths = new Set(['']);
     const spellings = new Map();
-    for (const filePath of index.keys()) {
+    for (const [filePath, entry] of index) {
+      if (entry.isSkipped) {
+        continue;
+      }
       for (
         let path = filePath;
         !directoryPaths.has(path);
@@ -81,9 +84,10 @@ class WorkingTreeScan {
 
   getTrackedSpelling(path) {
     const {spellings, directoryPaths} = this.layout;
+    const entry = this.index.get(path);
     if (
       spellings.size === 0 ||
-      this.index.has(path) ||
+      (entry && !entry.isSkipped) ||
       directoryPaths.has(path)
     ) {
       return path;

@@ -142,6 +142,23 @@ test('a decomposed name is unchanged, although iOS lists it composed', async () 
 });
 
 test.each([
+  ['file', name => ['100644', name, name], '\u00e9'],
+  ['directory', name => ['40000', name, [['100644', 'a', name]]], '\u00e9/a'],
+])(
+  'a %s in both Unicode forms is skipped once, and not deleted',
+  async (kind, createEntry, skippedPath) => {
+    const {project} = await cloneRawTree(
+      ['e\u0301', '\u00e9'].map(createEntry),
+    );
+
+    expect(await project.repository.getStatus()).toMatchObject({
+      ...CLEAN_STATUS,
+      skippedPaths: [skippedPath],
+    });
+  },
+);
+
+test.each([
   '..',
   '.git',
   '.GIT',
