@@ -3,12 +3,16 @@ import {EditorState} from '@codemirror/state';
 import {appliesToLanguage} from 'services/snippets/snippetLanguages';
 import {documentOptions} from '../documentOptions';
 import {TO_PAGE} from '../protocol';
+import {canOfferSnippets} from './canOfferSnippets';
 import {createSnippetApplier} from './createSnippetApplier';
 
 export const snippetsFeature = page => {
   let snippets = [];
 
   function completeSnippet(context) {
+    if (!context.explicit && !canOfferSnippets(context)) {
+      return null;
+    }
     const {languageId} = context.state.facet(documentOptions);
     const options = snippets
       .filter(
