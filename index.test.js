@@ -27,7 +27,8 @@ function loadDeviceEntry() {
 
   require('./index');
 
-  const [, getComponent] = registerComponent.mock.calls.find(
+  // Expo registers a placeholder under the same name first.
+  const [, getComponent] = registerComponent.mock.calls.findLast(
     ([name]) => name === 'main',
   );
   return getComponent();
