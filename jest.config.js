@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'isomorphic-git',
   'detect-indent',
   'fuzzysort',
+  'image-dimensions',
   'nanoid',
   'yaml',
 ];

@@ -5,25 +5,11 @@ import {useAsyncValue} from 'hooks/useAsyncValue';
 import {decodeLink} from 'services/markdown/parseMarkdown';
 import {useStyles} from './styles';
 
-function measureImage(uri) {
-  return new Promise(resolve =>
-    Image.getSize(
-      uri,
-      (width, height) => resolve({uri, width, height}),
-      // A format that the platform cannot draw is shown as its label.
-      () => resolve(null),
-    ),
-  );
-}
-
 /** An image at its natural size, up to the available width, or its `label` if it cannot be loaded. */
 export const LocalImage = ({path, label, loadImage}) => {
   const styles = useStyles();
   const {value: image, isLoading} = useAsyncValue(
-    useCallback(async () => {
-      const uri = await loadImage(decodeLink(path));
-      return uri ? measureImage(uri) : null;
-    }, [path, loadImage]),
+    useCallback(async () => loadImage(decodeLink(path)), [path, loadImage]),
   );
 
   if (!image) {

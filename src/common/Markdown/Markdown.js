@@ -14,7 +14,7 @@ import {useStyles} from './styles';
  * are never loaded. The optional functions should be memoised:
  *
  * - `onLinkPress(href)` replaces `openExternalLink`. An error that it throws is shown.
- * - `loadImage(path)` resolves with a URI, or null, for an image with a relative path.
+ * - `loadImage(path)` resolves with `{uri, width, height}`, or null, for an image with a relative path.
  * - `renderCodeFooter(code)` returns a view for the end of each fenced block.
  *
  * Set `isStreaming` while text is being appended.

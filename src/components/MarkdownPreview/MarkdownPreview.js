@@ -8,7 +8,7 @@ import {openExternalLink} from 'common/Markdown/openExternalLink';
 import {useOpenProjectFiles} from 'hooks/useOpenProjectFiles';
 import {useServices} from 'hooks/useServices';
 import {decodeLink} from 'services/markdown/parseMarkdown';
-import {readImageUri, resolveLinkPath} from 'services/markdown/projectLinks';
+import {readImage, resolveLinkPath} from 'services/markdown/projectLinks';
 import {fileOpenRequested} from 'store/tabs/tabsSlice';
 import {AppError} from 'utils/AppError';
 
@@ -44,7 +44,7 @@ export const MarkdownPreview = ({path, textDocument}) => {
   const text = useLiveText(textDocument);
 
   const loadImage = useCallback(
-    async source => readImageUri(files, resolveLinkPath(source, path)),
+    async source => readImage(files, resolveLinkPath(source, path)),
     [files, path],
   );
   const followLink = useCallback(

@@ -1,3 +1,4 @@
+import {imageDimensionsFromData} from 'image-dimensions';
 import {normalizeProjectPath} from 'services/files/projectPaths';
 import {getExtension, getParentPath} from 'utils/paths';
 
@@ -8,7 +9,6 @@ const MEDIA_TYPES_BY_EXTENSION = {
   '.jpeg': 'image/jpeg',
   '.jpg': 'image/jpeg',
   '.png': 'image/png',
-  '.svg': 'image/svg+xml',
   '.webp': 'image/webp',
 };
 
@@ -18,12 +18,19 @@ export function resolveLinkPath(href, sourcePath) {
   return normalizeProjectPath(path, getParentPath(sourcePath));
 }
 
-/** Resolves with a data URI, or with null if `path` is not an image of at most 10 MB. */
-export async function readImageUri(files, path) {
+/** Resolves with `{uri, width, height}`, or with null if `path` is not an image of at most 10 MB. */
+export async function readImage(files, path) {
   const mediaType = MEDIA_TYPES_BY_EXTENSION[getExtension(path).toLowerCase()];
   const entry = mediaType && (await files.getEntry(path));
   if (!entry || entry.isDirectory || entry.size > MAX_IMAGE_BYTES) {
     return null;
   }
-  return `data:${mediaType};base64,${(await files.readBytes(path)).toString('base64')}`;
+  const bytes = await files.readBytes(path);
+  // Image.getSize rejects a data URI on Android.
+  const size = imageDimensionsFromData(bytes);
+  if (!size?.width || !size.height) {
+    return null;
+  }
+  const uri = `data:${mediaType};base64,${bytes.toString('base64')}`;
+  return {uri, width: size.width, height: size.height};
 }
