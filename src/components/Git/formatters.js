@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {i18n} from 'localization/i18n';
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
 

@@ -7,7 +7,7 @@ import {IconButton} from 'common/Button/IconButton';
 import {Chip} from 'common/Chip/Chip';
 import {getEventAnchor} from 'common/Touchable/Touchable';
 import {useCopyText} from 'hooks/useCopyText';
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 import {FileDiffList} from '../FileDiffList';
 import {formatDateTime} from '../formatters';
 import {ReadFallback} from '../ReadFallback';

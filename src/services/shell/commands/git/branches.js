@@ -1,4 +1,4 @@
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 import {confirmAbort} from 'services/gitPrompts/questions';
 import {
   MERGE_RECOVERIES,

@@ -1,4 +1,4 @@
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 import {joinLines} from '../../streams/streamText';
 import {assertOperandCount, parseCount} from '../../syntax/parseArguments';
 import {getGitText, splitRevisionsAndPaths} from './gitHelpers';

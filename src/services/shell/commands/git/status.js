@@ -1,4 +1,4 @@
-import {formatShortOid} from 'services/git/formatShortOid';
+import {formatShortOid} from 'utils/formatShortOid';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {getGitText, getRequiredStatus} from './gitHelpers';
 
