@@ -108,13 +108,19 @@ function* showActiveTab({payload: {line, column, length = 0, takesFocus}}) {
   }
 }
 
-function* saveTabList() {
-  const {projects, documents} = yield getServices();
-  const projectId = yield select(selectOpenProjectId);
-  // A move can change the language of any tab under the moved path.
-  for (const textDocument of documents.listDocuments(projectId)) {
+// A move can change the language of any tab under the moved path.
+function* publishMovedStatuses({payload: {projectId, type, path}}) {
+  const {documents} = yield getServices();
+  for (const textDocument of type === 'moved'
+    ? documents.listDocuments(projectId, path)
+    : []) {
     yield call(publishStatus, textDocument);
   }
+}
+
+function* saveTabList() {
+  const {projects} = yield getServices();
+  const projectId = yield select(selectOpenProjectId);
   const openTabs = yield select(selectTabPaths);
   yield projects.records.saveTabs(projectId, {
     openTabs,
@@ -174,6 +180,7 @@ export function* tabsSaga() {
 
   yield takeLatest(TAB_LIST_ACTIONS, reportErrors(showActiveTab));
   yield takeEvery(TAB_LIST_ACTIONS, reportErrors(saveTabList));
+  yield takeEvery(filesChanged, publishMovedStatuses);
   yield takeEvery(fileOpenRequested, showEditor);
   yield takeEvery(fileOpenRequested, reportErrors(saveRecentFile));
   yield takeEvery(tabsCloseRequested, reportErrors(closeTabs));
