@@ -33,8 +33,9 @@ test('a new file is highlighted and saved after typing', async ({app}) => {
   const project = await app.launchProject({});
   await app.getButton('New file').first().click();
   await app.submitName('a.ts', 'Create');
+  await expect(app.code).toBeFocused();
 
-  await app.typeCode('const x = 1');
+  await app.page.keyboard.type('const x = 1');
 
   await expect(app.code.locator('.token-keyword')).toHaveText('const');
   await expect.poll(() => project.readDiskFile('a.ts')).toBe('const x = 1');

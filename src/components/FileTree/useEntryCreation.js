@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useOpenProjectFiles} from 'hooks/useOpenProjectFiles';
@@ -13,12 +14,27 @@ export function useEntryCreation(directoryPath) {
   const dispatch = useDispatch();
   const files = useOpenProjectFiles();
   const {subject, isVisible, key, open, close} = useOverlayState();
+  const createdFilePathRef = useRef(null);
   const isDirectory = subject?.isDirectory;
 
   const createEntry = async name => {
     const path = joinPath(directoryPath, name);
-    await (isDirectory ? files.createDirectory(path) : files.createFile(path));
-    dispatch(isDirectory ? entryRevealed(path) : fileOpenRequested({path}));
+    if (isDirectory) {
+      await files.createDirectory(path);
+      dispatch(entryRevealed(path));
+    } else {
+      await files.createFile(path);
+      createdFilePathRef.current = path;
+    }
+  };
+
+  // The editor can take the focus only after the dialog has released it.
+  const openCreatedFile = () => {
+    const path = createdFilePathRef.current;
+    createdFilePathRef.current = null;
+    if (path) {
+      dispatch(fileOpenRequested({path, takesFocus: true}));
+    }
   };
 
   return {
@@ -47,6 +63,7 @@ export function useEntryCreation(directoryPath) {
         isVisible={isVisible}
         onSubmit={createEntry}
         onClose={close}
+        onHidden={openCreatedFile}
       />
     ),
   };
