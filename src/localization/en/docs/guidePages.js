@@ -38,6 +38,8 @@ Uninstalling Tabstop deletes its local projects, so push or sync anything you wa
 \`\`\`js
 ${EXAMPLE_PROGRAM.code}\`\`\`
 
+Brackets close by themselves: the \`}\` is already there, so tap after it to go on.
+
 The dot on the tab means unsaved edits. It clears a second after you stop typing.
 
 - The **key row** above the keyboard has Tab, undo, arrows and symbols. Swipe it for more.
@@ -81,7 +83,7 @@ Tap the dot to remove it.`,
 ${SESSION_TEXT}
 \`\`\`
 
-**Tab** completes commands and paths, the up arrow recalls earlier commands, and **Ctrl** then **C** stops a long one. \`/\` is the project’s folder, and no command can leave it.
+**Tab** completes commands and paths, the up arrow recalls earlier commands, and **Ctrl** then **C** stops a long one. \`/\` is the project’s folder, and no command can leave it. \`run\` pauses at your breakpoints too.
 
 Type \`help\` for the list of commands, or add \`--help\` to any of them.`,
   },
@@ -101,9 +103,9 @@ Type \`help\` for the list of commands, or add \`--help\` to any of them.`,
 
 ## Push and pull
 
-Add the repository’s HTTPS address as \`origin\`, then tap **Push**. When the host asks who you are, enter your user name and an access token. The token stays in this device’s keychain.
+Tap **Push**. The first time, Tabstop asks for the repository’s HTTPS address. When the host asks who you are, enter your user name and an access token. The token stays in this device’s keychain.
 
-If a pull or merge conflicts, open each listed file, accept the current change, the incoming one or both, then commit. **Abort** puts everything back.`,
+If a pull or merge conflicts, open each listed file, choose **Accept current**, **Accept incoming** or **Accept both**, and tap **Mark resolved**. Then tap **Commit merge**. **Abort** puts everything back.`,
   },
   {
     id: 'ai',
@@ -119,7 +121,7 @@ If a pull or merge conflicts, open each listed file, accept the current change, 
 2. Open **AI** and ask a question. The chip under the field shows exactly which file or selection goes with it.
 3. Use the answer with **Insert at cursor**, **Replace selection** or **Copy**. One undo takes it back.
 
-With code selected, the bar above the editor offers **Explain**, **Fix** and **Write tests**.`,
+With code selected, the sparkle button above the editor offers **Explain**, **Fix** and **Write tests**.`,
   },
   {
     id: 'snippets',
@@ -190,7 +192,7 @@ Tabstop keeps a draft while you type. If the app is closed before a file is save
 
 ## Recently deleted
 
-Deleted files, folders and projects are kept for 30 days. Tap **Undo** right away, or restore them later from **Recently deleted**. Restoring never overwrites anything.`,
+Deleted files, folders and projects are kept for 30 days. Tap **Undo** right away, or restore them later from **Recently deleted**, at the bottom of **Files** or **Projects**. Restoring never overwrites anything.`,
   },
   {
     id: 'sync',
@@ -199,7 +201,7 @@ Deleted files, folders and projects are kept for 30 days. Tap **Undo** right awa
     actions: [
       {label: 'Cloud settings', route: ROUTES.settings, itemId: 'cloud'},
     ],
-    text: `Turn on **Cloud sync** in Settings to move your projects to your own cloud storage, or move one project from its card’s menu.
+    text: `Turn on **Cloud sync** in **Settings › Cloud** to move your projects to your own cloud storage, or move one project from its card’s menu.
 
 - On iPhone and iPad, projects go to iCloud Drive.
 - On Android, pick a **Sync folder** from your cloud app, and the same one on each device.
