@@ -147,10 +147,10 @@ export class AppDriver {
 
   /** Waits until the editor shows exactly `text`, which must fit on screen. */
   async expectCode(text) {
-    await expect
-      .poll(async () =>
-        (await this.code.locator('.cm-line').allTextContents()).join('\n'),
-      )
-      .toBe(text);
+    // Unlike expect.poll, toPass also retries a read that a page reload interrupts.
+    await expect(async () => {
+      const lines = await this.code.locator('.cm-line').allTextContents();
+      expect(lines.join('\n')).toBe(text);
+    }).toPass({timeout: 20_000});
   }
 }
