@@ -18,25 +18,13 @@ import {useEventListener} from 'hooks/useEventListener';
 import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
 import {useServices} from 'hooks/useServices';
 import {getErrorMessage} from 'localization/i18n';
+import {getSelectionQuery} from 'services/documents/textPositions';
 import {
   selectHasActiveText,
   selectIsActiveFileEditable,
 } from 'store/tabs/tabsSelectors';
 import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
 import {useStyles} from './styles';
-
-const MAX_SEED_LENGTH = 200;
-
-/** Returns the selected text if it is short and on one line; otherwise "". */
-function getSelectedPhrase({text, selection: {anchor, head}}) {
-  const phrase = text.sliceString(
-    Math.min(anchor, head),
-    Math.min(Math.max(anchor, head), Math.min(anchor, head) + MAX_SEED_LENGTH),
-  );
-  return phrase.includes('\n') || phrase.length === MAX_SEED_LENGTH
-    ? ''
-    : phrase;
-}
 
 const MatchCount = ({matchCount, position}) => {
   const {t} = useTranslation();
@@ -123,7 +111,7 @@ export const FindBar = () => {
   useEventListener(editor.page, TO_APP.findResult, setResult);
 
   const openBar = newMode => {
-    setPattern(getSelectedPhrase(editor.activeDocument) || pattern);
+    setPattern(getSelectionQuery(editor.activeDocument) || pattern);
     setMode(newMode);
     inputRef.current?.focus();
   };

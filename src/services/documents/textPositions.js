@@ -1,3 +1,5 @@
+const MAX_QUERY_LENGTH = 200;
+
 /** Returns the 1-based `{line, column}` of `offset` in a CodeMirror Text. */
 export function getTextPosition(text, offset) {
   const line = text.lineAt(Math.min(offset, text.length));
@@ -15,3 +17,12 @@ export const getSelectedRange = ({selection: {anchor, head}}) => ({
   from: Math.min(anchor, head),
   to: Math.max(anchor, head),
 });
+
+/** Returns the selected text as a search query, or "" if it is long or spans lines. */
+export function getSelectionQuery(textDocument) {
+  const {text} = textDocument;
+  const {from, to} = getSelectedRange(textDocument);
+  return to - from <= MAX_QUERY_LENGTH && to <= text.lineAt(from).to
+    ? text.sliceString(from, to)
+    : '';
+}

@@ -11,6 +11,7 @@ import {
   takeLatest,
 } from 'redux-saga/effects';
 import {ROUTES} from 'navigation/routes';
+import {getSelectionQuery} from 'services/documents/textPositions';
 import {takeCommand} from 'store/commands/commandsActions';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
@@ -37,7 +38,6 @@ import {
 const TYPING_DELAY_MS = 150;
 const RENDER_INTERVAL_MS = 100;
 const REFRESH_DELAY_MS = 200;
-const MAX_SELECTION_QUERY_LENGTH = 200;
 
 /** Stands for changes whose paths are unknown. */
 const PROJECT_ROOT = '';
@@ -136,19 +136,10 @@ function* runSearch(changes, action) {
 function* showSearch() {
   const {editor} = yield getServices();
   yield editor.syncPage();
-  if (editor.activeDocument) {
-    const {text, selection} = editor.activeDocument;
-    const from = Math.min(selection.anchor, selection.head);
-    const to = Math.max(selection.anchor, selection.head);
-    if (
-      to > from &&
-      to - from <= MAX_SELECTION_QUERY_LENGTH &&
-      to <= text.lineAt(from).to
-    ) {
-      yield put(
-        queryChanged({text: text.sliceString(from, to), isRegex: false}),
-      );
-    }
+  const text =
+    editor.activeDocument && getSelectionQuery(editor.activeDocument);
+  if (text) {
+    yield put(queryChanged({text, isRegex: false}));
   }
   yield put(destinationRequested({route: ROUTES.search}));
   yield put(searchPaneChanged({isFocusRequested: true}));
