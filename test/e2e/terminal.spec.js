@@ -195,3 +195,16 @@ test('the row menu copies a line or the output, and selects text @phone', async 
   await chooseRowAction('Select text');
   await expect(app.page.getByRole('dialog')).toContainText('bar\nfoo one');
 });
+
+test('git commit asks for a missing author, and then commits', async ({
+  app,
+}) => {
+  await launchTerminal(app);
+
+  await runCommand(app, 'git init; git add .; git commit -m First');
+  await app.getField('Name').fill('Test Author');
+  await app.getField('E-mail').fill('author@example.com');
+  await app.getButton('Save').click();
+
+  await expect(app.page.getByRole('log')).toContainText(/\[main \w{7}\] First/);
+});
