@@ -1,35 +1,21 @@
 import {AI_TEST_KEYS} from '../../dev/aiTestKeys';
-import {createAnswerStream, createOpenAiChunk} from '../ai/answerStreams';
+import {createOpenAiChunk} from '../ai/answerStreams';
 import {API_KEY, startProviderServer} from '../ai/startProviderServer';
 import {expect, test} from './fixtures';
-
-const getPromptField = app => app.getField('Ask about your code');
-const getAssistant = app => app.getControl('region', 'AI assistant');
-
-async function showAssistant(app) {
-  if (!(await getAssistant(app).isVisible())) {
-    await app.openMenuItem('AI');
-  }
-}
-
-async function fillKeyForm(app, {apiKey, address = ''}) {
-  await showAssistant(app);
-  await app.getButton('Open Settings').click();
-  await app.getButton('OpenAI').click();
-  await app.getField('API key').fill(apiKey);
-  await app.getField('Address (optional)').fill(address);
-}
+import {
+  connectAssistant,
+  createReply,
+  fillKeyForm,
+  getAssistant,
+  getPromptField,
+  OPEN_REPLY,
+  sendQuestion,
+} from './steps/assistantSteps';
+import {selectFirstLine} from './steps/editorSteps';
 
 async function launchAssistant(app, form, contents = 'a();\n') {
   const project = await app.launchProject({'a.js': contents}, {file: 'a.js'});
-  await fillKeyForm(app, form);
-  await app.getDialogButton('Save').click();
-  await expect(app.page.getByRole('dialog')).toBeHidden();
-  if (app.isPhone) {
-    await app.getButton('Back').click();
-  }
-  await app.openMenuItem('AI');
-  await expect(getPromptField(app)).toBeVisible();
+  await connectAssistant(app, form);
   return project;
 }
 
@@ -42,26 +28,6 @@ async function launchWithServer(app, getReply, contents) {
   );
   return {project, requests};
 }
-
-async function sendQuestion(app, text) {
-  await getPromptField(app).fill(text);
-  await app.getButton('Send').click();
-}
-
-async function selectFirstLine(app) {
-  await app.showEditor();
-  await app.code.click();
-  await app.page.keyboard.press('ControlOrMeta+Home');
-  await app.page.keyboard.press('Shift+End');
-}
-
-const createReply = text => ({
-  body: createAnswerStream('openai-compatible', [text]),
-});
-const OPEN_REPLY = {
-  body: createAnswerStream('openai-compatible', ['Part'], null),
-  isLeftOpen: true,
-};
 
 test('acceptance 10: without a key, sending is disabled', async ({app}) => {
   await app.launchProject({});

@@ -1,9 +1,5 @@
 import {expect, test} from './fixtures';
-
-const getLineNumber = (app, line) =>
-  app.editorFrame
-    .locator('.cm-lineNumbers .cm-gutterElement:visible')
-    .getByText(String(line), {exact: true});
+import {getLineNumber} from './steps/editorSteps';
 
 const getConsole = app => app.getControl('log', 'Console');
 

@@ -1,0 +1,24 @@
+import {ASSISTANT_SCENARIOS} from './scenarios/assistant';
+import {EDITOR_SCENARIOS} from './scenarios/editor';
+import {FILE_SCENARIOS} from './scenarios/files';
+import {GIT_SCENARIOS} from './scenarios/git';
+import {RUN_SCENARIOS} from './scenarios/run';
+import {SETTINGS_SCENARIOS} from './scenarios/settings';
+import {WORKSPACE_SCENARIOS} from './scenarios/workspace';
+
+export const COLOR_SCHEMES = ['light', 'dark'];
+
+/**
+ * Every screen state, by scenario name. A scenario is `(app, inspectState)`: it
+ * launches the app, and calls `inspectState(stateName, locator)` in each state,
+ * where `locator` becomes visible once that state is drawn.
+ */
+export const SCENARIOS = {
+  ...WORKSPACE_SCENARIOS,
+  ...FILE_SCENARIOS,
+  ...EDITOR_SCENARIOS,
+  ...RUN_SCENARIOS,
+  ...GIT_SCENARIOS,
+  ...ASSISTANT_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+};

@@ -1,0 +1,86 @@
+import {writeDiskFiles} from '../../diskFiles';
+import {expect} from '../../e2e/fixtures';
+import {startGitServer} from '../../git/startGitServer';
+import {closeDialog, findText, LONG_NAME, writeSamples} from '../scenarioSteps';
+
+async function visitFirstLaunch(app, inspectState) {
+  const server = await startGitServer({
+    files: {'a.txt': ''},
+    credentials: {username: 'tester', token: 'loopback-server-token-1234'},
+  });
+  await app.launch({hasOnScreenKeyboard: true});
+  await inspectState('projects-empty', app.getText('No projects yet'));
+
+  await app.getButton('New project').click();
+  await app.getField('Name').fill('a/b');
+  await inspectState('projects-new-invalid', app.page.getByRole('alert'));
+  await closeDialog(app);
+
+  await app.getButton('Clone').click();
+  await app.getField('URL').fill(server.url);
+  await inspectState('clone-form', app.getField('URL'));
+  await app.getDialogButton('Clone').click();
+  await inspectState('clone-sign-in', app.getField('User name'));
+}
+
+async function visitProjects(app, inspectState) {
+  const server = await startGitServer({files: {'a.txt': ''}});
+  writeSamples(app);
+  app.writeProject(LONG_NAME);
+  await app.launch();
+  await inspectState('projects', app.getButton('weather-report'));
+
+  await app.getField('Search projects').fill('nothing');
+  await inspectState('projects-no-match', app.getText('No matching projects'));
+  await app.getButton('Clear search').click();
+
+  await app.getButton(`Actions for ${LONG_NAME}`).click();
+  await inspectState('projects-menu', app.getControl('menuitem', 'Delete'));
+  await app.chooseMenuItem('Delete');
+  await inspectState('projects-delete', app.getDialogButton('Delete'));
+  await app.getDialogButton('Delete').click();
+  await inspectState('toast', app.getButton('Undo'));
+  await app.getButton('Recently deleted').click();
+  await inspectState('trash', app.getButton(`Restore ${LONG_NAME}`));
+  await closeDialog(app);
+
+  server.sendResponse = response => response.destroy();
+  await app.getButton('Clone').click();
+  await app.getField('URL').fill(server.url);
+  await app.getDialogButton('Clone').click();
+  await inspectState('clone-offline', app.getText('No connection'));
+
+  server.sendResponse = response => response.flushHeaders();
+  await app.getDialogButton('Clone').click();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await inspectState('clone-loading', findText(app, /Connecting/));
+}
+
+async function visitCloud(app, inspectState) {
+  app.writeProject('demo', {'a.js': 'const unit = "C";\n'});
+  await app.launch();
+  await app.openMenuItem('Settings');
+  await app.getButton('Cloud').click();
+  await app.getControl('switch', 'Cloud sync').click();
+  await inspectState('cloud-turn-on', app.getDialogButton('Turn on'));
+  await app.getDialogButton('Turn on').click();
+  await expect(app.getText('Cloud sync is on')).toBeVisible();
+
+  writeDiskFiles(app.dataDirectory, {
+    'CloudVersions/demo/a.js/1': 'const unit = "F";\n',
+  });
+  await inspectState('cloud-conflict', findText(app, /^Two versions of/));
+  if (app.isPhone) {
+    await app.getButton('Back').click();
+  }
+  await app.openMenuItem('Projects');
+  await app.openProject('demo');
+  await app.chooseFileAction('a (conflict).js', 'Compare');
+  await inspectState('cloud-compare', findText(app, /"F"/));
+}
+
+export const WORKSPACE_SCENARIOS = {
+  'first launch': visitFirstLaunch,
+  projects: visitProjects,
+  cloud: visitCloud,
+};
