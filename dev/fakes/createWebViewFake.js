@@ -73,6 +73,8 @@ export function createWebViewFake({fileSystem, platform}) {
     return (
       <iframe
         ref={frameRef}
+        // A closing Modal would otherwise set -1, which hides the page from the keyboard.
+        tabIndex={0}
         title={accessibilityLabel}
         srcDoc={html?.replace('<body>', `<body>${BRIDGE_SCRIPT}`)}
         style={FRAME_STYLE}

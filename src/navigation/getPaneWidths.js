@@ -1,6 +1,6 @@
 export const MIN_PANE_SIZES = {side: 200, right: 300, bottom: 120};
 
-const MIN_EDITOR_WIDTH = 320;
+export const MIN_EDITOR_WIDTH = 320;
 const MIN_EDITOR_WIDTH_BETWEEN_PANES = 560;
 
 /**

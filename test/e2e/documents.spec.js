@@ -1,17 +1,5 @@
 import {expect, test} from './fixtures';
-
-async function turnOffAutosave(app) {
-  await app.openMenuItem('Settings');
-  await app.page
-    .getByRole('button', {name: 'Editor', exact: true})
-    .last()
-    .click();
-  await app.getControl('switch', 'Autosave').click();
-  if (app.isPhone) {
-    await app.getButton('Back').click();
-  }
-  await app.showEditor();
-}
+import {turnOffAutosave} from './steps/editorSteps';
 
 const pasteIntoEditor = (app, type, text) =>
   app.code.evaluate(
@@ -39,7 +27,7 @@ test('a new file is highlighted and saved after typing', async ({app}) => {
 
   await expect(app.code.locator('.token-keyword')).toHaveText('const');
   await expect.poll(() => project.readDiskFile('a.ts')).toBe('const x = 1');
-  await expect(app.getButton('Close a.ts')).toBeVisible();
+  await expect(app.page.getByLabel('Close a.ts', {exact: true})).toBeVisible();
 });
 
 test('a clean tab shows an external change without a prompt', async ({app}) => {

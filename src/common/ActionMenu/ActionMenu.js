@@ -18,6 +18,7 @@ const MenuItem = ({item, onPress}) => {
     <Touchable
       role="menuitem"
       label={label}
+      accessibilityState={{selected: isChecked}}
       disabled={disabled}
       style={styles.item}
       onPress={onPress}>
@@ -33,13 +34,14 @@ const MenuItem = ({item, onPress}) => {
         </AppText>
       )}
       {isChecked && <Icon name="check" size={20} color="accentText" />}
+      {item.hasSubmenu && <Icon name="chevron-right" size={20} />}
     </Touchable>
   );
 };
 
 /**
  * A sheet, or a popover at `anchor`. `items` are `{label, onPress, icon?, detail?,
- * isDestructive?, isChecked?, disabled?, startsGroup?}`; falsy items are skipped.
+ * isDestructive?, isChecked?, hasSubmenu?, disabled?, startsGroup?}`; falsy items are skipped.
  * `onPress` runs after the menu is gone, since iOS presents nothing over a closing Modal.
  */
 export const ActionMenu = ({

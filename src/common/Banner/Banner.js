@@ -62,7 +62,7 @@ const useStyles = createStyles(colors => ({
   messageRow: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
+    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -4,6 +4,7 @@ import {AppText} from 'common/AppText/AppText';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {Overlay} from 'common/Overlay/Overlay';
+import {useLayout} from 'hooks/useLayout';
 import {useStyles} from './styles';
 
 const MAX_INLINE_ACTION_COUNT = 1;
@@ -11,7 +12,8 @@ const MAX_INLINE_ACTION_COUNT = 1;
 /**
  * An Overlay with a title. With `actions` (Button props, the main one first) it
  * adds Cancel; without, it has a Close button. The children scroll, unless
- * `isFullHeight` says that they hold their own list.
+ * `isFullHeight` says that they hold their own list. A short window has the
+ * buttons beside the title, which leaves a field room above the keyboard.
  */
 export const Dialog = ({
   title,
@@ -23,11 +25,18 @@ export const Dialog = ({
   const {t} = useTranslation();
   const styles = useStyles();
   const {onClose, isFullHeight} = overlayProps;
-  const isStacked = actions?.length > MAX_INLINE_ACTION_COUNT;
+  const {isShort} = useLayout();
+  const hasManyActions = actions?.length > MAX_INLINE_ACTION_COUNT;
+  const isStacked = hasManyActions && !isShort;
+  const hasHeaderActions = isShort && !hasManyActions;
   const buttons = actions && [
     ...actions,
     {label: t('common.cancel'), onPress: onClose},
   ];
+  const renderButtons = style =>
+    buttons.map(button => (
+      <Button key={button.label} style={style} {...button} />
+    ));
 
   return (
     <Overlay label={title} {...overlayProps}>
@@ -47,6 +56,9 @@ export const Dialog = ({
             onPress={onClose}
           />
         )}
+        {buttons && hasHeaderActions && (
+          <View style={styles.headerActions}>{renderButtons()}</View>
+        )}
       </View>
       {isFullHeight ? (
         <View style={styles.fullHeightBody}>{children}</View>
@@ -59,15 +71,9 @@ export const Dialog = ({
           {children}
         </ScrollView>
       )}
-      {buttons && (
+      {buttons && !hasHeaderActions && (
         <View style={[styles.actions, !isStacked && styles.inlineActions]}>
-          {buttons.map(button => (
-            <Button
-              key={button.label}
-              style={!isStacked && styles.inlineButton}
-              {...button}
-            />
-          ))}
+          {renderButtons(!isStacked && styles.inlineButton)}
         </View>
       )}
     </Overlay>

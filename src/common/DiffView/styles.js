@@ -41,7 +41,7 @@ export const useStyles = createStyles(colors => ({
     backgroundColor: withOpacity(colors.danger, WORD_MARK_OPACITY),
   },
   code: {fontSize: 12, lineHeight: 22},
-  lineText: {flex: 1},
+  lineText: {flex: 1, minWidth: 0},
   expandButton: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -8,13 +8,22 @@ const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /**
  * The draggable line on the `edge` ("left", "right" or "top") of a pane of
- * `size`. It calls `onResize(newSize)` while dragging.
+ * `size`. While dragging it calls `onResize(newSize)`, within `minSize` and `maxSize`.
  */
-export const PaneDivider = ({label, edge, size, onResize}) => {
+export const PaneDivider = ({
+  label,
+  edge,
+  size,
+  minSize,
+  maxSize,
+  onResize,
+}) => {
   const styles = useStyles();
   const dragStartRef = useRef(null);
   const isHorizontal = edge === 'top';
 
+  const resizePane = newSize =>
+    onResize(Math.max(minSize, Math.min(newSize, maxSize)));
   const getOutwardPosition = ({nativeEvent}) => {
     const position = isHorizontal ? nativeEvent.pageY : nativeEvent.pageX;
     return edge === 'right' ? position : -position;
@@ -24,10 +33,10 @@ export const PaneDivider = ({label, edge, size, onResize}) => {
   };
   const continueDrag = event => {
     const dragStart = dragStartRef.current;
-    onResize(dragStart.size + getOutwardPosition(event) - dragStart.position);
+    resizePane(dragStart.size + getOutwardPosition(event) - dragStart.position);
   };
   const stepSize = ({nativeEvent}) =>
-    onResize(
+    resizePane(
       size +
         (nativeEvent.actionName === 'increment'
           ? ACCESSIBILITY_STEP
@@ -45,6 +54,8 @@ export const PaneDivider = ({label, edge, size, onResize}) => {
         // iOS gives role="slider" no adjustable trait, so VoiceOver could not step it.
         accessibilityRole="adjustable"
         aria-label={label}
+        aria-valuemin={minSize}
+        aria-valuemax={Math.round(maxSize)}
         aria-valuenow={Math.round(size)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepSize}

@@ -2,9 +2,13 @@ import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Button} from 'common/Button/Button';
 import {IconTile} from 'common/Icon/IconTile';
+import {useLayout} from 'hooks/useLayout';
 import {createStyles} from 'theme/createStyles';
 
-/** Fills its parent with an icon, a title, one sentence and the next `actions` (Button props). */
+/**
+ * Fills its parent with an icon, a title, one sentence and the next `actions`
+ * (Button props). A short window leaves out the icon, so that the actions show.
+ */
 export const EmptyState = ({
   icon,
   iconColor,
@@ -15,12 +19,14 @@ export const EmptyState = ({
   children,
 }) => {
   const styles = useStyles();
+  const {isShort} = useLayout();
 
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled">
-      {illustration ?? <IconTile name={icon} color={iconColor} size={56} />}
+      {!isShort &&
+        (illustration ?? <IconTile name={icon} color={iconColor} size={56} />)}
       <View style={styles.text}>
         <AppText
           role="heading"

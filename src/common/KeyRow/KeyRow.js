@@ -39,6 +39,7 @@ const Key = ({
   return (
     <Touchable
       label={label}
+      accessibilityState={{selected: isActive}}
       tabIndex={-1}
       style={styles.target}
       delayLongPress={REPEAT_DELAY_MS}
@@ -72,6 +73,7 @@ export const KeyRow = ({label, keys, pinnedKey}) => {
     <View role="toolbar" aria-label={label} style={styles.row}>
       <ScrollView
         horizontal
+        tabIndex={0}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}>
         {keys.map(key => (

@@ -44,6 +44,7 @@ export const ListRow = ({
     <Touchable
       label={title}
       accessibilityHint={subtitle}
+      accessibilityState={{selected: isSelected}}
       style={rowStyle}
       {...touchableProps}>
       {content}

@@ -3,7 +3,7 @@ import {useTheme} from 'theme/useTheme';
 
 /** The app's mark, for the rail's background, or on its own tile with `hasTile`. */
 export const Logo = ({size = 40, hasTile = false}) => {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   return (
     <Svg
       aria-hidden
@@ -12,12 +12,13 @@ export const Logo = ({size = 40, hasTile = false}) => {
       viewBox={hasTile ? '-12 -12 64 64' : '0 0 40 40'}>
       {hasTile && (
         <Rect
-          x={-12}
-          y={-12}
-          width={64}
-          height={64}
+          x={-11.5}
+          y={-11.5}
+          width={63}
+          height={63}
           rx={18}
           fill={colors.railBackground}
+          stroke={isDark ? colors.border : colors.railBackground}
         />
       )}
       <Path

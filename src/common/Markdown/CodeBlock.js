@@ -34,7 +34,7 @@ export const CodeBlock = memo(({code, info, isFenced}) => {
           {title}
         </AppText>
       )}
-      <ScrollView horizontal contentContainerStyle={styles.code}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.code}>
         <View>
           {chunks.map((chunk, index) => (
             <CodeChunk

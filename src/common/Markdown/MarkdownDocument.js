@@ -49,7 +49,7 @@ export const MarkdownDocument = ({
         : -1;
       return index === -1
         ? onLinkPress(href)
-        : listRef.current.scrollToIndex({index, animated: true});
+        : listRef.current.scrollToIndex({index, animated: false});
     },
     [onLinkPress],
   );
@@ -63,6 +63,7 @@ export const MarkdownDocument = ({
     <MarkdownContext value={options}>
       <FlashList
         ref={listRef}
+        tabIndex={0}
         data={blocks}
         renderItem={renderBlock}
         getItemType={getBlockType}

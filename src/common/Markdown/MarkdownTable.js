@@ -6,22 +6,30 @@ const CHARACTER_WIDTH = 8.5;
 const CELL_PADDING = 32;
 const MAX_COLUMN_WIDTH = 280;
 const MAX_UNWRAPPED_WIDTH = 140;
+const LINK_TARGET_PATTERN = /]\([^()]*\)/g;
 
 const getCellContent = cell => cell.children[0].content;
 
-/** Native layout has no table, so a column's width is estimated from its longest cell. */
+const estimateWidth = texts =>
+  Math.min(
+    texts.reduce((maximum, text) => Math.max(maximum, text.length), 0) *
+      CHARACTER_WIDTH +
+      CELL_PADDING,
+    MAX_COLUMN_WIDTH,
+  );
+
+/** Native layout has no table, so a column's width is estimated from its longest cell and its longest word. */
 function getColumnStyles(rows) {
   return rows[0].children.map((_, columnIndex) => {
-    const length = rows.reduce(
-      (maximum, row) =>
-        Math.max(maximum, getCellContent(row.children[columnIndex]).length),
-      0,
+    const texts = rows.map(row => getCellContent(row.children[columnIndex]));
+    const cellWidth = estimateWidth(texts);
+    const wordWidth = estimateWidth(
+      texts.flatMap(text => text.replace(LINK_TARGET_PATTERN, '').split(' ')),
     );
-    const width = Math.min(
-      length * CHARACTER_WIDTH + CELL_PADDING,
-      MAX_COLUMN_WIDTH,
-    );
-    return {flexGrow: width, width: Math.min(width, MAX_UNWRAPPED_WIDTH)};
+    return {
+      flexGrow: cellWidth,
+      width: Math.max(wordWidth, Math.min(cellWidth, MAX_UNWRAPPED_WIDTH)),
+    };
   });
 }
 
@@ -50,6 +58,7 @@ export const MarkdownTable = ({node}) => {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       style={styles.frame}
       contentContainerStyle={styles.scrolledContent}>
       <View role="table" style={styles.scrolledContent}>

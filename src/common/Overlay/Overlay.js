@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -98,10 +97,10 @@ export const Overlay = ({
   width = 440,
   ...contentProps
 }) => {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isCompact} = useLayout();
+  const layout = useLayout();
+  const {isCompact} = layout;
   const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
   const {phase, finishHiding} = useOverlayTurn(isVisible);
   const [closeCount, setCloseCount] = useState(0);
@@ -124,13 +123,12 @@ export const Overlay = ({
     return null;
   }
 
+  // A Pressable is focusable, and would get the focus before the content.
   const backdrop = (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      aria-label={t('common.close')}
+    <View
       style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
-      onPress={onClose}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onClose}
     />
   );
 
@@ -145,6 +143,9 @@ export const Overlay = ({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={contentProps.anchor && !isCompact ? 0.1 : 0.5}
+      // react-native-modal does not follow a resized window by itself.
+      deviceWidth={layout.width}
+      deviceHeight={layout.height}
       customBackdrop={backdrop}
       supportedOrientations={ORIENTATIONS}
       statusBarTranslucent

@@ -30,6 +30,7 @@ export const useStyles = createStyles(colors => ({
     position: 'absolute',
     paddingVertical: 4,
     borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceRaised,
   },
   fullHeightSheet: {flex: 1, marginTop: 12},
   fullHeightDialog: {height: 640},

@@ -11,7 +11,7 @@ export const useStyles = createStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   focusedFrame: {borderColor: colors.accent},
   invalidFrame: {borderColor: colors.danger},

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {AppText} from 'common/AppText/AppText';
@@ -7,7 +8,12 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {COLORS} from 'theme/colors';
 import {createStyles} from 'theme/createStyles';
-import {OVERLAY_SHADOW, RADIUS, TOUCH_TARGET} from 'theme/tokens';
+import {
+  MOTION_DURATION_MS,
+  OVERLAY_SHADOW,
+  RADIUS,
+  TOUCH_TARGET,
+} from 'theme/tokens';
 
 // Clears the terminal's command line and key row, the tallest pair of bottom bars.
 const BOTTOM_OFFSET = 112;
@@ -56,6 +62,7 @@ export const ToastView = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboard();
+  const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   // Toast reads `bottomOffset` once per message, so the container follows the keyboard.
   return (
     <View
@@ -65,6 +72,7 @@ export const ToastView = () => {
       ]}>
       <Toast
         config={TOAST_CONFIG}
+        animationConfig={{type: 'timing', duration: durationMs}}
         position="bottom"
         avoidKeyboard={false}
         bottomOffset={BOTTOM_OFFSET}

@@ -64,12 +64,11 @@ export const BottomPanel = () => {
   }
 
   const {Component, Toolbar} = activePanel;
-  const fitHeight = size =>
-    Math.max(
-      MIN_PANE_SIZES.bottom,
-      Math.min(size, layout.height - keyboard.height - RESERVED_HEIGHT),
-    );
-  const height = fitHeight(preferredHeight);
+  const maxHeight = Math.max(
+    MIN_PANE_SIZES.bottom,
+    layout.height - keyboard.height - RESERVED_HEIGHT,
+  );
+  const height = Math.min(preferredHeight, maxHeight);
 
   return (
     <FadeInView style={{height}}>
@@ -77,9 +76,9 @@ export const BottomPanel = () => {
         label={t('editor.resizePane')}
         edge="top"
         size={height}
-        onResize={size =>
-          dispatch(paneResized({position: 'bottom', size: fitHeight(size)}))
-        }
+        minSize={MIN_PANE_SIZES.bottom}
+        maxSize={maxHeight}
+        onResize={size => dispatch(paneResized({position: 'bottom', size}))}
       />
       <View style={styles.panelHeader}>
         <View role="tablist" aria-label={t('editor.panels')} style={styles.row}>

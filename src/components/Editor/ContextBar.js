@@ -7,12 +7,12 @@ import {PreviewButton} from 'components/MarkdownPreview/PreviewButton';
 import {RunButton} from 'components/Run/RunButton';
 import {TerminalButton} from 'components/Terminal/TerminalButton';
 import {useCommandItems} from 'hooks/useCommandItems';
-import {useLayout} from 'hooks/useLayout';
 import {selectSettings} from 'store/settings/settingsSelectors';
 import {selectActiveStatus} from 'store/tabs/tabsSelectors';
 import {Breadcrumbs} from './Breadcrumbs';
 import {EditorMenuButton} from './EditorMenuButton';
 import {useStyles} from './styles';
+import {useIsEditorNarrow} from './useIsEditorNarrow';
 
 const SaveButton = () => {
   const getCommandItem = useCommandItems();
@@ -26,8 +26,9 @@ const SaveButton = () => {
   );
 };
 
+/** A narrow bar moves Find to More and drops Run's label, so that the file name fits. */
 export const ContextBar = () => {
-  const {isCompact} = useLayout();
+  const isNarrow = useIsEditorNarrow();
   const styles = useStyles();
   const {autosave} = useSelector(selectSettings);
   const getCommandItem = useCommandItems();
@@ -44,10 +45,10 @@ export const ContextBar = () => {
       <QuickActionsButton />
       <PreviewButton />
       {!autosave && <SaveButton />}
-      {!isCompact && <IconButton {...getCommandItem('find')} />}
+      {!isNarrow && <IconButton {...getCommandItem('find')} />}
       <TerminalButton />
       <EditorMenuButton />
-      <RunButton />
+      <RunButton isNarrow={isNarrow} />
     </Header>
   );
 };

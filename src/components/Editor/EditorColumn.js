@@ -17,17 +17,22 @@ import {StatusBar} from './StatusBar';
 import {useStyles} from './styles';
 import {TabBar} from './TabBar';
 
+// With less height above the keyboard, the tabs give their row to the code.
+const MIN_TAB_BAR_HEIGHT = 360;
+
 export const EditorColumn = () => {
   const styles = useStyles();
-  const {isCompact, isShort} = useLayout();
+  const {height, isCompact, isShort} = useLayout();
   const keyboard = useKeyboard();
   const hasFocus = useSelector(selectEditorHasFocus);
   const isTypingCode = keyboard.isOnScreen && hasFocus;
+  const hidesTabs =
+    keyboard.isOnScreen && height - keyboard.height < MIN_TAB_BAR_HEIGHT;
 
   return (
     <View style={styles.column}>
       {!(isShort && isTypingCode) && <ContextBar />}
-      {!(isShort && keyboard.isOnScreen) && <TabBar />}
+      {!hidesTabs && <TabBar />}
       <DocumentBanner />
       <ConflictBanner />
       <FindBar />

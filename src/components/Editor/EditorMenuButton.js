@@ -10,6 +10,7 @@ import {selectSettings} from 'store/settings/settingsSelectors';
 import {selectActivePath, selectHasActiveText} from 'store/tabs/tabsSelectors';
 import {getBaseName} from 'utils/paths';
 import {useEncodingMenu} from './useEncodingMenu';
+import {useIsEditorNarrow} from './useIsEditorNarrow';
 
 const EDIT_COMMAND_IDS = [
   'toggleComment',
@@ -30,6 +31,7 @@ const EDIT_COMMAND_IDS = [
 export const EditorMenuButton = () => {
   const {t} = useTranslation();
   const {isCompact} = useLayout();
+  const isNarrow = useIsEditorNarrow();
   const path = useSelector(selectActivePath);
   const hasText = useSelector(selectHasActiveText);
   const {wordWrap} = useSelector(selectSettings);
@@ -50,7 +52,7 @@ export const EditorMenuButton = () => {
     {
       label: t('editor.editCommands'),
       icon: 'pencil-outline',
-      detail: '›',
+      hasSubmenu: true,
       disabled: !hasText,
       onPress: () => editMenu.open(menu.subject),
     },
@@ -60,7 +62,7 @@ export const EditorMenuButton = () => {
     getItem('closeTab'),
     getItem('showCommands'),
   ];
-  if (isCompact) {
+  if (isNarrow) {
     items.splice(2, 0, getItem('find'));
   }
 

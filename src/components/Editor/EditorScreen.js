@@ -6,8 +6,9 @@ import {FadeInView} from 'common/FadeInView/FadeInView';
 import {Screen} from 'common/Screen/Screen';
 import {useCloseOnBack} from 'hooks/useBackButton';
 import {getDestination} from 'navigation/destinations';
-import {MIN_PANE_SIZES} from 'navigation/getPaneWidths';
+import {MIN_EDITOR_WIDTH, MIN_PANE_SIZES} from 'navigation/getPaneWidths';
 import {ROUTES} from 'navigation/routes';
+import {useEditorWidth} from 'navigation/useEditorWidth';
 import {usePaneWidths} from 'navigation/usePaneWidths';
 import {selectPanes} from 'store/layout/layoutSelectors';
 import {paneClosed, paneOpened, paneResized} from 'store/layout/layoutSlice';
@@ -21,6 +22,7 @@ const SidePane = ({position, width}) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const {Component, route} = getDestination(useSelector(selectPanes)[position]);
+  const maxWidth = width + Math.max(0, useEditorWidth() - MIN_EDITOR_WIDTH);
   const isRight = position === 'right';
 
   // The file tree is part of the editor's screen, so Back returns to it and leaves it open.
@@ -39,14 +41,9 @@ const SidePane = ({position, width}) => {
         label={t('editor.resizePane')}
         edge={isRight ? 'left' : 'right'}
         size={width}
-        onResize={size =>
-          dispatch(
-            paneResized({
-              position,
-              size: Math.max(size, MIN_PANE_SIZES[position]),
-            }),
-          )
-        }
+        minSize={MIN_PANE_SIZES[position]}
+        maxSize={maxWidth}
+        onResize={size => dispatch(paneResized({position, size}))}
       />
     </View>
   );

@@ -4,7 +4,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {BranchStatusItem} from 'components/Git/Indicators/BranchStatusItem';
 import {LanguageStatusItem} from 'components/LanguagePicker/LanguageStatusItem';
 import {ProblemsStatusItem} from 'components/Problems/ProblemsStatusItem';
-import {useLayout} from 'hooks/useLayout';
 import {getEncodingName, UTF_8} from 'services/documents/textCodec';
 import {commandRequested} from 'store/commands/commandsActions';
 import {selectSettings} from 'store/settings/settingsSelectors';
@@ -15,14 +14,15 @@ import {
 } from 'store/tabs/tabsSelectors';
 import {StatusItem} from './StatusItem';
 import {useStyles} from './styles';
+import {useIsEditorNarrow} from './useIsEditorNarrow';
 
 const CursorItem = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {isCompact} = useLayout();
+  const isNarrow = useIsEditorNarrow();
   const {line, column, selectionLength} = useSelector(selectCursor);
   const position = t('editor.cursor', {line, column});
-  const showsSelection = selectionLength > 0 && !isCompact;
+  const showsSelection = selectionLength > 0 && !isNarrow;
   const label = showsSelection
     ? `${position} ${t('editor.selectedCount', {count: selectionLength})}`
     : position;
@@ -36,7 +36,7 @@ const CursorItem = () => {
 
 const FileItems = () => {
   const {t} = useTranslation();
-  const {isCompact} = useLayout();
+  const isNarrow = useIsEditorNarrow();
   const {tabWidth} = useSelector(selectSettings);
   const {indentUnit, lineEnding, hasMixedLineEndings, encoding} =
     useSelector(selectActiveStatus);
@@ -48,8 +48,8 @@ const FileItems = () => {
   return (
     <>
       <CursorItem />
-      {!isCompact && <StatusItem label={indentation} />}
-      {!isCompact && (
+      {!isNarrow && <StatusItem label={indentation} />}
+      {!isNarrow && (
         <StatusItem
           label={
             hasMixedLineEndings ? t('editor.mixedLineEndings') : lineEnding

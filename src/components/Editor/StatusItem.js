@@ -34,7 +34,7 @@ export const StatusItem = ({
     <Touchable
       label={label}
       hitSlop={HIT_SLOP}
-      style={styles.statusItem}
+      style={[styles.statusItem, styles.statusButton]}
       onPress={onPress}>
       {content}
     </Touchable>

@@ -36,6 +36,8 @@ const Tab = memo(({path, isActive, showsDirectory, onReveal, onOpenMenu}) => {
   const [frame, setFrame] = useState(null);
   const name = getBaseName(path);
   const isDeleted = status?.diskState === 'deleted';
+  const closeLabel = t('editor.closeTab', {name});
+  const closeTab = () => dispatch(tabsCloseRequested([path]));
 
   useEffect(() => {
     if (isActive && frame) {
@@ -52,6 +54,11 @@ const Tab = memo(({path, isActive, showsDirectory, onReveal, onOpenMenu}) => {
         label={name}
         aria-selected={isActive}
         accessibilityHint={isDeleted ? t('editor.deletedOnDisk') : path}
+        accessibilityValue={
+          status?.isDirty ? {text: t('editor.unsaved')} : undefined
+        }
+        accessibilityActions={[{name: 'close', label: closeLabel}]}
+        onAccessibilityAction={closeTab}
         style={styles.tabLabel}
         onPress={() => dispatch(fileOpenRequested({path}))}
         onOpenMenu={anchor => onOpenMenu({path, anchor})}>
@@ -68,13 +75,15 @@ const Tab = memo(({path, isActive, showsDirectory, onReveal, onOpenMenu}) => {
           </TabText>
         )}
       </Touchable>
+      {/* A tab list holds only tabs, so screen readers get Close as the tab's action. */}
       <Touchable
-        label={t(
-          status?.isDirty ? 'editor.closeUnsavedTab' : 'editor.closeTab',
-          {name},
-        )}
+        aria-hidden
+        tabIndex={-1}
+        label={
+          status?.isDirty ? t('editor.closeUnsavedTab', {name}) : closeLabel
+        }
         style={styles.tabClose}
-        onPress={() => dispatch(tabsCloseRequested([path]))}>
+        onPress={closeTab}>
         {status?.isDirty ? (
           <View style={styles.dirtyDot} />
         ) : (

@@ -26,7 +26,6 @@ export const useStyles = createStyles(colors => ({
   breadcrumbs: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   locationCrumbs: {flexShrink: 1, flexDirection: 'row', overflow: 'hidden'},
   projectCrumb: {flexShrink: 1},
-  directoryCrumb: {flexShrink: 100, minWidth: 16},
   crumbSeparator: {flexShrink: 0, marginHorizontal: 6},
   fileCrumb: {flexShrink: 0, maxWidth: '100%'},
 
@@ -118,5 +117,6 @@ export const useStyles = createStyles(colors => ({
     gap: 4,
     paddingHorizontal: 8,
   },
+  statusButton: {minWidth: TOUCH_TARGET},
   statusText: {flexShrink: 1},
 }));

@@ -29,12 +29,12 @@ const ProblemRow = ({path, problem: {line, column, message}}) => {
         dispatch(fileOpenRequested({path, line, column, takesFocus: true}))
       }>
       <Icon name="alert-circle" size={18} color="danger" />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
-      <AppText variant="small" color="textMuted">
-        {position}
-      </AppText>
+      <View style={styles.description}>
+        <AppText variant="label">{message}</AppText>
+        <AppText variant="small" color="textMuted">
+          {position}
+        </AppText>
+      </View>
     </Touchable>
   );
 };

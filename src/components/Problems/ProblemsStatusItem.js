@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {StatusItem} from 'components/Editor/StatusItem';
-import {useLayout} from 'hooks/useLayout';
+import {useIsEditorNarrow} from 'components/Editor/useIsEditorNarrow';
 import {paneOpened} from 'store/layout/layoutSlice';
 import {
   selectIsActiveFileChecked,
@@ -12,7 +12,7 @@ import {PROBLEMS_PANEL} from './ProblemsPanel';
 export const ProblemsStatusItem = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {isCompact} = useLayout();
+  const isNarrow = useIsEditorNarrow();
   const isChecked = useSelector(selectIsActiveFileChecked);
   const count = useSelector(selectProblems).length;
   if (!isChecked) {
@@ -24,7 +24,7 @@ export const ProblemsStatusItem = () => {
   return (
     <StatusItem
       label={label}
-      text={isCompact ? String(count) : label}
+      text={isNarrow ? String(count) : label}
       icon={hasProblems ? 'alert-circle' : 'check-circle-outline'}
       color={hasProblems ? 'danger' : 'textMuted'}
       onPress={() =>

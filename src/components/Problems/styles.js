@@ -19,5 +19,12 @@ export const useStyles = createStyles(colors => ({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
+  description: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 12,
+  },
   message: {flex: 1},
 }));

@@ -29,6 +29,7 @@ export const QuickRow = ({
     <Touchable
       label={label}
       accessibilityHint={detail}
+      accessibilityState={{selected: isSelected}}
       style={[styles.row, isSelected && styles.selectedRow]}
       onPress={onPress}>
       {path ? <FileIcon path={path} /> : <Icon name={icon} size={20} />}

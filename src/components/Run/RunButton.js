@@ -2,14 +2,15 @@ import {useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {useCommandItems} from 'hooks/useCommandItems';
-import {useLayout} from 'hooks/useLayout';
 import {selectIsRunActive} from 'store/run/runSelectors';
 import {useStyles} from './styles';
 
-/** The context bar's Run button, which is Stop during a run. */
-export const RunButton = () => {
+/**
+ * The context bar's Run button, which is Stop during a run. With `isNarrow` it
+ * has no label, and gives way to a Markdown file's Preview button.
+ */
+export const RunButton = ({isNarrow}) => {
   const styles = useStyles();
-  const {isCompact} = useLayout();
   const getCommandItem = useCommandItems();
   const isActive = useSelector(selectIsRunActive);
   const {label, icon, disabled, onPress} = getCommandItem(
@@ -24,9 +25,15 @@ export const RunButton = () => {
     style: styles.runButton,
   };
 
-  return isCompact ? (
-    <IconButton color="danger" {...buttonProps} />
-  ) : (
+  if (isNarrow) {
+    const hasPreview = !getCommandItem('togglePreview').disabled;
+    return (
+      (isActive || !hasPreview) && (
+        <IconButton color="danger" {...buttonProps} />
+      )
+    );
+  }
+  return (
     <Button iconColor={isActive ? 'danger' : 'onAccent'} {...buttonProps} />
   );
 };

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Chip} from 'common/Chip/Chip';
+import {useEditorWidth} from 'navigation/useEditorWidth';
 import {
   selectIsRunActive,
   selectLatestPause,
@@ -12,6 +13,8 @@ import {runRequested} from 'store/run/runSlice';
 import {StepControls} from './Debugger/StepControls';
 import {useStyles} from './styles';
 import {useIsPanelNarrow} from './useIsPanelNarrow';
+
+const MIN_CHIP_ICON_WIDTH = 360;
 
 const STATE_CHIPS = {
   running: {icon: 'progress-clock', color: 'info'},
@@ -27,12 +30,14 @@ export const RunToolbar = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const isNarrow = useIsPanelNarrow();
+  const showsIcon = useEditorWidth() >= MIN_CHIP_ICON_WIDTH;
   const session = useSelector(selectRunSession);
   const isActive = useSelector(selectIsRunActive);
   const pause = useSelector(selectLatestPause);
   if (!session) {
     return null;
   }
+  const {icon, color} = STATE_CHIPS[session.state];
 
   return (
     <View style={styles.toolbar}>
@@ -41,7 +46,8 @@ export const RunToolbar = () => {
           label={t(`run.states.${session.state}`, {
             line: session.pause?.frames[0]?.line,
           })}
-          {...STATE_CHIPS[session.state]}
+          icon={showsIcon && icon}
+          color={color}
         />
       </View>
       {pause && !isNarrow && <StepControls />}

@@ -49,7 +49,7 @@ const SnippetCard = ({snippet, showsLanguage, onOpenMenu}) => {
         <SnippetPreview snippet={snippet} maxLineCount={PREVIEW_LINE_COUNT} />
       </Touchable>
       <IconButton
-        icon="dots-vertical"
+        icon="dots-horizontal"
         size={20}
         label={t('snippets.actionsFor', {title})}
         style={styles.cardMenuButton}

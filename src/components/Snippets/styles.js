@@ -1,15 +1,14 @@
 import {createStyles} from 'theme/createStyles';
-import {RADIUS, READING_WIDTH, TOUCH_TARGET} from 'theme/tokens';
+import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
 export const useStyles = createStyles(colors => ({
   search: {
-    maxWidth: READING_WIDTH,
     paddingHorizontal: 12,
     paddingTop: 12,
     paddingBottom: 4,
   },
   filters: {gap: 8, paddingHorizontal: 12},
-  list: {maxWidth: READING_WIDTH, paddingHorizontal: 12, paddingBottom: 4},
+  list: {paddingHorizontal: 12, paddingBottom: 4},
   sectionTitle: {paddingTop: 4, paddingBottom: 8},
 
   card: {
@@ -25,7 +24,7 @@ export const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingRight: 24,
+    paddingRight: 32,
   },
   cardTitle: {flex: 1},
   prefix: {maxWidth: '45%'},

@@ -3,6 +3,7 @@ export default {
   openTabs: 'Open files',
   closeTab: 'Close {{name}}',
   closeUnsavedTab: 'Close {{name}}, unsaved',
+  unsaved: 'Unsaved',
   closeOthers: 'Close other tabs',
   closeAll: 'Close all tabs',
   more: 'More',

@@ -110,6 +110,8 @@ export const appearanceFeature = () => ({
     }),
     EditorView.contentAttributes.of(view => ({
       'aria-label': view.state.phrase('Code'),
+      // A read-only file is not contenteditable, and would take no keyboard focus.
+      tabindex: '0',
     })),
   ],
   createThemedExtension: context => [
