@@ -251,6 +251,12 @@ export default {
       message: `You have changes to {{paths, pathList}}. ${RESTORE_NOTE}`,
       confirm: 'Stash, pull and restore',
     },
+    mergeUnrelated: {
+      title: 'These branches share no commit',
+      message:
+        'They were started separately, as when a host creates a repository with a README. Merging keeps the files of both.',
+      confirm: 'Merge anyway',
+    },
     orphans: {
       title_one: '{{count}} commit is on no branch',
       title_other: '{{count}} commits are on no branch',

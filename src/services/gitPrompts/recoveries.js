@@ -34,6 +34,11 @@ async function offerBranchForOrphans(context, {commitCount}) {
   );
 }
 
+async function offerUnrelatedMerge(context) {
+  await askQuestion(context, 'mergeUnrelated');
+  return {allowUnrelated: true};
+}
+
 export const SWITCH_RECOVERIES = {
   GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndSwitch'),
   GIT_ORPHANED_COMMITS: offerBranchForOrphans,
@@ -41,10 +46,12 @@ export const SWITCH_RECOVERIES = {
 
 export const MERGE_RECOVERIES = {
   GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndMerge'),
+  GIT_UNRELATED_HISTORIES: offerUnrelatedMerge,
 };
 
 export const PULL_RECOVERIES = {
   GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndPull'),
+  GIT_UNRELATED_HISTORIES: offerUnrelatedMerge,
 };
 
 export const POP_RECOVERIES = {

@@ -42,7 +42,9 @@ export default {
     'Resolve the conflicts in {{paths, pathList}} first.',
   GIT_CONFLICT_MARKERS: '“{{path}}” still has conflict markers.',
   GIT_UNRELATED_HISTORIES:
-    'These branches share no commit, so they can’t be merged.',
+    'These branches share no commit, so they weren’t merged.',
+  GIT_SHALLOW_HISTORY:
+    'The commit that these branches share isn’t on this device. Clone again without “Latest commit only” to merge them.',
   GIT_DIRECTORY_CONFLICT:
     'One side has a file and the other a folder at {{paths, pathList}}. Rename one of them, then try again.',
   GIT_NO_LOCAL_CHANGES: 'No local changes to save',

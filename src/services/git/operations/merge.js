@@ -77,11 +77,30 @@ async function mergeDiverged(context, request, options) {
   return {outcome: 'merged', oid, conflictPaths};
 }
 
-/** Merges `revision` into HEAD. `options.name` is its name in the message and markers. */
+function assertCanMergeWithoutBase({commits}, revision, allowUnrelated) {
+  // An empty base in place of the missing one would bring deleted files back.
+  if (commits.shallowOids.size > 0) {
+    throw new AppError(
+      'GIT_SHALLOW_HISTORY',
+      `${revision} shares no downloaded commit with HEAD`,
+    );
+  }
+  if (!allowUnrelated) {
+    throw new AppError(
+      'GIT_UNRELATED_HISTORIES',
+      `${revision} shares no commit with HEAD`,
+    );
+  }
+}
+
+/**
+ * Merges `revision` into HEAD. `options.name` is its name in the message and markers.
+ * With `options.allowUnrelated`, histories without a common commit merge against an empty tree.
+ */
 export async function merge(
   context,
   revision,
-  {name = revision, ...options} = {},
+  {name = revision, allowUnrelated = false, ...options} = {},
 ) {
   await assertNoOperation(context);
   const head = await context.refs.readHead();
@@ -90,10 +109,7 @@ export async function merge(
     ? await findMergeBases(context, incoming.oid, [head.oid])
     : [null];
   if (baseOids.length === 0) {
-    throw new AppError(
-      'GIT_UNRELATED_HISTORIES',
-      `${revision} shares no commit with HEAD`,
-    );
+    assertCanMergeWithoutBase(context, revision, allowUnrelated);
   }
   if (baseOids[0] === incoming.oid) {
     return {outcome: 'upToDate', oid: head.oid, conflictPaths: [], stash: null};

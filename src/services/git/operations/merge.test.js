@@ -182,6 +182,26 @@ test('a merge with two bases gives git’s tree', async () => {
   expect(project.readDiskFile('a')).toBe('main again\n2\ntopic again\n');
 });
 
+test('a file that differs between unrelated histories is a conflict', async () => {
+  const project = await createGitProject({a: 'main\n'});
+  project.runGit('switch', '--orphan', 'other');
+  project.commitWithGit({a: 'other\n'});
+
+  const result = await project.repository.merge('main', {allowUnrelated: true});
+
+  expect(result.conflictPaths).toEqual(['a']);
+});
+
+test('a shallow clone without the common commit is refused', async () => {
+  const project = await createGitProject({a: 'a'});
+  project.runGit('switch', '--create', 'topic');
+  project.writeDiskFile('.git/shallow', `${project.commitWithGit({b: 'b'})}\n`);
+
+  await expect(
+    project.repository.merge('main', {allowUnrelated: true}),
+  ).rejects.toMatchObject({code: 'GIT_SHALLOW_HISTORY'});
+});
+
 test('unrelated histories are refused', async () => {
   const project = await createGitProject({a: 'a'});
   project.runGit('switch', '--orphan', 'other');

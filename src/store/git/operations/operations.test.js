@@ -221,6 +221,19 @@ describe('remotes', () => {
     expect(project.select(selectGitStatus).upstream).toBe('origin/main');
   });
 
+  test('a pull of an unrelated history asks, and keeps the files of both', async () => {
+    const project = await openGitProject({'a.txt': 'local\n'});
+    const server = await startGitServer({files: {'README.md': 'remote\n'}});
+    project.runGit('remote', 'add', 'origin', server.url);
+
+    await project.runOperation('pull', {}, ['confirm']);
+
+    expect(project.readDiskFiles()).toEqual({
+      'README.md': 'remote\n',
+      'a.txt': 'local\n',
+    });
+  });
+
   test('a pull with uncommitted changes stashes and restores them', async () => {
     const {project, server} = await openPublishedProject();
     server.commitFiles({'b.txt': 'remote\n'});
