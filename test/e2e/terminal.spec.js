@@ -1,16 +1,11 @@
 import {expect, test} from './fixtures';
+import {runCommand, showTerminal} from './steps/terminalSteps';
 
 const FILES = {
   'b.txt': 'foo two\n',
   'a.txt': 'bar\nfoo one\n',
   'src/main.js': 'console.log(6 * 7);\n',
 };
-
-function showTerminal(app) {
-  return app.isPhone
-    ? app.openMenuItem('Terminal')
-    : app.getButton('Terminal').click();
-}
 
 async function launchTerminal(app, contentsByPath = FILES, options = {}) {
   const project = await app.launchProject(contentsByPath, options);
@@ -19,16 +14,11 @@ async function launchTerminal(app, contentsByPath = FILES, options = {}) {
   return project;
 }
 
-async function runCommand(app, commandLine) {
-  await app.getField('Command').fill(commandLine);
-  await app.getField('Command').press('Enter');
-}
-
 // The list recycles its rows, so their order in the page is not their order on screen.
 function readLines(app) {
   return app.page
     .getByRole('log')
-    .locator('[role=listitem], [role=link]')
+    .getByRole('listitem')
     .evaluateAll(rows =>
       rows
         .sort(

@@ -65,6 +65,8 @@ export const ScrollbackList = ({onFocusInput}) => {
   return (
     <View role="log" aria-label={t('terminal.output')} style={styles.fill}>
       <FlashList
+        role="list"
+        tabIndex={0}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}

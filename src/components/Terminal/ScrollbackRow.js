@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Text} from 'react-native';
+import {Text, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Touchable} from 'common/Touchable/Touchable';
 import {findPathLink} from 'services/shell/screen/findPathLink';
@@ -40,7 +40,7 @@ export const ScrollbackRow = memo(({row, textStyle, onPress, onOpenMenu}) => {
   const pathLink = isCommand || row.isContinuation ? null : findPathLink(text);
   const link = pathLink && {...pathLink, directory: row.directory};
 
-  return (
+  const line = (
     <Touchable
       role={link ? 'link' : 'listitem'}
       label={text}
@@ -65,4 +65,5 @@ export const ScrollbackRow = memo(({row, textStyle, onPress, onOpenMenu}) => {
       </AppText>
     </Touchable>
   );
+  return link ? <View role="listitem">{line}</View> : line;
 });

@@ -1,0 +1,52 @@
+import AxeBuilder from '@axe-core/playwright';
+import {COLOR_SCHEMES, SCENARIOS} from '../screens/catalogue';
+import {setAppearance} from '../screens/setAppearance';
+import {expect, test} from './fixtures';
+
+const REPORTED_IMPACTS = ['serious', 'critical'];
+
+async function findViolations(page) {
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .analyze();
+  return violations
+    .filter(({impact}) => REPORTED_IMPACTS.includes(impact))
+    .flatMap(({nodes}) =>
+      nodes.map(({html, failureSummary}) => `${failureSummary}\n${html}`),
+    );
+}
+
+for (const [name, runScenario] of Object.entries(SCENARIOS)) {
+  test(`axe finds nothing serious: ${name}`, async ({app, page}) => {
+    test.slow();
+    await runScenario(app, async (stateName, locator) => {
+      await expect(locator).toBeVisible();
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setAppearance(page, {colorScheme});
+        expect
+          .soft(await findViolations(page), `${stateName}, ${colorScheme}`)
+          .toEqual([]);
+      }
+    });
+  });
+}
+
+test('a menu that opens takes the keyboard focus', async ({app}) => {
+  app.writeProject('demo');
+  await app.launch();
+
+  await app.getButton('Actions for demo').press('Enter');
+
+  await expect(app.page.getByRole('menuitem').first()).toBeFocused();
+});
+
+test('a tap on the backdrop closes a menu', async ({app, page}) => {
+  app.writeProject('demo');
+  await app.launch();
+  await app.getButton('Actions for demo').click();
+  await app.getControl('menuitem', 'Rename').hover();
+
+  await page.mouse.click(20, 20);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
