@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useEventListener} from 'hooks/useEventListener';
 import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useServices} from 'hooks/useServices';
@@ -23,7 +23,8 @@ export function useEditorFocus() {
     }
   }, [isRequested, isScreenVisible, editor]);
 
-  useEffect(() => {
+  // A layout effect, so that it precedes the effect in which the next screen focuses a field.
+  useLayoutEffect(() => {
     if (!isScreenVisible) {
       dismissKeyboard();
     }
