@@ -1,4 +1,5 @@
 import {expect, test} from './fixtures';
+import {chooseEditorAction} from './steps/editorSteps';
 
 async function openCode(app, text, options) {
   await app.launchProject({'a.js': text}, {file: 'a.js', ...options});
@@ -8,8 +9,7 @@ async function openCode(app, text, options) {
 }
 
 async function findText(app, pattern) {
-  await app.getButton('More').click();
-  await app.chooseMenuItem('Find and replace');
+  await chooseEditorAction(app, 'Find and replace');
   await app.getField('Find').fill(pattern);
 }
 
@@ -188,3 +188,29 @@ test.describe('with a hardware keyboard', {tag: '@tablet'}, () => {
     await expect(app.code).toHaveCSS('font-size', '15px');
   });
 });
+
+test(
+  'a wrapped line continues at its indentation',
+  {tag: '@phone'},
+  async ({app}) => {
+    await app.launchProject(
+      {'a.txt': `    ${'word '.repeat(12)}`},
+      {file: 'a.txt'},
+    );
+
+    await chooseEditorAction(app, 'Word wrap');
+
+    const getRowStarts = () =>
+      app.code.locator('.cm-line').evaluate(line => {
+        const range = document.createRange();
+        range.selectNodeContents(line);
+        range.setStart(line.firstChild, '    '.length);
+        return [...range.getClientRects()].map(({left}) => Math.round(left));
+      });
+    await expect
+      .poll(async () => (await getRowStarts()).length)
+      .toBeGreaterThan(1);
+    const rowStarts = await getRowStarts();
+    expect(Math.min(...rowStarts)).toBe(rowStarts[0]);
+  },
+);

@@ -10,6 +10,7 @@ import {
 import {indentationMarkers} from '@replit/codemirror-indentation-markers';
 import {COLORS} from 'theme/colors';
 import {withOpacity} from 'theme/tokens';
+import {hangingIndentation} from './hangingIndentation';
 import {createHighlighting} from './highlighting/createHighlighting';
 
 const CODE_FONT = "'JetBrains Mono', monospace";
@@ -40,7 +41,10 @@ function createTheme({colors, isDark, settings}) {
         scrollbarColor: `${colors.border} transparent`,
       },
       '.cm-content': {padding: '8px 0 96px', caretColor: colors.accent},
-      '.cm-line': {padding: '0 16px 0 2px'},
+      '.cm-line': {
+        padding: '0 16px 0 calc(2px + var(--hanging-indent, 0px))',
+        textIndent: 'calc(-1 * var(--hanging-indent, 0px))',
+      },
       '.cm-content ::selection': {backgroundColor: colors.selectionBackground},
       '.cm-activeLine': {backgroundColor: colors.activeLineBackground},
       '.cm-gutters': {
@@ -118,6 +122,8 @@ export const appearanceFeature = () => ({
     createTheme(context),
     createHighlighting(context.colors),
     EditorState.tabSize.of(context.settings.tabWidth),
-    context.settings.wordWrap ? EditorView.lineWrapping : [],
+    context.settings.wordWrap
+      ? [EditorView.lineWrapping, hangingIndentation]
+      : [],
   ],
 });
