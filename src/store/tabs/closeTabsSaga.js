@@ -3,6 +3,7 @@ import {i18n} from 'localization/i18n';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {getServices} from 'store/sagaHelpers';
 import {getBaseName} from 'utils/paths';
+import {selectTabPaths} from './tabsSelectors';
 import {tabsClosed} from './tabsSlice';
 
 /** Saves or asks as needed. Resolves with false if the tab must stay open. */
@@ -50,5 +51,18 @@ export function* closeTabs({payload: paths}) {
   } finally {
     // After a failure too, since a tab whose document is closed shows no text.
     yield put(tabsClosed(closedPaths));
+  }
+}
+
+/** Closes the document of a tab that closed while its file was still loading. */
+export function* closeLateDocuments({payload: closedPaths}) {
+  const {documents} = yield getServices();
+  const projectId = yield select(selectOpenProjectId);
+  yield documents.loadMutex.waitForUnlock();
+  for (const path of closedPaths) {
+    const textDocument = documents.getDocument(projectId, path);
+    if (textDocument && !(yield select(selectTabPaths)).includes(path)) {
+      yield documents.closeDocument(textDocument);
+    }
   }
 }

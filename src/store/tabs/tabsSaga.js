@@ -17,7 +17,7 @@ import {filesChanged, projectOpened} from 'store/projects/projectsSlice';
 import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
 import {serializeError} from 'utils/AppError';
 import {TO_APP} from 'webviews/editor/protocol';
-import {closeTabs} from './closeTabsSaga';
+import {closeLateDocuments, closeTabs} from './closeTabsSaga';
 import {selectActivePath, selectTabPaths} from './tabsSelectors';
 import {
   cursorMoved,
@@ -184,6 +184,7 @@ export function* tabsSaga() {
   yield takeEvery(fileOpenRequested, showEditor);
   yield takeEvery(fileOpenRequested, reportErrors(saveRecentFile));
   yield takeEvery(tabsCloseRequested, reportErrors(closeTabs));
+  yield takeEvery(tabsClosed, reportErrors(closeLateDocuments));
   yield takeEvery(appBackgrounded, reportErrors(persistDocuments));
 
   yield takeCommand('save', saveActiveTab);

@@ -211,3 +211,20 @@ test('a file named like an Object property opens', async () => {
 
   expect(project.page.getText()).toBe('a');
 });
+
+test('a tab closed while loading leaves no document', async () => {
+  const project = await openTestProject({'a.js': 'a'});
+  const {documents} = project.services;
+  const finishRead = await new Promise(resolve => {
+    project.device.onHostCall = ({methodName}) =>
+      methodName === 'read' && new Promise(resolve);
+    project.dispatch(fileOpenRequested({path: 'a.js'}));
+  });
+  await closeTab(project, 'a.js');
+
+  finishRead();
+  await documents.loadMutex.waitForUnlock();
+  await waitUntil(() => documents.listDocuments().length === 0);
+
+  expect(documents.getText(project.id, 'a.js')).toBeNull();
+});
