@@ -1,10 +1,7 @@
-import {Suspense, lazy} from 'react';
 import {useCommandHandler} from 'hooks/useCommandHandler';
 import {useOverlayState} from 'hooks/useOverlayState';
-
-const QuickOpenDialog = lazy(async () => ({
-  default: (await import('./QuickOpenDialog')).QuickOpenDialog,
-}));
+// Not lazy: text typed right after the shortcut would reach the file while the dialog loads.
+import {QuickOpenDialog} from './QuickOpenDialog';
 
 /** Opens quick open or the command palette from any screen. */
 export const QuickOpenHost = () => {
@@ -21,14 +18,12 @@ export const QuickOpenHost = () => {
 
   return (
     key > 0 && (
-      <Suspense>
-        <QuickOpenDialog
-          key={key}
-          initialQuery={initialQuery}
-          isVisible={isVisible}
-          onClose={close}
-        />
-      </Suspense>
+      <QuickOpenDialog
+        key={key}
+        initialQuery={initialQuery}
+        isVisible={isVisible}
+        onClose={close}
+      />
     )
   );
 };

@@ -7,7 +7,6 @@ import {useCommandItems} from 'hooks/useCommandItems';
 import {useServices} from 'hooks/useServices';
 import {createFileFinder} from 'services/quickOpen/FileFinder';
 import {readRecentPaths} from 'services/quickOpen/recentFiles';
-import {listProjectFiles} from 'services/search/listProjectFiles';
 import {selectAvailableCommands} from 'store/commands/commandsSelectors';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {selectActivePath, selectHasActiveText} from 'store/tabs/tabsSelectors';
@@ -41,6 +40,8 @@ function useFileFinder(isNeeded) {
       if (!isNeeded || !projectId) {
         return null;
       }
+      const {listProjectFiles} =
+        await import('services/search/listProjectFiles');
       const paths = await listProjectFiles(projects.getFiles(projectId));
       return createFileFinder(
         paths,
