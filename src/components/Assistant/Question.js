@@ -6,7 +6,8 @@ import {formatAttachment} from './formatAttachment';
 import {Notice} from './Notice';
 import {useStyles} from './styles';
 
-export const Question = memo(({message: {text, attachment, omittedCount}}) => {
+export const Question = memo(({message}) => {
+  const {text, contextPath, attachment, omittedCount} = message;
   const {t} = useTranslation();
   const styles = useStyles();
 
@@ -15,7 +16,9 @@ export const Question = memo(({message: {text, attachment, omittedCount}}) => {
       <View style={styles.bubble}>
         <AppText selectable>{text}</AppText>
         {attachment && (
-          <Notice icon="paperclip">{formatAttachment(attachment)}</Notice>
+          <Notice icon="paperclip">
+            {formatAttachment({...attachment, path: contextPath})}
+          </Notice>
         )}
       </View>
       {attachment?.isCut && <Notice>{t('assistant.contextCut')}</Notice>}

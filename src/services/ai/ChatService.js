@@ -10,11 +10,17 @@ const SAVE_INTERVAL_MS = 2000;
 const INTERRUPTED_ERROR = {code: 'AI_INTERRUPTED', details: {}};
 
 function createQuestion(text, context) {
-  const {text: contextText, isSensitive, ...attachment} = context ?? {};
+  const {
+    text: contextText,
+    path = null,
+    isSensitive,
+    ...attachment
+  } = context ?? {};
   return {
     id: createId(),
     role: 'user',
     text,
+    contextPath: path,
     attachment: context ? attachment : null,
     ts: Date.now(),
   };

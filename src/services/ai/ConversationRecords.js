@@ -1,8 +1,8 @@
 const MAX_TITLE_LENGTH = 80;
 
 const INSERT_MESSAGE = `
-  INSERT INTO aiMessages (id, conversationId, role, text, attachment, error, omittedCount, ts)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?)`;
+  INSERT INTO aiMessages (id, conversationId, role, text, contextPath, attachment, error, omittedCount, ts)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`;
 
 const getTitle = question =>
   [...question.slice(0, MAX_TITLE_LENGTH * 2).replace(/\s+/g, ' ')]
@@ -16,6 +16,7 @@ const createInsertStatement = (conversationId, message) => [
     conversationId,
     message.role,
     message.text,
+    message.contextPath ?? null,
     JSON.stringify(message.attachment ?? null),
     JSON.stringify(message.error ?? null),
     message.omittedCount ?? 0,
@@ -40,7 +41,7 @@ export class ConversationRecords {
 
   async listMessages(conversationId) {
     const rows = await this.database.getAll(
-      `SELECT id, role, text, attachment, error, omittedCount, ts FROM aiMessages
+      `SELECT id, role, text, contextPath, attachment, error, omittedCount, ts FROM aiMessages
        WHERE conversationId = ? ORDER BY rowid`,
       [conversationId],
     );

@@ -15,6 +15,7 @@ CREATE TABLE aiMessages (
   conversationId TEXT NOT NULL REFERENCES aiConversations ON DELETE CASCADE,
   role TEXT NOT NULL CHECK (role IN ('user', 'assistant', 'error')),
   text TEXT NOT NULL,
+  contextPath TEXT,
   attachment TEXT NOT NULL,
   error TEXT NOT NULL,
   omittedCount INTEGER NOT NULL,
