@@ -1,3 +1,4 @@
+const os = require('node:os');
 const {defineConfig} = require('@playwright/test');
 const {findChromium} = require('./scripts/findChromium');
 
@@ -7,7 +8,7 @@ module.exports = defineConfig({
   globalSetup: './test/e2e/globalSetup.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.max(2, Math.floor(os.availableParallelism() * 0.75)),
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',

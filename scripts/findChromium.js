@@ -1,6 +1,8 @@
 const which = require('which');
 
+// The headless shell is Chromium without its window, and starts each test faster.
 const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
