@@ -241,3 +241,20 @@ test(
     await expect(app.getButton('Change 219')).toBeHidden();
   },
 );
+
+test(
+  'the author in Settings is saved while typing',
+  {tag: '@tablet'},
+  async ({app}) => {
+    await app.launch();
+    await app.openMenuItem('Settings');
+    await app.getButton('Git').click();
+
+    await app.getField('Name').fill(TEST_AUTHOR.name);
+    await app.getField('E-mail').fill(TEST_AUTHOR.email);
+    await app.getButton('About').click();
+    await app.getButton('Git').click();
+
+    await expect(app.getField('E-mail')).toHaveValue(TEST_AUTHOR.email);
+  },
+);

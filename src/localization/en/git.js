@@ -170,7 +170,7 @@ export default {
     requestTitle: 'Who is committing?',
     message: 'Your name and e-mail are recorded in each commit you make.',
     email: 'E-mail',
-    saved: 'Author saved',
+    incomplete: 'Saved as soon as both your name and e-mail are filled in.',
   },
   tokens: {
     title: 'Access tokens',

@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from 'common/Button/Button';
 import {ErrorState} from 'common/EmptyState/ErrorState';
 import {ListGroup} from 'common/List/ListGroup';
 import {LoadingState} from 'common/Progress/LoadingState';
@@ -18,25 +17,26 @@ import {TokenGroup} from './TokenGroup';
 const AuthorGroup = ({author}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {prompts} = useServices();
+  const {gitSettings, prompts} = useServices();
   const dismissKeyboard = useDismissKeyboard();
-  const form = useAuthorForm(author, () => {
-    dismissKeyboard();
-    prompts.showToast(t('git.author.saved'));
-  });
+  const form = useAuthorForm(author, () => dismissKeyboard());
+  const {values} = form;
+  const isValid = Object.keys(form.errors).length === 0;
+
+  // Like every setting, a valid author applies at once.
+  useEffect(() => {
+    if (isValid && values !== author) {
+      gitSettings.setAuthor(values).catch(error => prompts.showError(error));
+    }
+  }, [isValid, values, author, gitSettings, prompts]);
 
   return (
-    <ListGroup title={t('git.author.title')} footer={t('git.author.message')}>
+    <ListGroup
+      title={t('git.author.title')}
+      footer={t(isValid ? 'git.author.message' : 'git.author.incomplete')}>
       <View style={styles.form}>
         <FormError error={form.submitError} />
         <AuthorFields form={form} />
-        <Button
-          variant="primary"
-          label={t('common.save')}
-          isBusy={form.isBusy}
-          style={styles.saveButton}
-          onPress={form.submit}
-        />
       </View>
     </ListGroup>
   );

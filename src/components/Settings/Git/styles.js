@@ -2,7 +2,6 @@ import {createStyles} from 'theme/createStyles';
 
 export const useStyles = createStyles(() => ({
   form: {gap: 12, padding: 16},
-  saveButton: {alignSelf: 'flex-end', minWidth: 96},
   tokenRow: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
   tokenButton: {flex: 1},
 }));
