@@ -1,5 +1,5 @@
 import {expect, test} from './fixtures';
-import {turnOffAutosave} from './steps/editorSteps';
+import {selectFirstLine, turnOffAutosave} from './steps/editorSteps';
 
 const pasteIntoEditor = (app, type, text) =>
   app.code.evaluate(
@@ -218,6 +218,26 @@ test(
     const fileCrumb = app.getText('summary.ts').first();
 
     await expect(fileCrumb).toBeInViewport({ratio: 1});
+    expect(
+      await fileCrumb.evaluate(
+        element => element.scrollWidth - element.clientWidth,
+      ),
+    ).toBe(0);
+  },
+);
+
+test(
+  'the file name fits at 320 pt beside Save, Preview and Ask AI',
+  {tag: '@phone'},
+  async ({app, page}) => {
+    await page.setViewportSize({width: 320, height: 568});
+    await app.launchProject({'README.md': '# Title'}, {file: 'README.md'});
+    await turnOffAutosave(app);
+
+    await selectFirstLine(app);
+
+    await expect(app.getButton('Ask AI about the selection')).toBeVisible();
+    const fileCrumb = app.getButton('Go to file').getByText('README.md');
     expect(
       await fileCrumb.evaluate(
         element => element.scrollWidth - element.clientWidth,

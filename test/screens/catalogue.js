@@ -6,8 +6,6 @@ import {RUN_SCENARIOS} from './scenarios/run';
 import {SETTINGS_SCENARIOS} from './scenarios/settings';
 import {WORKSPACE_SCENARIOS} from './scenarios/workspace';
 
-export const COLOR_SCHEMES = ['light', 'dark'];
-
 /**
  * Every screen state, by scenario name. A scenario is `(app, inspectState)`: it
  * launches the app, and calls `inspectState(stateName, locator)` in each state,

@@ -1,9 +1,11 @@
 import path from 'node:path';
 import {expect, test} from '../e2e/fixtures';
-import {COLOR_SCHEMES, SCENARIOS} from './catalogue';
-import {setAppearance} from './setAppearance';
+import {SCENARIOS} from './catalogue';
+import {waitForRedraw} from './waitForRedraw';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
+
+const COLOR_SCHEMES = ['light', 'dark'];
 
 // The sizes of one layout share their navigation, so a state survives resizing among them.
 const VIEWPORTS = {
@@ -17,6 +19,12 @@ const VIEWPORTS = {
     {width: 834, height: 1194},
   ],
 };
+
+async function setAppearance(page, {viewport, colorScheme}) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({colorScheme});
+  await waitForRedraw(page);
+}
 
 async function captureState(page, stateName, viewports) {
   for (const viewport of viewports) {

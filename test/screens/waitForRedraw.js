@@ -21,11 +21,7 @@ function waitForStableDocument(quietPeriodMs) {
   });
 }
 
-/** Sets the system `colorScheme` and, if given, the `viewport`, and waits until the app has redrawn. */
-export async function setAppearance(page, {colorScheme, viewport}) {
-  if (viewport) {
-    await page.setViewportSize(viewport);
-  }
-  await page.emulateMedia({colorScheme});
-  await page.evaluate(waitForStableDocument, QUIET_PERIOD_MS);
+/** Waits until the app has finished drawing its current state. */
+export function waitForRedraw(page) {
+  return page.evaluate(waitForStableDocument, QUIET_PERIOD_MS);
 }
