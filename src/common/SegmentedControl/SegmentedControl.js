@@ -37,6 +37,7 @@ export const SegmentedControl = ({
               weight={isSelected ? 'semiBold' : 'medium'}
               color={isSelected ? 'text' : 'textMuted'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {option.label}
             </AppText>

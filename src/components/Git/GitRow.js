@@ -46,7 +46,7 @@ export const SectionHeader = ({title, children}) => {
   const styles = useStyles();
   return (
     <View style={styles.sectionHeader}>
-      <SectionTitle style={styles.fill}>{title}</SectionTitle>
+      <SectionTitle style={styles.sectionTitle}>{title}</SectionTitle>
       {children}
     </View>
   );

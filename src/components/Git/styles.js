@@ -70,11 +70,15 @@ export const useStyles = createStyles(colors => ({
     alignSelf: 'center',
   },
   sectionHeader: {
+    alignContent: 'center',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: 8,
   },
+  sectionTitle: {flexGrow: 1},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

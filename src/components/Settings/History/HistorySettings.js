@@ -20,12 +20,18 @@ import {
 import {RETENTION_DAYS} from 'services/trash/trashItems';
 import {fileHistoryOpened, trashOpened} from 'store/history/historySlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
+import {useStyles} from '../styles';
 
 const MAX_RECENT_FILE_COUNT = 30;
 
-const ValueText = ({children}) => (
-  <AppText color="textMuted">{children}</AppText>
-);
+const ValueText = ({children}) => {
+  const styles = useStyles();
+  return (
+    <AppText color="textMuted" style={styles.rowValue}>
+      {children}
+    </AppText>
+  );
+};
 
 /** Reads the usage, and the project's files that have versions, each time the page shows. */
 function useHistoryOverview(projectId) {
