@@ -3,16 +3,29 @@ import {useCallback, useRef, useState} from 'react';
 const END_TOLERANCE = 24;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
-/** Keeps a ScrollView at its end as it grows, from `followEnd` until the user scrolls up. */
+// FlashList's own scrollToEnd runs from a timer, which can override the user's
+// scroll, and throws if the list has unmounted.
+function scrollToEnd(list) {
+  list?.getScrollResponder()?.scrollToEnd({animated: false});
+}
+
+/** Keeps a ScrollView or list at its end as it grows, from `followEnd` until the user scrolls up. */
 export function useFollowEnd() {
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
+  // The content can resize between a scroll event and the next render, so handlers read the ref.
+  const isFollowingRef = useRef(true);
   const [isFollowing, setIsFollowing] = useState(true);
 
-  const followEnd = useCallback(() => {
-    setIsFollowing(true);
-    scrollViewRef.current?.scrollToEnd({animated: false});
+  const updateFollowing = useCallback(value => {
+    isFollowingRef.current = value;
+    setIsFollowing(value);
   }, []);
+
+  const followEnd = useCallback(() => {
+    updateFollowing(true);
+    scrollToEnd(scrollViewRef.current);
+  }, [updateFollowing]);
 
   // New content also moves the end away, so only upward movement stops following.
   const handleScroll = ({nativeEvent}) => {
@@ -20,15 +33,15 @@ export function useFollowEnd() {
     const distanceToEnd =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
     if (distanceToEnd <= END_TOLERANCE) {
-      setIsFollowing(true);
+      updateFollowing(true);
     } else if (contentOffset.y < offsetRef.current) {
-      setIsFollowing(false);
+      updateFollowing(false);
     }
     offsetRef.current = contentOffset.y;
   };
   const handleResize = () => {
-    if (isFollowing) {
-      scrollViewRef.current?.scrollToEnd({animated: false});
+    if (isFollowingRef.current) {
+      scrollToEnd(scrollViewRef.current);
     }
   };
 

@@ -130,6 +130,19 @@ test.describe('with a hardware keyboard', {tag: '@tablet'}, () => {
     await app.expectCode('// temperature\ntemperature');
   });
 
+  test('Tab completes straight after a keystroke', async ({app, page}) => {
+    await openCode(app, '// temperature\n');
+    await page.keyboard.type('te');
+    await expect(
+      app.editorFrame.getByRole('option', {name: 'temperature'}),
+    ).toBeVisible();
+
+    await page.keyboard.type('mp');
+    await page.keyboard.press('Tab');
+
+    await app.expectCode('// temperature\ntemperature');
+  });
+
   test('shortcuts move, comment and duplicate a line', async ({app, page}) => {
     await openCode(app, 'a\nb');
 

@@ -25,6 +25,7 @@ import {
 } from '@codemirror/commands';
 import {toggleFold, unfoldAll} from '@codemirror/language';
 import {selectNextOccurrence} from '@codemirror/search';
+import {acceptFirstCompletion} from '../editing/acceptFirstCompletion';
 import {insertIndentation} from './insertIndentation';
 
 /** Returns a command that runs `commands` in order until one applies. */
@@ -32,13 +33,6 @@ const chainCommands =
   (...commands) =>
   view =>
     commands.some(runCommand => runCommand(view));
-
-function acceptFirstCompletion(view) {
-  if (!selectedCompletion(view.state)) {
-    moveCompletionSelection(true)(view);
-  }
-  return acceptCompletion(view);
-}
 
 const acceptSelectedCompletion = view =>
   Boolean(selectedCompletion(view.state)) && acceptCompletion(view);

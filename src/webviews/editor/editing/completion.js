@@ -2,6 +2,7 @@ import {autocompletion} from '@codemirror/autocomplete';
 import {EditorState} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {OVERLAY_SHADOW, RADIUS} from 'theme/tokens';
+import {deferredAcceptance} from './acceptFirstCompletion';
 
 const WORD_PATTERN = /[\p{L}_$][\p{L}\p{N}_$]{2,60}/gu;
 const TYPED_WORD_PATTERN = /[\p{L}_$][\p{L}\p{N}_$]*$/u;
@@ -75,7 +76,8 @@ const createCompletionTheme = colors =>
 export const completionFeature = () => ({
   extension: [
     // Nothing is preselected, so Enter always starts a new line; Tab takes the first completion.
-    autocompletion({icons: false, selectOnOpen: false}),
+    autocompletion({icons: false, selectOnOpen: false, interactionDelay: 0}),
+    deferredAcceptance,
     EditorState.languageData.of(() => WORD_COMPLETION_DATA),
   ],
   createThemedExtension: ({colors}) => createCompletionTheme(colors),
