@@ -133,3 +133,20 @@ test(
       .toBe('42]');
   },
 );
+
+test(
+  'the end of a long line is coloured when it scrolls into view',
+  {tag: '@tablet'},
+  async ({app}) => {
+    await app.launchProject(
+      {'a.js': `[${'1, '.repeat(400)}777];`},
+      {file: 'a.js'},
+    );
+
+    await app.typeCode('');
+
+    await expect(
+      app.code.locator('.token-number', {hasText: '777'}),
+    ).toBeInViewport();
+  },
+);

@@ -28,3 +28,18 @@ test.each([
 test('plain text has no tokens', async () => {
   expect(await getLastLineTokens('return 1', 'plaintext')).toEqual([]);
 });
+
+test('tokens past maxColumn are left out, unless they reach the next line', async () => {
+  const doc = '1; 2; /* a\nb */ 3;';
+  const state = EditorState.create({
+    doc,
+    extensions: await loadLanguageSupport('javascript'),
+  });
+
+  const marks = getTokenMarks(state, [{from: 0, to: doc.length}], 0);
+
+  expect(marks.map(({from, to}) => doc.slice(from, to))).toEqual([
+    '1',
+    '/* a\nb */',
+  ]);
+});
