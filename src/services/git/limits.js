@@ -19,3 +19,15 @@ export function assertFileSize(path, byteCount) {
     });
   }
 }
+
+export function assertPackSize(byteCount) {
+  if (byteCount > MAX_PACK_BYTES) {
+    throw new AppError(
+      'GIT_PACK_TOO_LARGE',
+      `pack exceeds ${MAX_PACK_BYTES} bytes`,
+      {
+        limitMegabytes: MAX_PACK_BYTES / MEGABYTE,
+      },
+    );
+  }
+}

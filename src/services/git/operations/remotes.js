@@ -1,15 +1,11 @@
-import {addRemote, deleteRemote, push as pushRef} from 'isomorphic-git';
+import {addRemote, deleteRemote} from 'isomorphic-git';
 import {AppError} from 'utils/AppError';
 import {isValidRefName} from '../branchNames';
-import {isReachable} from '../history/ancestry';
 import {createNoCommitsError} from '../history/resolveRevision';
 import {assertNoOperation} from '../merge/mergeState';
 import {fetchRemote} from '../remote/fetchRemote';
-import {
-  RemoteConnection,
-  translateProtocolError,
-} from '../remote/RemoteConnection';
-import {createTruncationError} from '../remote/uploadPack';
+import {pushBranch} from '../remote/pushBranch';
+import {RemoteConnection} from '../remote/RemoteConnection';
 import {parseRemoteUrl, removeCredentials} from '../remoteUrls';
 import {BRANCH_PREFIX} from '../repositorySummary';
 import {createUpstream} from '../storage/Config';
@@ -126,30 +122,6 @@ export async function pull(context, options = {}) {
   return merge(context, upstream.ref, {...options, name: upstream.name});
 }
 
-async function assertFastForward(context, oid, remoteOid) {
-  const isNewBranch = /^0+$/.test(remoteOid);
-  const isKnown = await context.objects.hasObject(remoteOid);
-  if (
-    !isNewBranch &&
-    !(isKnown && (await isReachable(context, remoteOid, [oid])))
-  ) {
-    throw new AppError(
-      'GIT_PUSH_BEHIND',
-      `${remoteOid} is no ancestor of ${oid}`,
-    );
-  }
-}
-
-function translatePushError(error, connection, messages) {
-  if (error.code === 'GitPushError') {
-    const {refs, error: unpackError} = error.data.result;
-    const reasons = [unpackError, ...Object.values(refs).map(ref => ref.error)];
-    const message = [...messages, ...reasons].filter(Boolean).join('\n');
-    return new AppError('GIT_PUSH_REFUSED', error.message, {message});
-  }
-  return translateProtocolError(error, connection);
-}
-
 /** Pushes the current branch to the remote branch of the same name, and makes that its upstream. */
 export async function push(context, options = {}) {
   const {
@@ -166,38 +138,10 @@ export async function push(context, options = {}) {
     throw createNoCommitsError();
   }
   const connection = await openConnection(context, url, options);
-  const messages = [];
-  let isUpToDate = false;
-  let hasSent = false;
-  await pushRef({
-    ...context.libraryOptions,
-    http: connection.libraryClient,
-    url: connection.url,
-    corsProxy: '',
-    remote: upstream.remote,
-    ref: BRANCH_PREFIX + head.branch,
-    remoteRef: BRANCH_PREFIX + head.branch,
-    onMessage: line => messages.push(line.trim()),
-    onPrePush: async ({remoteRef}) => {
-      isUpToDate = remoteRef.oid === head.oid;
-      await assertFastForward(context, head.oid, remoteRef.oid);
-      options.onProgress?.({phase: 'sending', loaded: 0, total: null});
-      hasSent = true;
-      return true;
-    },
-  }).catch(error => {
-    // The remote may have accepted the push; pushing again is harmless.
-    if (hasSent && error.code === 'ParseError') {
-      throw createTruncationError();
-    }
-    throw translatePushError(error, connection, messages);
-  });
+  const outcome = await pushBranch(context, connection, head, options);
+  await context.refs.updateRefs(new Map([[upstream.ref, head.oid]]));
   if (!isConfigured || previousUpstream.name !== upstream.name) {
     await context.config.setUpstream(head.branch, upstream);
   }
-  return {
-    upstream: upstream.name,
-    isUpToDate,
-    messages: messages.filter(Boolean),
-  };
+  return {upstream: upstream.name, ...outcome};
 }

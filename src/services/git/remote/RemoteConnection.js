@@ -1,7 +1,8 @@
 import {Buffer} from 'buffer';
+import {getRemoteInfo2} from 'isomorphic-git';
 import {AppError} from 'utils/AppError';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
-import {MAX_PACK_BYTES, MEGABYTE} from '../limits';
+import {assertPackSize} from '../limits';
 import {isConfidential, parseRemoteUrl} from '../remoteUrls';
 
 const MAX_REDIRECT_COUNT = 5;
@@ -25,22 +26,23 @@ const MIN_UPLOAD_BYTES_PER_MS = 20;
 export const createRemoteError = message =>
   new AppError('GIT_REMOTE_ERROR', `remote failed: ${message}`, {message});
 
-function assertPackSize(byteCount) {
-  if (byteCount > MAX_PACK_BYTES) {
-    throw new AppError(
-      'GIT_PACK_TOO_LARGE',
-      `pack exceeds ${MAX_PACK_BYTES} bytes`,
-      {
-        limitMegabytes: MAX_PACK_BYTES / MEGABYTE,
-      },
-    );
-  }
-}
-
 function getResponseMessage({status, headers, bytes}) {
   const isPlainText = headers['content-type']?.startsWith('text/plain');
   const text = isPlainText ? bytes.toString('utf8', 0, MAX_MESSAGE_LENGTH) : '';
   return text.trim() || `HTTP ${status}`;
+}
+
+const PROTOCOL_ERROR_CODES = [
+  'SmartHttpError',
+  'ParseError',
+  'EmptyServerResponseError',
+];
+
+/** Returns the AppError for a response that isomorphic-git could not parse, or `error` itself. */
+function translateProtocolError(error, host) {
+  return PROTOCOL_ERROR_CODES.includes(error.code)
+    ? new AppError('GIT_REMOTE_NOT_FOUND', error.message, {host})
+    : error;
 }
 
 /**
@@ -57,22 +59,28 @@ export class RemoteConnection {
     this.untriedCredentials = null;
   }
 
-  /** The `http` option of isomorphic-git. */
-  get libraryClient() {
-    return {
-      request: async ({url, method, headers, body}) => {
-        const response = await this.sendRequest(url.slice(this.url.length), {
-          method,
-          headers,
-          data: body && Buffer.concat(body),
-        });
-        return {
-          statusCode: 200,
-          headers: response.headers,
-          body: [response.bytes],
-        };
-      },
+  /** Returns `{capabilities, refs}`, where a ref is `{ref, oid, target?}`. */
+  async listRefs({forPush = false} = {}) {
+    const request = async ({url, method, headers}) => {
+      const response = await this.sendRequest(url.slice(this.url.length), {
+        method,
+        headers,
+      });
+      return {
+        statusCode: 200,
+        headers: response.headers,
+        body: [response.bytes],
+      };
     };
+    const {capabilities, refs} = await getRemoteInfo2({
+      http: {request},
+      url: this.url,
+      forPush,
+      protocolVersion: 1,
+    }).catch(error => {
+      throw translateProtocolError(error, this.remote.host);
+    });
+    return {capabilities: Object.keys(capabilities), refs};
   }
 
   /** Returns `{headers, bytes}` of the successful response for `path` below the remote's URL. */
@@ -215,17 +223,4 @@ export class RemoteConnection {
       });
     }
   }
-}
-
-const PROTOCOL_ERROR_CODES = [
-  'SmartHttpError',
-  'ParseError',
-  'EmptyServerResponseError',
-];
-
-/** Returns the AppError for a response that isomorphic-git could not parse, or `error` itself. */
-export function translateProtocolError(error, {remote: {host}}) {
-  return PROTOCOL_ERROR_CODES.includes(error.code)
-    ? new AppError('GIT_REMOTE_NOT_FOUND', error.message, {host})
-    : error;
 }

@@ -1,7 +1,7 @@
 // isomorphic-git's own fetch moves refs before it stores the pack, so a lost
 // connection leaves them pointing at missing commits, and it fails if the
 // remote's HEAD is unborn. This one stores and checks the pack first.
-import {getRemoteInfo2, indexPack} from 'isomorphic-git';
+import {indexPack} from 'isomorphic-git';
 import {AppError} from 'utils/AppError';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {isValidRefName} from '../branchNames';
@@ -12,19 +12,14 @@ import {SHALLOW_PATH} from '../storage/CommitStore';
 import {createLibraryFileSystem} from '../storage/createLibraryFileSystem';
 import {PACK_DIRECTORY} from '../storage/ObjectStore';
 import {isOid, REMOTE_PREFIX, TAG_PREFIX} from '../storage/RefStore';
-import {createRemoteError, translateProtocolError} from './RemoteConnection';
-import {createTruncationError, requestPack} from './uploadPack';
+import {createTruncationError} from './packets';
+import {createRemoteError} from './RemoteConnection';
+import {requestPack} from './uploadPack';
 
 const RECENT_COMMIT_COUNT = 100;
 
 async function discoverRefs(connection) {
-  const {capabilities, refs} = await getRemoteInfo2({
-    http: connection.libraryClient,
-    url: connection.url,
-    protocolVersion: 1,
-  }).catch(error => {
-    throw translateProtocolError(error, connection);
-  });
+  const {capabilities, refs} = await connection.listRefs();
   const listRefs = prefix =>
     refs
       .filter(
@@ -39,7 +34,7 @@ async function discoverRefs(connection) {
     branches.find(({name}) => name === 'main') ??
     branches[0];
   return {
-    capabilities: Object.keys(capabilities),
+    capabilities,
     branches,
     tags: listRefs(TAG_PREFIX),
     defaultBranch,

@@ -1,6 +1,13 @@
 // The git-upload-pack exchange of gitprotocol-pack(5), protocol version 0.
 import {Buffer} from 'buffer';
-import {AppError} from 'utils/AppError';
+import {
+  DATA_BAND,
+  ERROR_BAND,
+  FLUSH_PACKET,
+  formatPacket,
+  PROGRESS_BAND,
+  readPackets,
+} from './packets';
 import {createRemoteError} from './RemoteConnection';
 
 const CAPABILITIES = [
@@ -10,18 +17,6 @@ const CAPABILITIES = [
   'no-progress',
   'shallow',
 ];
-const FLUSH_PACKET = '0000';
-const PACK_BAND = 1;
-const PROGRESS_BAND = 2;
-const ERROR_BAND = 3;
-
-export const createTruncationError = () =>
-  new AppError('NO_CONNECTION', 'response is incomplete', {
-    isTimeout: false,
-  });
-
-const formatPacket = line =>
-  `${(line.length + 5).toString(16).padStart(4, '0')}${line}\n`;
 
 function formatRequest({
   capabilities,
@@ -46,24 +41,11 @@ function formatRequest({
     .join(FLUSH_PACKET);
 }
 
-function* readPackets(bytes) {
-  for (let offset = 0; offset < bytes.length;) {
-    const length = parseInt(bytes.toString('latin1', offset, offset + 4), 16);
-    if (!(offset + length <= bytes.length) || length < 0) {
-      throw createTruncationError();
-    }
-    if (length > 4) {
-      yield bytes.slice(offset + 4, offset + length);
-    }
-    offset += Math.max(length, 4);
-  }
-}
-
 function parseResponse(bytes) {
   const packChunks = [];
   const shallowOids = [];
   for (const packet of readPackets(bytes)) {
-    if (packet[0] === PACK_BAND) {
+    if (packet[0] === DATA_BAND) {
       packChunks.push(packet.slice(1));
     } else if (packet[0] === ERROR_BAND) {
       throw createRemoteError(packet.toString('utf8', 1).trim());

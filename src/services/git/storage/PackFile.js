@@ -3,7 +3,8 @@ import {assertFileSize, MEGABYTE} from '../limits';
 import {applyDelta} from './applyDelta';
 import {ByteReader, inflateBytes} from './bytes';
 
-const TYPE_NAMES = {1: 'commit', 2: 'tree', 3: 'blob', 4: 'tag'};
+/** The object types, indexed by their code in a record's header. */
+export const TYPE_NAMES = [null, 'commit', 'tree', 'blob', 'tag'];
 const OFFSET_DELTA = 6;
 const REFERENCE_DELTA = 7;
 const MAX_HEADER_BYTES = 32;

@@ -11,9 +11,11 @@ import {BoundedCache} from './BoundedCache';
 import {assertSafeName} from './pathSafety';
 
 const MAX_CACHED_ENTRY_COUNT = 100_000;
+const ENTRIES_PER_SLICE = 200;
 
-function parseTree(bytes) {
-  const entries = new Map();
+/** Resolves with `[name, entry]` pairs. The names are not checked. */
+export async function parseTreeEntries(bytes, yieldIfNeeded) {
+  const entries = [];
   for (let offset = 0; offset < bytes.length;) {
     let mode = 0;
     while (bytes[offset] > 0x20) {
@@ -24,10 +26,12 @@ function parseTree(bytes) {
       offset++;
     }
     const name = bytes.toString('utf8', nameStart, offset);
-    assertSafeName(name);
     const oid = bytes.toString('hex', offset + 1, offset + 21);
-    entries.set(name, {oid, mode});
+    entries.push([name, {oid, mode}]);
     offset += 21;
+    if (entries.length % ENTRIES_PER_SLICE === 0) {
+      await yieldIfNeeded();
+    }
   }
   return entries;
 }
@@ -61,7 +65,11 @@ export class TreeStore {
   async readTree(oid) {
     let entries = oid ? this.cache.get(oid) : new Map();
     if (!entries) {
-      entries = parseTree((await this.objects.readObject(oid)).bytes);
+      const {bytes} = await this.objects.readObject(oid);
+      entries = new Map(
+        await parseTreeEntries(bytes, this.objects.disk.yieldIfNeeded),
+      );
+      entries.forEach((entry, name) => assertSafeName(name));
       this.cache.set(oid, entries, entries.size);
     }
     return entries;

@@ -3,6 +3,7 @@ import {Unzlib, unzlibSync, Zlib} from 'fflate';
 
 const COMPRESSION_CHUNK_BYTES = 32 * 1024;
 const COMPRESSION_LEVEL = 1;
+const CHUNKS_PER_GROUP = 1000;
 
 /** Returns a Buffer that shares the memory of `bytes`. */
 const toBuffer = bytes =>
@@ -10,6 +11,16 @@ const toBuffer = bytes =>
 
 export const toDataView = bytes =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+/** Like `Buffer.concat`, for more chunks than one time slice can copy. */
+export async function concatBytes(chunks, yieldIfNeeded) {
+  const groups = [];
+  for (let index = 0; index < chunks.length; index += CHUNKS_PER_GROUP) {
+    groups.push(Buffer.concat(chunks.slice(index, index + CHUNKS_PER_GROUP)));
+    await yieldIfNeeded();
+  }
+  return Buffer.concat(groups);
+}
 
 /** Feeds `bytes` to an fflate stream, until the input or `outputSize` bytes of output end. */
 async function transformInChunks(stream, bytes, yieldIfNeeded, outputSize) {
@@ -20,12 +31,13 @@ async function transformInChunks(stream, bytes, yieldIfNeeded, outputSize) {
     outputLength += chunk.length;
   };
   let start = 0;
-  while (start < bytes.length && outputLength !== outputSize) {
+  // An empty input is pushed too, since its deflated form is not empty.
+  do {
     const end = start + COMPRESSION_CHUNK_BYTES;
     stream.push(bytes.subarray(start, end), end >= bytes.length);
     start = end;
     await yieldIfNeeded();
-  }
+  } while (start < bytes.length && outputLength !== outputSize);
   return Buffer.concat(outputChunks);
 }
 

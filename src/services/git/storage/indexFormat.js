@@ -3,7 +3,7 @@
 // `{stages: [base, current, incoming]}`, where an absent stage is null.
 import {Buffer} from 'buffer';
 import {sortBytewise} from '../entries';
-import {ByteReader, toDataView} from './bytes';
+import {ByteReader, concatBytes, toDataView} from './bytes';
 
 export const CHECKSUM_BYTES = 20;
 
@@ -159,5 +159,5 @@ export async function serializeIndex(entries, stats, yieldIfNeeded) {
   header.write('DIRC');
   header.writeUInt32BE(version, 4);
   header.writeUInt32BE(records.length, 8);
-  return Buffer.concat([header, ...records]);
+  return concatBytes([header, ...records], yieldIfNeeded);
 }
