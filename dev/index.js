@@ -10,7 +10,8 @@ import {forwardBrowserKeys} from './fakes/forwardBrowserKeys';
 import {loadFonts} from './loadFonts';
 import {callHost, fetchThroughRelay} from './serverClient';
 
-const platform = 'ios';
+const searchParameters = new URLSearchParams(location.search);
+const platform = searchParameters.has('android') ? 'android' : 'ios';
 const sharedFakes = createSharedFakes({
   callHost,
   platform,
@@ -26,7 +27,7 @@ const nativeModules = {
   },
   fetch: fetchThroughRelay,
   keyboard: createBrowserKeyboard({
-    isOnScreen: new URLSearchParams(location.search).has('keyboard'),
+    isOnScreen: searchParameters.has('keyboard'),
   }),
   WebView: createWebViewFake(sharedFakes),
 };
@@ -35,6 +36,7 @@ forwardBrowserKeys(nativeModules.hardwareKeys);
 
 async function loadServices() {
   await loadFonts();
+  await callHost('fileSystem', 'setPlatform', [platform]);
   return createServices(nativeModules, {
     loadAiClient: async () => createPreviewAiClient(nativeModules.fetch),
   });

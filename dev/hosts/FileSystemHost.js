@@ -30,9 +30,13 @@ function getType(stats) {
 class FileSystemHost {
   constructor({paths, platform}) {
     this.paths = paths;
+    this.isDiskFull = false;
+    this.setPlatform(platform);
+  }
+
+  setPlatform(platform) {
     this.platform = platform;
     this.isIos = platform === 'ios';
-    this.isDiskFull = false;
   }
 
   setDiskFull(isDiskFull) {

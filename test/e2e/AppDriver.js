@@ -50,10 +50,12 @@ export class AppDriver {
   }
 
   /** Starts the app, or kills and restarts it. */
-  async launch({hasOnScreenKeyboard = false} = {}) {
-    await this.page.goto(
-      hasOnScreenKeyboard ? `${this.url}?keyboard` : this.url,
-    );
+  async launch({hasOnScreenKeyboard = false, platform = 'ios'} = {}) {
+    const flags = [
+      hasOnScreenKeyboard && 'keyboard',
+      platform === 'android' && 'android',
+    ];
+    await this.page.goto(`${this.url}?${flags.filter(Boolean).join('&')}`);
     await expect(this.getControl('heading', 'Projects')).toBeVisible();
   }
 
