@@ -227,3 +227,27 @@ test(
     expect(Math.min(...rowStarts)).toBe(rowStarts[0]);
   },
 );
+
+test.describe('near a very long line', {tag: '@tablet'}, () => {
+  const LONG_LINE = `// ${'x'.repeat(5000)}`;
+
+  test('deleting scrolls a hidden cursor into view', async ({app, page}) => {
+    await openCode(app, `${LONG_LINE}\n${'a'.repeat(300)} = 7777`);
+    await expect(app.code.getByText('7777', {exact: true})).toBeInViewport();
+    await app.code.evaluate(content => content.parentElement.scrollTo(0, 0));
+
+    await page.keyboard.press('Backspace');
+
+    await expect(app.code.getByText('777', {exact: true})).toBeInViewport();
+  });
+
+  test('a closing brace is still outdented', async ({app, page}) => {
+    await openCode(app, `${LONG_LINE}\nif (a) {\n  b();\n  `);
+
+    await page.keyboard.type('}');
+
+    await expect
+      .poll(() => app.code.locator('.cm-line').last().textContent())
+      .toBe('}');
+  });
+});

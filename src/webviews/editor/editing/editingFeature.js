@@ -4,6 +4,7 @@ import {bracketMatching, indentOnInput} from '@codemirror/language';
 import {EditorState} from '@codemirror/state';
 import {EditorView, keymap} from '@codemirror/view';
 import {TO_APP, TO_PAGE} from '../protocol';
+import {scrollOnlyWhenHidden} from './scrollOnlyWhenHidden';
 import {
   createSecondarySelectionTheme,
   secondarySelections,
@@ -18,6 +19,7 @@ export const editingFeature = page => ({
     closeBrackets(),
     EditorState.allowMultipleSelections.of(true),
     secondarySelections,
+    scrollOnlyWhenHidden(page),
     keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap]),
     EditorView.domEventObservers({
       focus: () => page.postToApp({type: TO_APP.focusChange, hasFocus: true}),
