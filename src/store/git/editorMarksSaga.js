@@ -30,7 +30,10 @@ export function* editorMarksSaga() {
     const baseText = hasRepository
       ? yield readBaseText(services, textDocument)
       : null;
-    const isConflicted = yield select(selectIsConflicted, textDocument.path);
+    // The Accept buttons edit the text, and saving a read-only document would corrupt its bytes.
+    const isConflicted =
+      textDocument.isEditable &&
+      (yield select(selectIsConflicted, textDocument.path));
     const gitState = {
       documentId: textDocument.id,
       baseText: isConflicted ? null : baseText,
