@@ -10,6 +10,9 @@ const TYPED_WORD_PATTERN = /[\p{L}_$][\p{L}\p{N}_$]*$/u;
 // Only this many characters on each side of the cursor are read, so the cost of a keystroke is constant.
 const WORD_SEARCH_RADIUS = 50_000;
 
+// The list shows four rows, and is rendered again on each keystroke.
+const MAX_RENDERED_OPTION_COUNT = 20;
+
 function completeNearbyWord(context) {
   const typedWord = context.matchBefore(TYPED_WORD_PATTERN);
   if (!typedWord && !context.explicit) {
@@ -76,7 +79,12 @@ const createCompletionTheme = colors =>
 export const completionFeature = () => ({
   extension: [
     // Nothing is preselected, so Enter always starts a new line; Tab takes the first completion.
-    autocompletion({icons: false, selectOnOpen: false, interactionDelay: 0}),
+    autocompletion({
+      icons: false,
+      selectOnOpen: false,
+      interactionDelay: 0,
+      maxRenderedOptions: MAX_RENDERED_OPTION_COUNT,
+    }),
     deferredAcceptance,
     EditorState.languageData.of(() => WORD_COMPLETION_DATA),
   ],
