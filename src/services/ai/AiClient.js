@@ -1,6 +1,7 @@
 import {ADAPTERS} from './adapters';
 import {createProviderError} from './createProviderError';
 import {createPrompt} from './createPrompt';
+import {getProvider} from './providers';
 import {readAnswer} from './readAnswer';
 import {readBody} from './readResponse';
 
@@ -9,6 +10,12 @@ const MAX_MODEL_PAGE_COUNT = 50;
 // Most model lists do not state a model's kind, so its id has to tell.
 const NON_CHAT_MODEL_PATTERN =
   /embed|rerank|moderation|guard|whisper|transcribe|realtime|dall-e|davinci|babbage|\b(tts|asr|ocr|audio|speech|image|imagen|imagine|video|sora|veo)\b/i;
+
+// With another address, the key must not go to the provider's own host.
+function getModelListUrl({id, baseUrl, modelListUrl}) {
+  const isOwnAddress = baseUrl === getProvider(id).baseUrl;
+  return modelListUrl && isOwnAddress ? modelListUrl : `${baseUrl}/models`;
+}
 
 /**
  * Talks directly to AI providers. In every method, `provider` is an entry of
@@ -32,7 +39,7 @@ export class AiClient {
       model,
       ...createPrompt(messages, context),
     });
-    const chunks = await this.sendRequest(provider, path, {
+    const chunks = await this.sendRequest(provider, provider.baseUrl + path, {
       method: 'POST',
       headers: {
         'Content-Type': 'application/json',
@@ -50,7 +57,10 @@ export class AiClient {
     const modelIds = new Set();
     let params = {};
     for (let index = 0; params && index < MAX_MODEL_PAGE_COUNT; index++) {
-      const body = await this.getJson(provider, '/models', {params, signal});
+      const body = await this.getJson(provider, getModelListUrl(provider), {
+        params,
+        signal,
+      });
       const {models, nextPageParams} = adapter.parseModelPage(body);
       if (!models) {
         throw createProviderError(provider, {body});
@@ -65,11 +75,14 @@ export class AiClient {
 
   /** Resolves if the provider accepts the key. It uses no credit. */
   async testKey(provider, {signal} = {}) {
-    await this.getJson(provider, provider.keyTestPath ?? '/models', {signal});
+    const url = provider.keyTestPath
+      ? provider.baseUrl + provider.keyTestPath
+      : getModelListUrl(provider);
+    await this.getJson(provider, url, {signal});
   }
 
-  async getJson(provider, path, config) {
-    const body = await readBody(await this.sendRequest(provider, path, config));
+  async getJson(provider, url, config) {
+    const body = await readBody(await this.sendRequest(provider, url, config));
     if (typeof body === 'string') {
       throw createProviderError(provider, {
         body,
@@ -82,10 +95,10 @@ export class AiClient {
     return body;
   }
 
-  async sendRequest(provider, path, config) {
+  async sendRequest(provider, url, config) {
     const {status, data} = await this.httpClient.request({
       ...config,
-      url: provider.baseUrl + path,
+      url,
       headers: {
         ...config.headers,
         ...ADAPTERS[provider.apiStyle].getHeaders(provider.apiKey),

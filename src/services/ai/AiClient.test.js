@@ -111,6 +111,16 @@ test('listModels follows the pages of google', async () => {
   expect(models).toEqual(['a', 'b']);
 });
 
+test('listModels follows the pages of fireworks', async () => {
+  const models = await listModels('fireworks', url =>
+    url.endsWith('&pageToken=next')
+      ? {models: [{name: 'b', conversationConfig: {}}, {name: 'c'}]}
+      : {models: [{name: 'a', conversationConfig: {}}], nextPageToken: 'next'},
+  );
+
+  expect(models).toEqual(['a', 'b']);
+});
+
 test.each([
   ['openai', {data: [{id: 'a'}, {id: 'text-embedding-3'}, {id: 'tts-1'}]}],
   [
@@ -142,6 +152,22 @@ test('testKey avoids the public model list of openrouter', async () => {
   await client.testKey(provider);
 
   expect(urls).toEqual(['https://openrouter.ai/api/v1/key']);
+});
+
+test.each([
+  [
+    'https://api.fireworks.ai/inference/v1',
+    'https://api.fireworks.ai/v1/accounts/fireworks/models?filter=supports_serverless%3Dtrue',
+  ],
+  ['https://proxy.example/v1', 'https://proxy.example/v1/models'],
+])('testKey of fireworks at %s requests %s', async (baseUrl, expectedUrl) => {
+  const {client, provider, urls} = await connectProvider('fireworks', () => ({
+    body: {},
+  }));
+
+  await client.testKey({...provider, baseUrl});
+
+  expect(urls).toEqual([expectedUrl]);
 });
 
 test('testKey reports a 404 as a wrong address', async () => {

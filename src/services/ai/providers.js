@@ -5,7 +5,8 @@ import providerEntries from './providers.json';
  *
  * - `bodyFields`, which are added to each chat request;
  * - `errorRules`, which `createProviderError` tries before the common rules;
- * - `keyTestPath`, where the model list is public and so cannot test a key.
+ * - `keyTestPath`, where the model list is public and so cannot test a key;
+ * - `modelListUrl`, where "/models" is incomplete or fails for valid keys.
  */
 export const PROVIDERS = providerEntries;
 

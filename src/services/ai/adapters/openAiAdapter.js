@@ -18,6 +18,14 @@ const isChatModel = model =>
   model.supports_chat !== false &&
   !NON_CHAT_MODEL_TYPES.includes(model.type);
 
+// Fireworks serves chat completions for the models that have a conversationConfig.
+const parseFireworksPage = ({models, nextPageToken}) => ({
+  models: models
+    ?.filter(model => model.conversationConfig)
+    .map(model => model.name),
+  nextPageParams: nextPageToken ? {pageToken: nextPageToken} : null,
+});
+
 export const openAiAdapter = {
   finishReasons: {
     complete: ['stop', 'eos'],
@@ -58,10 +66,13 @@ export const openAiAdapter = {
     };
   },
 
-  parseModelPage: body => ({
-    models: (Array.isArray(body) ? body : body.data)
-      ?.filter(isChatModel)
-      .map(model => model.id),
-    nextPageParams: null,
-  }),
+  parseModelPage(body) {
+    const models = Array.isArray(body) ? body : body.data;
+    return models
+      ? {
+          models: models.filter(isChatModel).map(model => model.id),
+          nextPageParams: null,
+        }
+      : parseFireworksPage(body);
+  },
 };
