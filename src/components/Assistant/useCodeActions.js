@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {useCopyText} from 'hooks/useCopyText';
 import {useServices} from 'hooks/useServices';
 import {ROUTES} from 'navigation/routes';
 import {
@@ -15,7 +16,8 @@ import {getBaseName} from 'utils/paths';
 export function useCodeActions(showReplacement) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {editor, prompts, nativeModules} = useServices();
+  const {editor, prompts} = useServices();
+  const copyText = useCopyText();
 
   return useMemo(() => {
     const showError = error => prompts.showError(error);
@@ -37,10 +39,7 @@ export function useCodeActions(showReplacement) {
           () => showEdit('assistant.replaced', edit.textDocument),
           showError,
         ),
-      copyCode: code => {
-        nativeModules.clipboard.setString(code);
-        prompts.showToast(t('assistant.copied'));
-      },
+      copyCode: code => copyText(code, t('assistant.copied')),
     };
-  }, [editor, prompts, nativeModules, dispatch, t, showReplacement]);
+  }, [editor, prompts, copyText, dispatch, t, showReplacement]);
 }

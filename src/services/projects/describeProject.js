@@ -1,7 +1,7 @@
 import {getLanguageForFile, PLAIN_TEXT} from 'languages/languages';
 import {readHeadSummary} from 'services/git/repositorySummary';
+import {formatShortOid} from 'utils/formatShortOid';
 
-const SHORT_HASH_LENGTH = 7;
 const SECONDARY_LANGUAGE_IDS = [
   PLAIN_TEXT.id,
   'json',
@@ -14,7 +14,7 @@ const SECONDARY_LANGUAGE_IDS = [
 /** Resolves with the branch name, a short hash for a detached HEAD, or null without a repository. */
 async function readBranchName(files) {
   const head = await readHeadSummary(files);
-  return head && (head.branch ?? head.detachedOid.slice(0, SHORT_HASH_LENGTH));
+  return head && (head.branch ?? formatShortOid(head.detachedOid));
 }
 
 /** Returns the most frequent language in the root and `src`, preferring code to data and prose. */
