@@ -1,3 +1,5 @@
+import {clamp} from 'utils/clamp';
+
 export const MIN_PANE_SIZES = {side: 200, right: 300, bottom: 120};
 
 export const MIN_EDITOR_WIDTH = 320;
@@ -15,7 +17,7 @@ export function getPaneWidths({
 }) {
   const sharedWidth = availableWidth - MIN_EDITOR_WIDTH_BETWEEN_PANES;
   const fitWidth = (position, maximum) =>
-    Math.max(MIN_PANE_SIZES[position], Math.min(sizes[position], maximum));
+    clamp(sizes[position], MIN_PANE_SIZES[position], maximum);
 
   if (
     panes.side &&

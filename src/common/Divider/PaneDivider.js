@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {View} from 'react-native';
 import {createStyles} from 'theme/createStyles';
+import {clamp} from 'utils/clamp';
 
 const HANDLE_SIZE = 16;
 const ACCESSIBILITY_STEP = 40;
@@ -22,8 +23,7 @@ export const PaneDivider = ({
   const dragStartRef = useRef(null);
   const isHorizontal = edge === 'top';
 
-  const resizePane = newSize =>
-    onResize(Math.max(minSize, Math.min(newSize, maxSize)));
+  const resizePane = newSize => onResize(clamp(newSize, minSize, maxSize));
   const getOutwardPosition = ({nativeEvent}) => {
     const position = isHorizontal ? nativeEvent.pageY : nativeEvent.pageX;
     return edge === 'right' ? position : -position;

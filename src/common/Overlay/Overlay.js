@@ -8,6 +8,7 @@ import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {MOTION_DURATION_MS} from 'theme/tokens';
 import {useTheme} from 'theme/useTheme';
+import {clamp} from 'utils/clamp';
 import {OverlayOpeningContext} from './OverlayOpeningContext';
 import {useStyles} from './styles';
 import {useModalCallbacks} from './useModalCallbacks';
@@ -17,9 +18,6 @@ const WINDOW_MARGIN = 12;
 
 // The default omits upside-down portrait, which would rotate an iPad that is held that way.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
-
-const clamp = (value, minimum, maximum) =>
-  Math.max(minimum, Math.min(value, maximum));
 
 const OverlayContent = ({
   label,

@@ -3,6 +3,7 @@ import detectIndent from 'detect-indent';
 import {getLanguageForFile, PLAIN_TEXT} from 'languages/languages';
 import {createId} from 'utils/createId';
 import {EMPTY_CONTENT, LINE_ENDING_NAMES} from './DocumentContent';
+import {clampSelection} from './textPositions';
 
 const INDENTATION_SAMPLE_LENGTH = 8000;
 const SHEBANG_SAMPLE_LENGTH = 200;
@@ -89,11 +90,7 @@ export class TextDocument {
   adoptDiskVersion({kind, content, hash, size}) {
     this.kind = kind;
     this.content = content;
-    const {anchor, head} = this.selection;
-    this.selection = {
-      anchor: Math.min(anchor, content.text.length),
-      head: Math.min(head, content.text.length),
-    };
+    this.selection = clampSelection(this.selection, content.text.length);
     this.indentUnit = detectIndentUnit(content.text);
     this.markSaved({content, hash, size});
   }

@@ -1,3 +1,5 @@
+import {clamp} from 'utils/clamp';
+
 const MAX_QUERY_LENGTH = 200;
 
 /** Returns the 1-based `{line, column}` of `offset` in a CodeMirror Text. */
@@ -8,9 +10,15 @@ export function getTextPosition(text, offset) {
 
 /** Returns the offset nearest to the 1-based `line` and `column` in a CodeMirror Text. */
 export function getTextOffset(text, {line, column = 1}) {
-  const {from, to} = text.line(Math.max(1, Math.min(line, text.lines)));
-  return Math.min(from + Math.max(0, column - 1), to);
+  const {from, to} = text.line(clamp(line, 1, text.lines));
+  return clamp(from + column - 1, from, to);
 }
+
+/** Returns the selection with both ends within a text of `length`. */
+export const clampSelection = ({anchor, head}, length) => ({
+  anchor: Math.min(anchor, length),
+  head: Math.min(head, length),
+});
 
 /** Returns the ordered `{from, to}` of a TextDocument's selection. */
 export const getSelectedRange = ({selection: {anchor, head}}) => ({

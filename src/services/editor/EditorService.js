@@ -1,6 +1,7 @@
 import {ChangeSet} from '@codemirror/state';
 import {Mutex} from 'async-mutex';
 import EventEmitter from 'eventemitter3';
+import {clampSelection} from 'services/documents/textPositions';
 import {PageConnection} from 'services/pages/PageConnection';
 import {createId} from 'utils/createId';
 import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
@@ -172,10 +173,7 @@ export class EditorService extends EventEmitter {
   revealRange({anchor, head = anchor}) {
     if (this.activeDocument) {
       const {length} = this.activeDocument.text;
-      const selection = {
-        anchor: Math.min(anchor, length),
-        head: Math.min(head, length),
-      };
+      const selection = clampSelection({anchor, head}, length);
       this.activeDocument.selection = selection;
       this.page.sendMessage(TO_PAGE.revealRange, selection);
     }

@@ -1,6 +1,8 @@
+import {clamp} from 'utils/clamp';
+
 export const MIN_FONT_SIZE = 10;
 export const MAX_FONT_SIZE = 28;
 
 export function clampFontSize(fontSize) {
-  return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.round(fontSize)));
+  return clamp(Math.round(fontSize), MIN_FONT_SIZE, MAX_FONT_SIZE);
 }

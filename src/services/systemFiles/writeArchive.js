@@ -2,6 +2,7 @@ import {Buffer} from 'buffer';
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
 import {listUnignoredEntries} from 'services/files/walkUnignoredEntries';
 import {AppError} from 'utils/AppError';
+import {clamp} from 'utils/clamp';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getBaseName} from 'utils/paths';
 
@@ -76,10 +77,7 @@ export async function writeArchive({
     const stream = isDirectory
       ? new ZipPassThrough(`${name}/`)
       : new ZipDeflate(name, {level: 1, mem: 4});
-    stream.mtime = Math.min(
-      Math.max(modifiedAt, MIN_MODIFIED_AT),
-      MAX_MODIFIED_AT,
-    );
+    stream.mtime = clamp(modifiedAt, MIN_MODIFIED_AT, MAX_MODIFIED_AT);
     zip.add(stream);
 
     for (let offset = 0, isFinal = false; !isFinal; offset += CHUNK_BYTES) {
