@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {readChunks} from 'services/files/readChunks';
 import {listUnignoredEntries} from 'services/files/walkUnignoredEntries';
 import {AppError} from 'utils/AppError';
 import {clamp} from 'utils/clamp';
@@ -80,12 +81,12 @@ export async function writeArchive({
     stream.mtime = clamp(modifiedAt, MIN_MODIFIED_AT, MAX_MODIFIED_AT);
     zip.add(stream);
 
-    for (let offset = 0, isFinal = false; !isFinal; offset += CHUNK_BYTES) {
-      const bytes = isDirectory
-        ? new Uint8Array()
-        : await files.readBytes(path, {offset, length: CHUNK_BYTES});
-      isFinal = bytes.length < CHUNK_BYTES;
-      stream.push(bytes, isFinal);
+    const chunks = isDirectory
+      ? [new Uint8Array()]
+      : readChunks(files, path, CHUNK_BYTES);
+    for await (const chunk of chunks) {
+      const isFinal = chunk.length < CHUNK_BYTES;
+      stream.push(chunk, isFinal);
       await flushOutput();
     }
   }

@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {readChunks} from 'services/files/readChunks';
 import {decodeStreamText} from './streamText';
 
 // Decoding and processing one chunk fits in a time slice without a JIT.
@@ -22,15 +23,15 @@ export async function* readFileChunks(files, path, size, yieldIfNeeded) {
     yield decodeStreamText(await files.readBytes(path));
     return;
   }
-  for (let offset = 0; offset < size;) {
-    await yieldIfNeeded();
-    const buffer = await files.readBytes(path, {offset, length: CHUNK_BYTES});
-    if (buffer.length < CHUNK_BYTES) {
-      yield decodeStreamText(buffer);
-      return;
+  let remainder = Buffer.alloc(0);
+  for await (const chunk of readChunks(files, path, CHUNK_BYTES)) {
+    const buffer = Buffer.concat([remainder, chunk]);
+    const isFinal = chunk.length < CHUNK_BYTES;
+    const length = isFinal ? buffer.length : getCompleteLength(buffer);
+    remainder = Buffer.from(buffer.subarray(length));
+    if (length > 0) {
+      yield decodeStreamText(Buffer.from(buffer.subarray(0, length)));
     }
-    const length = getCompleteLength(buffer);
-    yield decodeStreamText(Buffer.from(buffer.subarray(0, length)));
-    offset += length;
+    await yieldIfNeeded();
   }
 }
