@@ -12,7 +12,7 @@ import {clamp} from 'utils/clamp';
 import {OverlayOpeningContext} from './OverlayOpeningContext';
 import {useStyles} from './styles';
 import {useModalCallbacks} from './useModalCallbacks';
-import {useOverlayTurn} from './useOverlayTurn';
+import {useOverlayPhase} from './useOverlayPhase';
 
 const WINDOW_MARGIN = 12;
 
@@ -100,7 +100,7 @@ export const Overlay = ({
   const layout = useLayout();
   const {isCompact} = layout;
   const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
-  const {phase, finishHiding} = useOverlayTurn(isVisible);
+  const {phase, finishHiding} = useOverlayPhase(isVisible);
   const [closeCount, setCloseCount] = useState(0);
   const {isOpening, callbacks} = useModalCallbacks(phase, () => {
     finishHiding();

@@ -1,16 +1,10 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useSyncExternalStore,
-} from 'react';
+import {useEffect, useId, useSyncExternalStore} from 'react';
 
 /**
  * iOS presents one Modal at a time. The most recently requested overlay is
  * presented, but only after the previous one has finished hiding.
  */
-export class OverlayStack {
+class OverlayStack {
   requestedIds = [];
   presentedId = null;
   listeners = new Set();
@@ -52,12 +46,11 @@ export class OverlayStack {
   }
 }
 
-export const OverlayStackContext = createContext(new OverlayStack());
+const stack = new OverlayStack();
 
 /** Returns the overlay's `phase` ("hidden", "visible" or "hiding") and the callback that ends "hiding". */
-export function useOverlayTurn(isRequested) {
+export function useOverlayPhase(isRequested) {
   const id = useId();
-  const stack = useContext(OverlayStackContext);
   const phase = useSyncExternalStore(stack.subscribe, () => stack.getPhase(id));
 
   useEffect(() => {
@@ -65,9 +58,9 @@ export function useOverlayTurn(isRequested) {
       stack.requestOverlay(id);
       return () => stack.withdrawOverlay(id);
     }
-  }, [stack, id, isRequested]);
+  }, [id, isRequested]);
 
-  useEffect(() => () => stack.finishHiding(id), [stack, id]);
+  useEffect(() => () => stack.finishHiding(id), [id]);
 
   return {phase, finishHiding: () => stack.finishHiding(id)};
 }
