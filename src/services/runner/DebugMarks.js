@@ -1,8 +1,5 @@
 import {getErrorMessage} from 'localization/i18n';
-import {
-  SET_DEBUG_MARKS,
-  TOGGLE_BREAKPOINT,
-} from 'webviews/editor/debugging/protocol';
+import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
 import {mapRunMark} from './mapLineThroughEdit';
 import {isRunnablePath} from './runnableFiles';
 
@@ -35,7 +32,7 @@ export class DebugMarks {
     this.editor = editor;
     this.breakpoints = breakpoints;
 
-    editor.page.on(TOGGLE_BREAKPOINT, message =>
+    editor.page.on(TO_APP.toggleBreakpoint, message =>
       this.toggleBreakpoint(message).catch(console.error),
     );
     editor.on('documentShown', ({projectId}) =>
@@ -74,7 +71,7 @@ export class DebugMarks {
     }
     const {id: documentId, projectId, path} = this.editor.activeDocument;
     const runMark = this.runMarksByProjectId.get(projectId);
-    this.editor.page.sendMessage(SET_DEBUG_MARKS, {
+    this.editor.page.sendMessage(TO_PAGE.setDebugMarks, {
       documentId,
       breakpoints: this.breakpoints
         .listBreakpoints(projectId)

@@ -6,7 +6,11 @@ import {
   getLoadedLanguageSupport,
   loadLanguageSupport,
 } from 'languages/loadLanguageSupport';
-import {getTextOffset, getTextPosition} from 'services/documents/textPositions';
+import {
+  clampSelection,
+  getTextOffset,
+  getTextPosition,
+} from 'services/documents/textPositions';
 import {COLORS} from 'theme/colors';
 import {documentOptions} from './documentOptions';
 import {TO_APP, TO_PAGE} from './protocol';
@@ -23,11 +27,6 @@ const NO_DOCUMENT_STATE = EditorState.create({
 const getMainSelection = ({selection: {main}}) => ({
   anchor: main.anchor,
   head: main.head,
-});
-
-const clampSelection = ({anchor, head}, length) => ({
-  anchor: Math.min(anchor, length),
-  head: Math.min(head, length),
 });
 
 /** One EditorView that shows one of the open tabs, each with its own EditorState. */

@@ -12,8 +12,7 @@ import {COLORS} from 'theme/colors';
 import {withOpacity} from 'theme/tokens';
 import {hangingIndentation} from './hangingIndentation';
 import {createHighlighting} from './highlighting/createHighlighting';
-
-const CODE_FONT = "'JetBrains Mono', monospace";
+import {CODE_FONT} from './pageStyles';
 
 function createFoldMarker(isOpen) {
   const marker = document.createElement('span');

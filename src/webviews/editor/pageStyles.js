@@ -2,6 +2,8 @@ import boldFontUrl from 'assets/fonts/JetBrainsMono-Bold.ttf';
 import italicFontUrl from 'assets/fonts/JetBrainsMono-Italic.ttf';
 import regularFontUrl from 'assets/fonts/JetBrainsMono-Regular.ttf';
 
+export const CODE_FONT = "'JetBrains Mono', monospace";
+
 const PAGE_STYLES = `
 @font-face { font-family: 'JetBrains Mono'; src: url(${regularFontUrl}); }
 @font-face { font-family: 'JetBrains Mono'; src: url(${italicFontUrl}); font-style: italic; }

@@ -38,6 +38,11 @@ export const TO_PAGE = {
   listSymbols: 'listSymbols',
   /** `{documentId, baseText, isConflicted}`; `baseText` is the staged text, or null. */
   setGitState: 'setGitState',
+  /**
+   * `{documentId, breakpoints: [{line, enabled}], runMark}`. `runMark` is null,
+   * `{kind: 'paused', line, variables: [{name, preview}]}` or `{kind: 'error', line, message}`.
+   */
+  setDebugMarks: 'setDebugMarks',
 };
 
 /** From the page to the app. */
@@ -59,4 +64,6 @@ export const TO_APP = {
   problems: 'problems',
   /** `{fontSize}` after a pinch. */
   fontSize: 'fontSize',
+  /** `{documentId, line}` after a tap on a line number. */
+  toggleBreakpoint: 'toggleBreakpoint',
 };

@@ -2,22 +2,15 @@ import {RangeSet, StateEffect, StateField} from '@codemirror/state';
 import {
   Decoration,
   EditorView,
-  GutterMarker,
   gutterLineClass,
   gutterWidgetClass,
 } from '@codemirror/view';
 import {mapBreakpoints, mapRunMark} from 'services/runner/mapLineThroughEdit';
+import {ClassMarker} from '../ClassMarker';
 import {createNoteDecoration, NoteWidget} from './createNoteDecoration';
 import {getInlineValues} from './getInlineValues';
 
 export const setDebugMarks = StateEffect.define();
-
-class ClassMarker extends GutterMarker {
-  constructor(elementClass) {
-    super();
-    this.elementClass = elementClass;
-  }
-}
 
 const GUTTER_MARKERS = {
   enabled: new ClassMarker('breakpoint'),

@@ -1,8 +1,8 @@
 import {EditorView, lineNumbers} from '@codemirror/view';
 import {documentOptions} from '../documentOptions';
+import {TO_APP, TO_PAGE} from '../protocol';
 import {debugMarksField, setDebugMarks} from './debugMarksField';
 import {keepRunMarkVisible} from './keepRunMarkVisible';
-import {SET_DEBUG_MARKS, TOGGLE_BREAKPOINT} from './protocol';
 
 const LINE_NUMBER = '.cm-lineNumbers .cm-gutterElement';
 
@@ -62,7 +62,7 @@ export const debuggingFeature = page => ({
       domEventHandlers: {
         click({state}, lineBlock) {
           page.postToApp({
-            type: TOGGLE_BREAKPOINT,
+            type: TO_APP.toggleBreakpoint,
             documentId: state.facet(documentOptions).documentId,
             line: state.doc.lineAt(lineBlock.from).number,
           });
@@ -73,7 +73,7 @@ export const debuggingFeature = page => ({
   ],
   createThemedExtension: createTheme,
   messageHandlers: {
-    [SET_DEBUG_MARKS]: ({documentId, breakpoints, runMark}) =>
+    [TO_PAGE.setDebugMarks]: ({documentId, breakpoints, runMark}) =>
       page.dispatchToDocument(documentId, {
         effects: setDebugMarks.of({breakpoints, runMark}),
       }),

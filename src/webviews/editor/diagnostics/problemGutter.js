@@ -1,12 +1,9 @@
 import {forEachDiagnostic} from '@codemirror/lint';
 import {RangeSet, StateField} from '@codemirror/state';
-import {EditorView, gutterLineClass, GutterMarker} from '@codemirror/view';
+import {EditorView, gutterLineClass} from '@codemirror/view';
+import {ClassMarker} from '../ClassMarker';
 
-class ProblemMarker extends GutterMarker {
-  elementClass = 'problem-line';
-}
-
-const PROBLEM_MARKER = new ProblemMarker();
+const PROBLEM_MARKER = new ClassMarker('problem-line');
 
 function buildMarkers(state) {
   const lineStarts = new Set();

@@ -2,6 +2,7 @@ import {autocompletion} from '@codemirror/autocomplete';
 import {EditorState} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {OVERLAY_SHADOW, RADIUS} from 'theme/tokens';
+import {CODE_FONT} from '../pageStyles';
 import {deferredAcceptance} from './acceptFirstCompletion';
 
 const WORD_PATTERN = /[\p{L}_$][\p{L}\p{N}_$]{2,60}/gu;
@@ -51,7 +52,7 @@ const createCompletionTheme = colors =>
     '.cm-tooltip.cm-tooltip-autocomplete > ul': {
       minWidth: '200px',
       maxHeight: '176px',
-      fontFamily: "'JetBrains Mono', monospace",
+      fontFamily: CODE_FONT,
       fontVariantLigatures: 'none',
     },
     '.cm-tooltip.cm-tooltip-autocomplete > ul > li': {

@@ -3,6 +3,7 @@ import {defaultKeymap, history, historyKeymap} from '@codemirror/commands';
 import {bracketMatching, indentOnInput} from '@codemirror/language';
 import {EditorState} from '@codemirror/state';
 import {EditorView, keymap} from '@codemirror/view';
+import {clampSelection} from 'services/documents/textPositions';
 import {TO_APP, TO_PAGE} from '../protocol';
 import {scrollOnlyWhenHidden} from './scrollOnlyWhenHidden';
 import {
@@ -30,17 +31,11 @@ export const editingFeature = page => ({
   messageHandlers: {
     [TO_PAGE.focus]: () => page.view.focus(),
     [TO_PAGE.typeText]: ({text}) => typeText(page.view, text),
-    [TO_PAGE.revealRange]: ({anchor, head}) => {
-      const {view} = page;
-      const {length} = view.state.doc;
-      view.dispatch({
-        selection: {
-          anchor: Math.min(anchor, length),
-          head: Math.min(head, length),
-        },
-        effects: EditorView.scrollIntoView(Math.min(head, length), {
-          y: 'center',
-        }),
+    [TO_PAGE.revealRange]: range => {
+      const selection = clampSelection(range, page.view.state.doc.length);
+      page.view.dispatch({
+        selection,
+        effects: EditorView.scrollIntoView(selection.head, {y: 'center'}),
       });
     },
   },

@@ -1,20 +1,14 @@
 import {RangeSet, StateEffect, StateField} from '@codemirror/state';
-import {gutterLineClass, GutterMarker, ViewPlugin} from '@codemirror/view';
+import {gutterLineClass, ViewPlugin} from '@codemirror/view';
 import {computeDiff} from 'services/diff/computeDiff';
+import {ClassMarker} from '../ClassMarker';
 import {gitStateField} from './gitState';
 
 const TYPING_DEBOUNCE_MS = 250;
 
-class ChangeMarker extends GutterMarker {
-  constructor(kind) {
-    super();
-    this.elementClass = `cm-git-${kind}`;
-  }
-}
-
-const ADDED = new ChangeMarker('added');
-const MODIFIED = new ChangeMarker('modified');
-const DELETED_ABOVE = new ChangeMarker('deleted');
+const ADDED = new ClassMarker('cm-git-added');
+const MODIFIED = new ClassMarker('cm-git-modified');
+const DELETED_ABOVE = new ClassMarker('cm-git-deleted');
 
 /** Resolves with a RangeSet that marks the lines of the Text `doc` that differ from `baseText`. */
 export async function computeChangeMarkers(baseText, doc) {

@@ -11,7 +11,7 @@ export const CLASS_PREFIX = 'token-';
 // Over this distance, continuing the real parse costs about as much as a provisional one.
 const MAX_CATCH_UP_LENGTH = 10_000;
 const MAX_PROVISIONAL_LENGTH = 30_000;
-const MAX_RETOKENISED_LINE_LENGTH = 1000;
+const MAX_RETOKENIZED_LINE_LENGTH = 1000;
 
 // Long lines are coloured this many columns at a time as they scroll into view,
 // since every span off screen would still be laid out on each keystroke.
@@ -158,7 +158,7 @@ class ViewportHighlighter {
 
   highlightCursorLine(state) {
     const line = state.doc.lineAt(state.selection.main.head);
-    if (line.length <= MAX_RETOKENISED_LINE_LENGTH) {
+    if (line.length <= MAX_RETOKENIZED_LINE_LENGTH) {
       this.decorations = this.decorations.update({
         filterFrom: line.from,
         filterTo: line.to,
