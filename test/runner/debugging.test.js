@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {createRunProject, getPreviews} from './createRunProject';
 
 const getLocation = ({pause}) =>
@@ -119,6 +120,48 @@ test('breakpoints changed while paused apply at once', async () => {
   await project.toggleBreakpoint(4);
 
   expect(getLocation(await project.continueRun())).toBe('a.js:4');
+});
+
+test.each([
+  ['a timer', 'setInterval(() => {\ni++;\n});'],
+  ['a busy loop', 'for (;;) {\ni++;\n}'],
+  ['a busy chain of promises', 'for (;;) {\nawait i++;\n}'],
+])('a breakpoint added during a debug run pauses %s', async (name, source) => {
+  const {project} = await pauseAt(`let i = 0;\nconsole.log(i); ${source}`, 1);
+  const halt = project.continueRun();
+  await project.waitForOutput();
+
+  await project.toggleBreakpoint(3);
+
+  expect(getLocation(await halt)).toBe('a.js:3');
+});
+
+test.each([
+  ['a run without the debugger', '', 'a.js'],
+  ['a package that has no hooks', 'if (false) debugger;', 'node_modules/b.js'],
+])('a breakpoint added to %s is reported', async (name, source, path) => {
+  const project = await createRunProject({
+    'a.js': `${source} require('./node_modules/b.js'); console.log(1); for (;;);`,
+    'node_modules/b.js': '0;',
+  });
+  const report = once(project.services.events, 'runCannotPause');
+  const completion = project.runProgram();
+  await project.waitForOutput();
+
+  await project.toggleBreakpoint(1, path);
+
+  expect(await report).toMatchObject([{state: 'running'}]);
+  project.runner.stop(project.id);
+  await completion;
+});
+
+test('the destructured parameters of an async function are its variables', async () => {
+  const {status} = await pauseAt(
+    '(async ({a}, b = a + 1) => {\nconst c = 3;\nreturn c;\n})({a: 1});',
+    3,
+  );
+
+  expect(getPreviews(status, 'local')).toMatchObject({a: '1', b: '2', c: '3'});
 });
 
 test('variables are grouped by scope, without shadowed or uninitialised ones', async () => {

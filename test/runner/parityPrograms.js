@@ -27,6 +27,9 @@ export const LANGUAGE_PROGRAMS = {
     let n = 0; do n++; while (n < 3) console.log(n)
     if (n) if (!n) console.log('a'); else console.log('b')
     block: { console.log('in'); break block; }`,
+  'two labels on one loop': `
+    function count() { outer: inner: for (let i = 0; i < 3; i++) { for (;;) { if (i === 1) continue outer; console.log(i); continue inner; } } }
+    count(); console.log(String(count));`,
   'switch fallthrough': `
     for (const value of [1, 2, 3, 4]) switch (value) {
       case 1: case 2: const half = value / 2; console.log(half); break;
@@ -100,6 +103,40 @@ export const LANGUAGE_PROGRAMS = {
 };
 
 export const ASYNC_PROGRAMS = {
+  'redeclared functions in an async function': `
+    'use strict';
+    async function main() { console.log(twice(), twice.name, String(twice));
+      function twice() { return 1; } function twice() { return 2; }
+      const original = shared; if (original) { var shared = 'variable'; } function* shared() { yield shared; }
+      console.log([...original()], original); }
+    main(); console.log(String(main));`,
+  'parameters of async functions': `
+    const outer = 'outer';
+    async function load({id}, [first] = [id], scale = () => first * 2, ...rest /* last */ )
+    { const outer = 1; id++; console.log(id, scale(), rest, arguments.length, outer); }
+    const greet = async ({name = outer} = {},) => ({name});
+    const service = {factor: 2, async scale({value}, factor = this.factor) { return value * factor; }};
+    async function shadow(value = outer) { var outer = 'inner'; return [value, outer]; }
+    async function early(first = second, second = 1) {}
+    (async () => { await load({id: 1}, undefined, undefined, 7);
+      console.log(await greet(), await service.scale({value: 2}), await shadow(), await early().catch(error => error.name));
+      console.log(await load().catch(error => error.name), load.length, greet.length, load, greet);
+      console.log(String(load), String(greet), String(service.scale)); })();`,
+  'other constructors beside a Promise alias': `
+    const Alias = Promise;
+    function Factory() { return Map; }
+    const proxy = new Proxy({}, {getPrototypeOf() { console.log('trap'); return null; }});
+    console.log(new new Factory()(), new Alias(resolve => resolve(1)));`,
+  'Promise subclasses': `
+    let instanceCount = 0;
+    class Task extends Promise { constructor(executor) { super(executor); instanceCount++; } }
+    function Imitation() {} Imitation.prototype = Object.create(Promise.prototype);
+    const task = new Task((resolve, reject) => reject(1));
+    (async () => { try { await task; } catch (reason) { console.log(reason); }
+      await Task.reject(2).finally(() => {}).catch(console.log);
+      await (async () => Task.reject(3))().catch(console.log);
+      await Promise.all([Task.reject(4)]).catch(console.log);
+      console.log(instanceCount, task.constructor === Task, Object.getOwnPropertyNames(task), new Imitation() instanceof Promise); })();`,
   'microtask order': `
     setTimeout(() => console.log('timer'));
     (async () => { console.log('a'); await null; console.log('c'); return Promise.resolve(); })().then(() => console.log('done'));

@@ -114,6 +114,27 @@ test.each([
     'const f = async () => {\nthrow "x"; };\nf().catch(() => {}); f();',
   ],
   ['an async parameter', '\nasync function f({x}) {}\nf();'],
+  [
+    'an async parameter in a nested call',
+    '\nasync function f({x}) {}\nsetTimeout(() => { f(); });',
+  ],
+  ['a default value', '[undefined].forEach(async (\ny = x) => y);'],
+  [
+    'a parameter that the body redeclares',
+    '\nasync function f({x}) { var x; }\nf();',
+  ],
+  [
+    'a Promise alias',
+    'const P = Promise; new P((resolve, reject) =>\nreject(new Error("x")));',
+  ],
+  [
+    'a Promise subclass',
+    'class P extends Promise {} new P((resolve, reject) =>\nreject(new Error("x")));',
+  ],
+  [
+    'a then callback of a Promise subclass',
+    'class P extends Promise {} P.resolve().then(() => {\nthrow new Error("x"); });',
+  ],
 ])('an unhandled rejection from %s fails the run', (name, source) =>
   expectUncaught(source, /x|object/, 'a.js:2'),
 );
@@ -135,6 +156,17 @@ test.each([
     location,
   ),
 );
+
+test('an unhandled rejection of an imported Promise subclass fails the run', () =>
+  expectUncaught(
+    {
+      'a.js':
+        "import {Task} from './b';\nnew Task((resolve, reject) => reject(new Error('x')));",
+      'b.js': 'export class Task extends Promise {}',
+    },
+    'x',
+    'a.js:2',
+  ));
 
 test('nothing runs after an uncaught error', async () => {
   const {output} = await runFiles(

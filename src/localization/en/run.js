@@ -42,4 +42,10 @@ export default {
   enableBreakpoint: 'Pause at {{location}}',
   removeBreakpoint: 'Remove breakpoint at {{location}}',
   removeAllBreakpoints: 'Remove all',
+  restart: {
+    title: 'Restart to pause here?',
+    message:
+      'This run started without the debugger in that file. If you cancel, it carries on, and the next run pauses.',
+    confirm: 'Restart and debug',
+  },
 };

@@ -15,6 +15,11 @@ export class RunSession {
   failure = null;
   /** Whether the page has been told to start the program. */
   isLaunched = false;
+  /** The loaded modules that cannot pause. */
+  pathsWithoutHooks = new Set();
+  hasReportedBreakpoint = false;
+  /** Resolves when the page has terminated the worker and sent its last lines. */
+  termination = null;
   remainingTimeMs = TIME_LIMIT_MS;
 
   constructor({projectId, entryPath, onLines, onTimeLimit}) {

@@ -10,10 +10,13 @@ import {RunSession} from './RunSession';
  *
  * `services.events` gets "runChanged" with a session's status, and "runOutput"
  * with `{projectId, sessionId, lines}`. The page is mounted on the first
- * "runChanged", and a session waits until it has connected.
+ * "runChanged", and a session waits until it has connected. "runCannotPause" has
+ * the status of a session that got a breakpoint in a module without debug hooks.
  */
 export class Runner {
   sessionsByProjectId = new Map();
+  /** Also holds ended sessions, until their last lines have arrived. */
+  sessionsById = new Map();
 
   constructor(services) {
     this.services = services;
@@ -21,6 +24,10 @@ export class Runner {
     this.records = services.runRecords;
 
     this.listenToPage(RunEvent.READ_FILE, this.provideFile);
+    this.listenToPage(RunEvent.COMPILED_WITHOUT_HOOKS, (session, {paths}) => {
+      session.pathsWithoutHooks = new Set(paths);
+      this.reportUnusableBreakpoint(session);
+    });
     this.listenToPage(RunEvent.OUTPUT, this.receiveOutput);
     this.listenToPage(RunEvent.PAUSED, this.receivePause);
     this.listenToPage(RunEvent.ENDED, (session, {failure}) =>
@@ -57,9 +64,10 @@ export class Runner {
         ),
     });
     this.sessionsByProjectId.set(projectId, session);
+    this.sessionsById.set(session.id, session);
     this.publishStatus(session);
 
-    const stopSession = () => this.endSession(session, 'stopped');
+    const stopSession = () => this.terminateSession(session, 'stopped');
     signal?.addEventListener('abort', stopSession);
     if (signal?.aborted) {
       stopSession();
@@ -67,6 +75,8 @@ export class Runner {
     this.runForSession(session, () => this.launchSession(session));
     await session.completion;
     signal?.removeEventListener('abort', stopSession);
+    await session.termination;
+    this.sessionsById.delete(session.id);
     await this.records.saveEnd(session.getStatus());
     return session.getStatus();
   }
@@ -88,7 +98,7 @@ export class Runner {
   stop(projectId) {
     const session = this.sessionsByProjectId.get(projectId);
     if (session) {
-      this.endSession(session, 'stopped');
+      this.terminateSession(session, 'stopped');
     }
   }
 
@@ -161,6 +171,18 @@ export class Runner {
       this.sendCommand(session, RunCommand.SET_BREAKPOINTS, {
         breakpoints: this.listEnabledBreakpoints(projectId),
       });
+      this.reportUnusableBreakpoint(session);
+    }
+  }
+
+  reportUnusableBreakpoint(session) {
+    const isUnusable = ({path}) => session.pathsWithoutHooks.has(path);
+    if (
+      !session.hasReportedBreakpoint &&
+      this.listEnabledBreakpoints(session.projectId).some(isUnusable)
+    ) {
+      session.hasReportedBreakpoint = true;
+      this.services.events.emit('runCannotPause', session.getStatus());
     }
   }
 
@@ -168,13 +190,11 @@ export class Runner {
     this.page.sendMessage(type, {...fields, sessionId: session.id});
   }
 
-  /** Events of a session that has ended are dropped. */
+  /** Of a session that has ended, only output is still accepted. */
   listenToPage(type, handleEvent) {
     this.page.on(type, event => {
-      const session = [...this.sessionsByProjectId.values()].find(
-        ({id}) => id === event.sessionId,
-      );
-      if (session) {
+      const session = this.sessionsById.get(event.sessionId);
+      if (session && (!session.hasEnded || type === RunEvent.OUTPUT)) {
         this.runForSession(session, () =>
           handleEvent.call(this, session, event),
         );
@@ -215,16 +235,22 @@ export class Runner {
   }
 
   failSession(session, code, details) {
-    this.endSession(session, 'failed', createFailure(code, details));
+    this.terminateSession(session, 'failed', createFailure(code, details));
   }
 
-  endSession(session, state, failure = null) {
+  terminateSession(session, state, failure = null) {
     if (!session.hasEnded) {
-      this.sendCommand(session, RunCommand.STOP);
-      this.sessionsByProjectId.delete(session.projectId);
-      session.markEnded(state, failure);
-      this.publishStatus(session);
+      this.endSession(session, state, failure);
+      session.termination = this.page.sendRequest(RunCommand.STOP, {
+        sessionId: session.id,
+      });
     }
+  }
+
+  endSession(session, state, failure) {
+    this.sessionsByProjectId.delete(session.projectId);
+    session.markEnded(state, failure);
+    this.publishStatus(session);
   }
 
   publishStatus(session) {

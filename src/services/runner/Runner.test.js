@@ -11,6 +11,11 @@ async function createProject(files = {'a.js': '1'}) {
     commands.push(command);
     page.emit(`sent ${command.type}`, command);
   });
+  page.on('sent stop', ({requestId}) =>
+    Promise.resolve().then(() =>
+      page.receiveMessage({type: 'reply', requestId}),
+    ),
+  );
   const waitForCommand = type =>
     new Promise(resolve => page.once(`sent ${type}`, resolve));
 
@@ -95,6 +100,20 @@ test('aborting the signal stops the run', async () => {
   controller.abort();
 
   expect((await completion).state).toBe('stopped');
+});
+
+test('lines that the page sends before it confirms a stop are kept', async () => {
+  const {id, services, runner, launchRun} = await createProject();
+  const {completion, sendEvent} = await launchRun();
+
+  runner.stop(id);
+  sendEvent({type: 'output', lines: [LINE]});
+  await completion;
+
+  expect(await services.runRecords.getLatestRun(id)).toMatchObject({
+    session: {state: 'stopped'},
+    lines: [LINE],
+  });
 });
 
 test('a terminated page fails the run', async () => {

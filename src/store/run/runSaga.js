@@ -1,4 +1,5 @@
 import {call, put, select, take, takeEvery} from 'redux-saga/effects';
+import {i18n} from 'localization/i18n';
 import {assertRunnablePath} from 'services/runner/runnableFiles';
 import {takeCommand} from 'store/commands/commandsActions';
 import {paneOpened} from 'store/layout/layoutSlice';
@@ -90,6 +91,20 @@ function* receiveStatus(session) {
   }
 }
 
+/** A running program cannot gain debug hooks, so only a new run can pause. */
+function* offerDebugRestart({projectId}) {
+  const {prompts, loadRunner} = yield getServices();
+  const choiceId = yield prompts.ask({
+    title: i18n.t('run.restart.title'),
+    message: i18n.t('run.restart.message'),
+    choices: [{id: 'restart', label: i18n.t('run.restart.confirm')}],
+  });
+  if (choiceId && (yield call(isProjectOpen, projectId))) {
+    (yield loadRunner()).stop(projectId);
+    yield put(runRequested((yield select(selectRunSession)).entryPath));
+  }
+}
+
 function* receiveOutput(output) {
   yield put(outputReceived(output));
 }
@@ -131,6 +146,7 @@ export function* runSaga() {
   const {events, breakpoints} = yield getServices();
   yield takeEveryEvent(events, 'runChanged', receiveStatus);
   yield takeEveryEvent(events, 'runOutput', receiveOutput);
+  yield takeEveryEvent(events, 'runCannotPause', offerDebugRestart);
   yield takeEveryEvent(breakpoints, 'changed', receiveBreakpoints);
 
   yield takeEvery(runRequested, reportErrors(runFile));

@@ -29,7 +29,7 @@ export class SessionWorker {
   terminate() {
     this.worker.onmessage = null;
     this.worker.terminate();
-    clearTimeout(this.flushTimer);
+    this.flushLines();
     this.onTerminate();
   }
 

@@ -2,7 +2,7 @@ import asyncifyBinary from '@jitl/quickjs-wasmfile-release-asyncify/wasm';
 import syncBinary from '@jitl/quickjs-wasmfile-release-sync/wasm';
 import {listenToApp, postToApp} from '../pageChannel';
 import workerSource from './engine/worker.js?bundle';
-import {RunCommand} from './protocol';
+import {RunCommand, RunEvent} from './protocol';
 import {SessionWorker} from './SessionWorker';
 
 // The deepest QuickJS stacks that fit the native stack of a worker, so that an
@@ -44,6 +44,7 @@ async function startPage() {
       worker.postCommand({...command, engine});
     } else if (type === RunCommand.STOP) {
       workersBySessionId.get(sessionId)?.terminate();
+      postToApp({type: RunEvent.REPLY, requestId: command.requestId});
     } else {
       workersBySessionId.get(sessionId)?.postCommand(command);
     }

@@ -5,6 +5,7 @@
 export const RunCommand = {
   /** `{entryPath, breakpoints: [{id, path, line}]}` */
   START: 'start',
+  /** `{requestId}`; the reply follows the session's last OUTPUT. */
   STOP: 'stop',
   /** `{path, text}`; answers READ_FILE, with null `text` if `path` is not a file. */
   PROVIDE_FILE: 'provideFile',
@@ -22,6 +23,8 @@ export const RunCommand = {
 export const RunEvent = {
   /** `{path}` */
   READ_FILE: 'readFile',
+  /** `{paths}`: the loaded modules that have no debug hooks, and so cannot pause. */
+  COMPILED_WITHOUT_HOOKS: 'compiledWithoutHooks',
   /** `{lines: [{level, text, ts, path, line, isValue}]}` */
   OUTPUT: 'output',
   /**

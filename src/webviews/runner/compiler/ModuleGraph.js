@@ -129,10 +129,15 @@ export class ModuleGraph {
 
   /** Generates the code of the modules that were loaded since the last call. */
   compileModules(shouldInsertHooks) {
+    // A computed import can bring an alias to modules that are already compiled.
+    const mayAliasPromise = this.listModules().some(
+      module => module.aliasesPromise || module.hasComputedImport,
+    );
     for (const module of this.listModules().filter(({ast}) => ast)) {
+      module.hasHooks = shouldInsertHooks(module.path);
       const {code, statements, usesImportMeta} = instrumentProgram({
         ...module,
-        hasHooks: shouldInsertHooks(module.path),
+        mayAliasPromise,
         firstStatementId: this.statementCount,
       });
       this.statementCount += statements.length;
@@ -142,6 +147,12 @@ export class ModuleGraph {
 
   listModules() {
     return [...this.modulesByPath.values()];
+  }
+
+  listPathsWithoutHooks() {
+    return this.listModules()
+      .filter(({hasHooks}) => hasHooks === false)
+      .map(({path}) => path);
   }
 
   /** Returns the `{id, line}` of each statement that has a hook, in source order. */

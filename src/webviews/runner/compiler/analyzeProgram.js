@@ -1,4 +1,4 @@
-import {simple as walkNodes} from 'acorn-walk';
+import {ancestor as walkNodes} from 'acorn-walk';
 
 /** Returns the value of a string literal or a template without substitutions, or null. */
 function getStaticString(node) {
@@ -19,15 +19,23 @@ function getImportedName(specifier) {
   return name ?? value;
 }
 
+/** Matches the use of `node` in `new node()`, `node.name` and `value instanceof node`. */
+const isDirectUse = (node, parent) =>
+  parent.callee === node ||
+  parent.object === node ||
+  parent.operator === 'instanceof';
+
 /**
- * Returns `{dependencies, hasDebuggerStatement, hasComputedImport}`. A dependency is
- * `{kind, specifier, line, names}`, where `kind` is "static", "dynamic" or "require".
+ * Returns `{dependencies, hasDebuggerStatement, hasComputedImport, aliasesPromise}`.
+ * A dependency is `{kind, specifier, line, names}`, where `kind` is "static",
+ * "dynamic" or "require". `aliasesPromise` also covers a subclass.
  */
 export function analyzeProgram(ast) {
   const analysis = {
     dependencies: [],
     hasDebuggerStatement: false,
     hasComputedImport: false,
+    aliasesPromise: false,
   };
 
   function addDependency(kind, sourceNode, names = []) {
@@ -53,6 +61,13 @@ export function analyzeProgram(ast) {
       if (callee.name === 'require') {
         addDependency('require', firstArgument);
       }
+    },
+    Identifier(node, ancestors) {
+      analysis.aliasesPromise ||=
+        node.name === 'Promise' && !isDirectUse(node, ancestors.at(-2));
+    },
+    MemberExpression({property}) {
+      analysis.aliasesPromise ||= property.name === 'Promise';
     },
     DebuggerStatement() {
       analysis.hasDebuggerStatement = true;

@@ -1,18 +1,25 @@
 import {fullAncestor as walkWithAncestors} from 'acorn-walk';
 import MagicString from 'magic-string';
+import {
+  createForwardingParameters,
+  findRedeclaredFunctions,
+  shouldMoveParameters,
+} from './asyncFunctions';
 import {DebugHooks} from './DebugHooks';
 import {
   findConstantNames,
   hasDestructuring,
   mayWriteConstant,
 } from './errorLines';
-import {markInsertion} from './insertionMarkers';
+import {markInsertion, markRemoval} from './insertionMarkers';
 import {
   findEnclosingFunction,
+  findInnermostLabel,
   getStatementRole,
   isFunction,
   isStackAccess,
   isTopLevelCall,
+  startsConstructorCallee,
 } from './nodes';
 
 /**
@@ -20,17 +27,27 @@ import {
  * Nodes are visited after their children, so each insertion wraps the earlier ones.
  */
 class Instrumenter {
-  constructor({path, source, ast, hooks}) {
+  constructor({path, source, ast, hooks, mayAliasPromise}) {
     this.constantNames = findConstantNames(ast);
     this.path = path;
     this.output = new MagicString(source);
     this.hooks = hooks;
+    this.mayAliasPromise = mayAliasPromise;
     this.usesImportMeta = false;
   }
 
   wrapNode({start, end}, prefix, suffix = '') {
     this.output.prependRight(start, markInsertion(prefix));
     this.output.appendLeft(end, markInsertion(suffix));
+  }
+
+  replaceRange({start, end}, code) {
+    const removedCode = this.output.original.slice(start, end);
+    this.output.update(
+      start,
+      end,
+      markInsertion(code) + markRemoval(removedCode),
+    );
   }
 
   /** Inserts `code` at the start of a program or block, after its directives. */
@@ -60,7 +77,10 @@ class Instrumenter {
     if (node.type === 'ThrowStatement') {
       this.wrapNode(node.argument, '__runtime.recordThrow((', '))');
     } else if (node.type === 'NewExpression') {
-      if (node.callee.name === 'Promise') {
+      if (
+        this.mayCreatePromise(node) &&
+        !startsConstructorCallee(node, ancestors)
+      ) {
         this.wrapNode(node, '__runtime.trackPromise(', ')');
       }
     } else if (node.type === 'ReturnStatement' && node.argument) {
@@ -76,12 +96,25 @@ class Instrumenter {
       const location = `${JSON.stringify(this.path)},${node.loc.start.line},`;
       this.wrapNode(node.source, location);
       this.wrapNode(node, '__runtime.');
+    } else if (node.type === 'ContinueStatement' && node.label) {
+      // QuickJS continues a loop only by the label next to it.
+      this.replaceRange(node.label, findInnermostLabel(node, ancestors));
     } else if (node.type === 'MetaProperty') {
       this.usesImportMeta ||= node.meta.name === 'import';
     } else if (node.attributes?.length > 0) {
       // The file extension decides the module type, so attributes are dropped.
       this.removeAttributes(node);
     }
+  }
+
+  /** Tracking every `new` costs time, so it is done only where a promise can have another name. */
+  mayCreatePromise({callee}) {
+    return (
+      // Inspecting a proxy would run its traps.
+      (this.mayAliasPromise && callee.name !== 'Proxy') ||
+      callee.name === 'Promise' ||
+      callee.property?.name === 'constructor'
+    );
   }
 
   removeAttributes({source, end, loc}) {
@@ -96,19 +129,32 @@ class Instrumenter {
   }
 
   instrumentFunction(node, ancestors) {
-    let prologue = this.hooks?.createFrameDeclaration() ?? '';
-    let epilogue = '';
-    if (node.async) {
-      prologue += 'try{';
-      epilogue =
-        '}catch(__error){throw __runtime.trackAsyncThrow(__error)}' +
-        (this.hooks?.createAsyncExit() ?? '');
-    }
-    if (prologue === '') {
+    if (!node.async && !this.hooks) {
       return;
     }
-    prologue += this.hooks?.createScopeDeclaration(node) ?? '';
+    let entryCode = this.hooks?.createFrameDeclaration() ?? '';
+    let exitCode = '';
+    let declarations = this.hooks?.createScopeDeclaration(node) ?? '';
+    if (node.async) {
+      entryCode += 'try{';
+      exitCode =
+        '}catch(__error){throw __runtime.trackAsyncThrow(__error)}' +
+        (this.hooks?.createAsyncExit() ?? '');
+      declarations += findRedeclaredFunctions(node)
+        .map(declaration => this.convertToVariable(declaration))
+        .join('');
+    }
 
+    if (node.async && shouldMoveParameters(node)) {
+      this.wrapBody(node, ancestors, declarations, '');
+      this.moveParameters(node, entryCode, exitCode);
+    } else {
+      this.wrapBody(node, ancestors, entryCode + declarations, exitCode);
+    }
+  }
+
+  /** Makes the body of a function a block that starts with `prologue` and ends with `epilogue`. */
+  wrapBody(node, ancestors, prologue, epilogue) {
     if (node.expression) {
       const hook = this.hooks?.createHook(node.body, ancestors) ?? '';
       this.trackResult(node, node.body);
@@ -117,6 +163,36 @@ class Instrumenter {
       this.insertPrologue(node.body, prologue);
       this.output.prependRight(node.body.end - 1, markInsertion(epilogue));
     }
+  }
+
+  /** Turns `(params) {body}` into `(arguments) {entryCode let [params] = [arguments]; {body} exitCode}`. */
+  moveParameters({type, params, body, end}, entryCode, exitCode) {
+    const argumentList = createForwardingParameters(params);
+    const arrow = type === 'ArrowFunctionExpression' ? '=>' : '';
+    // Reading any variable makes QuickJS record the line.
+    this.wrapNode(
+      {start: params[0].start, end},
+      `${argumentList})${arrow}{${entryCode}__runtime;let[`,
+      `${exitCode}}`,
+    );
+    this.replaceRange(
+      {start: params.at(-1).end, end: body.start},
+      `]=[${argumentList}];`,
+    );
+  }
+
+  /** Wraps a function declaration in a hoisted getter, and returns the `var` that takes its name. */
+  convertToVariable(declaration) {
+    const {id, start} = declaration;
+    const getterName = `__getFunction${start}`;
+    // The property names the function, without the binding of a named function expression.
+    this.replaceRange(id, '');
+    this.wrapNode(
+      declaration,
+      `function ${getterName}(){return{${id.name}:`,
+      `}.${id.name}}`,
+    );
+    return `var ${id.name}=${getterName}();`;
   }
 
   instrumentStatement(node, ancestors) {

@@ -22,15 +22,19 @@ export const isTopLevelCall = (node, parent) =>
   node.expression.type === 'CallExpression' &&
   parent.type === 'Program';
 
+/** A call that wraps such a node would itself become the callee of `new`. */
+export const startsConstructorCallee = (node, ancestors) =>
+  ancestors.some(
+    ({type, callee}) => type === 'NewExpression' && callee.start === node.start,
+  );
+
 /** Matches `error.stack` and `new Error().stack`, except as the callee of `new`. */
 export const isStackAccess = (node, ancestors) =>
   node.type === 'MemberExpression' &&
   !node.computed &&
   node.property.name === 'stack' &&
   ['Identifier', 'NewExpression'].includes(node.object.type) &&
-  !ancestors.some(
-    ({type, callee}) => type === 'NewExpression' && callee.start === node.start,
-  );
+  !startsConstructorCallee(node, ancestors);
 
 function isExecutable(node) {
   if (node.type.startsWith('Export')) {
@@ -53,4 +57,16 @@ export function getStatementRole(node, parent) {
   }
   const bodies = [parent.body, parent.consequent, parent.alternate];
   return bodies.includes(node) ? 'bareBody' : null;
+}
+
+/** Returns the last of the consecutive labels that include the target of `continueNode`. */
+export function findInnermostLabel(continueNode, ancestors) {
+  let statement = ancestors.findLast(
+    ({type, label}) =>
+      type === 'LabeledStatement' && label.name === continueNode.label.name,
+  );
+  while (statement.body.type === 'LabeledStatement') {
+    statement = statement.body;
+  }
+  return statement.label.name;
 }

@@ -16,6 +16,8 @@ const STACK_OVERFLOW_PATTERN =
 // QuickJS throws null when it cannot allocate the error object.
 const ALLOCATION_FAILURE_PATTERN = /^Uncaught null$/;
 
+const BREAKPOINT_POLL_INTERVAL_MS = 200;
+
 /** One run of a program: loads its modules, then drives the guest's event loop. */
 export class ProgramRun {
   constructor({entryPath, breakpoints, engine}, postEvent) {
@@ -70,6 +72,12 @@ export class ProgramRun {
       waitForCommand: event => this.waitForDebugCommand(event),
     });
     await this.machine.evaluate(guestSource);
+    if (this.isDebugging) {
+      this.machine.callGuestWhileBusy(
+        'requestBreakpointPoll',
+        BREAKPOINT_POLL_INTERVAL_MS,
+      );
+    }
     await this.machine.callGuest('runEntry', this.entryPath, this.isDebugging);
     await this.runEventLoop();
   }
@@ -78,6 +86,10 @@ export class ProgramRun {
     this.graph.compileModules(
       path => this.isDebugging && this.binder.shouldInsertHooks(path),
     );
+    this.postEvent({
+      type: RunEvent.COMPILED_WITHOUT_HOOKS,
+      paths: this.graph.listPathsWithoutHooks(),
+    });
   }
 
   async runEventLoop() {

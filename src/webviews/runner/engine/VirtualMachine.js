@@ -5,6 +5,7 @@ import {
   newQuickJSWASMModuleFromVariant,
   newVariant,
 } from 'quickjs-emscripten-core';
+import {waitForDelay} from 'utils/waitForDelay';
 import {MEMORY_LIMIT_BYTES} from '../protocol';
 import {createSuspendableJobRunner} from './createSuspendableJobRunner';
 
@@ -79,6 +80,23 @@ export class VirtualMachine {
     );
   }
 
+  /** Interrupts running code to call a function of the guest runtime, which must not suspend. */
+  callGuestWhileBusy(functionName, intervalMs) {
+    let lastCallTime = performance.now();
+    this.context.runtime.setInterruptHandler(() => {
+      if (performance.now() - lastCallTime >= intervalMs) {
+        lastCallTime = performance.now();
+        // The call fails only at the stack or memory limit, which the program reports itself.
+        this.context
+          .evalCode(`__tabstop.${functionName}()`, INTERNAL_FILE_NAME, {
+            type: 'global',
+          })
+          .dispose();
+      }
+      return false;
+    });
+  }
+
   installHost({hostFunctions, waitForCommand}) {
     const {context, graph} = this;
     // Values cross as JSON, since a raw string is truncated at NUL.
@@ -93,6 +111,7 @@ export class VirtualMachine {
       },
       waitForCommand: async eventHandle =>
         createHandle(await waitForCommand(parseHandle(eventHandle))),
+      receiveMessages: () => waitForDelay(0),
       compileCommonJs: pathHandle => {
         const path = context.getString(pathHandle);
         return context.evalCode(graph.getCommonJsCode(path), `/${path}`, {

@@ -1,5 +1,5 @@
 import {RunCommand, RunEvent, StepMode} from '../protocol';
-import {callHost, waitForCommand} from './host';
+import {callHost, receiveMessages, waitForCommand} from './host';
 import {PausedFrame} from './PausedFrame';
 import {getCurrentFrames} from './stack';
 
@@ -14,6 +14,7 @@ let breakpointIds = new Set();
 /** `{mode, frame, isAsync, depth}` of the pause from which a step began, or null. */
 let step = null;
 let canPause = true;
+let isPollRequested = false;
 
 function updateFlags(statementCount = flags.length) {
   for (let id = 0; id < statementCount; id++) {
@@ -27,6 +28,19 @@ function applyBreakpointChanges() {
     breakpointIds = new Set(changes.statementIds);
     updateFlags(changes.statementCount);
   }
+}
+
+/** A busy worker receives no message, so this makes the next hook poll for breakpoints. */
+export function requestBreakpointPoll() {
+  isPollRequested = true;
+  flags.fill(true);
+}
+
+function pollBreakpoints() {
+  isPollRequested = false;
+  receiveMessages();
+  updateFlags();
+  applyBreakpointChanges();
 }
 
 export function enableDebugging() {
@@ -78,9 +92,14 @@ function isStepComplete(frame) {
 }
 
 export function shouldPause(statementId, frame) {
+  if (!canPause) {
+    return false;
+  }
+  if (isPollRequested) {
+    pollBreakpoints();
+  }
   return (
-    canPause &&
-    (breakpointIds.has(statementId) || (step !== null && isStepComplete(frame)))
+    breakpointIds.has(statementId) || (step !== null && isStepComplete(frame))
   );
 }
 

@@ -7,6 +7,9 @@ const {parse, stringify} = JSON;
 
 export const {compileCommonJs, evaluateModule, getPromiseState} = host;
 
+/** Suspends the program while the worker handles the messages that have arrived. */
+export const {receiveMessages} = host;
+
 export function callHost(functionName, ...args) {
   return parse(host.callFunction(stringify([functionName, ...args])));
 }

@@ -1,4 +1,4 @@
-import {removeInsertions} from '../compiler/insertionMarkers';
+import {restoreSource} from '../compiler/insertionMarkers';
 import {createConsole} from './console';
 import * as debugging from './debugger';
 import {defineHidden} from './defineHidden';
@@ -15,7 +15,7 @@ const getFunctionSource = Function.prototype.toString;
 
 defineHidden(Function.prototype, {
   toString() {
-    return removeInsertions(getFunctionSource.call(this));
+    return restoreSource(getFunctionSource.call(this));
   },
 });
 defineHidden(Error, {
@@ -74,6 +74,7 @@ defineHidden(globalThis, {
     runEntry,
     getNextTask,
     runNextTask,
+    requestBreakpointPoll: debugging.requestBreakpointPoll,
     // Called by instrumented code.
     recordThrow,
     addStackHeading,

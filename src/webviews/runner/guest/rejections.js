@@ -6,6 +6,7 @@
 // a handler rejects with that reason.
 import {defineHidden} from './defineHidden';
 import {assertCallback, recordThrow, runGuarded} from './errors';
+import {getPromiseState} from './host';
 
 const NativePromise = Promise;
 const {then: nativeThen} = Promise.prototype;
@@ -19,11 +20,27 @@ const asyncRejectionCounts = new Map();
 const resolvedPromise = Promise.resolve();
 let isInternalAccess = false;
 
-// Observing an instance of a subclass would run its constructor again.
 const isPlainPromise = value =>
   typeof value === 'object' &&
   value !== null &&
   Object.getPrototypeOf(value) === NativePromise.prototype;
+
+/** `observeRejection` has to give such a promise a temporary `constructor`. */
+function isObservableSubclassPromise(value) {
+  if (
+    !(value instanceof NativePromise) ||
+    !Object.isExtensible(value) ||
+    Object.hasOwn(value, 'constructor')
+  ) {
+    return false;
+  }
+  // An object that only inherits from Promise.prototype is settled without a result.
+  const description = getPromiseState(value);
+  return description.state === 'pending' || 'result' in description;
+}
+
+const isObservable = value =>
+  isPlainPromise(value) || isObservableSubclassPromise(value);
 
 /** Runs `callback` without counting its reads of `constructor` as handlers. */
 export function runUntracked(callback) {
@@ -37,7 +54,14 @@ export function runUntracked(callback) {
 }
 
 function observeRejection(promise, onRejected) {
-  runUntracked(() => nativeThen.call(promise, undefined, onRejected));
+  if (isPlainPromise(promise)) {
+    runUntracked(() => nativeThen.call(promise, undefined, onRejected));
+    return;
+  }
+  // Without this, `then` would run the constructor of the subclass again.
+  defineHidden(promise, {constructor: undefined});
+  nativeThen.call(promise, undefined, onRejected);
+  delete promise.constructor;
 }
 
 function discountRejection(reason) {
@@ -50,19 +74,20 @@ function discountRejection(reason) {
 }
 
 function markHandled(promise) {
-  if (!isPlainPromise(promise) || handledPromises.has(promise)) {
+  if (handledPromises.has(promise)) {
     return;
   }
-  handledPromises.add(promise);
   if (trackedPromises.has(promise)) {
+    handledPromises.add(promise);
     trackedRejections.delete(promise);
-  } else {
+  } else if (isObservable(promise)) {
+    handledPromises.add(promise);
     observeRejection(promise, discountRejection);
   }
 }
 
 export function trackPromise(promise) {
-  if (isPlainPromise(promise)) {
+  if (isObservable(promise) && !trackedPromises.has(promise)) {
     trackedPromises.add(promise);
     observeRejection(promise, reason => {
       if (!handledPromises.has(promise)) {
@@ -75,7 +100,7 @@ export function trackPromise(promise) {
 
 /**
  * Tracks the result of a top-level call by identity. That also covers an async
- * function that fails in its parameters, before its body can count the rejection.
+ * function that fails in parameters that the compiler could not move into its body.
  */
 export function trackCallResult(result) {
   if (
@@ -95,7 +120,7 @@ export function trackAsyncThrow(reason) {
 
 /** An async function that returns a promise rejects when that promise does. */
 export function trackAsyncResult(result) {
-  if (isPlainPromise(result)) {
+  if (isObservable(result)) {
     observeRejection(result, trackAsyncThrow);
   }
   return result;
@@ -133,7 +158,10 @@ export function installRejectionTracking() {
   });
   defineHidden(NativePromise.prototype, {
     then(onFulfilled, onRejected) {
-      return trackPromise(nativeThen.call(this, onFulfilled, onRejected));
+      const derivedPromise = nativeThen.call(this, onFulfilled, onRejected);
+      // A subclass has its own `constructor`, so the getter above has not run.
+      markHandled(this);
+      return trackPromise(derivedPromise);
     },
   });
   defineHidden(NativePromise, {
