@@ -134,3 +134,21 @@ test(
     await expect(app.getText('Ln 3, Col 1')).toBeVisible();
   },
 );
+
+test(
+  'a breakpoint added to a run without the debugger offers a restart that pauses',
+  {tag: '@tablet'},
+  async ({app}) => {
+    await app.launchProject(
+      {'a.js': "console.log('started');\nfor (;;) {\n  Math.random();\n}"},
+      {file: 'a.js'},
+    );
+    await app.getButton('Run').click();
+    await expect(getConsole(app).getByText('started')).toBeVisible();
+
+    await getLineNumber(app, 3).click();
+    await app.getDialogButton('Restart and debug').click();
+
+    await expect(app.getText('Paused at line 3')).toBeVisible();
+  },
+);

@@ -77,12 +77,7 @@ class Instrumenter {
     if (node.type === 'ThrowStatement') {
       this.wrapNode(node.argument, '__runtime.recordThrow((', '))');
     } else if (node.type === 'NewExpression') {
-      if (
-        this.mayCreatePromise(node) &&
-        !startsConstructorCallee(node, ancestors)
-      ) {
-        this.wrapNode(node, '__runtime.trackPromise(', ')');
-      }
+      this.instrumentConstruction(node, ancestors);
     } else if (node.type === 'ReturnStatement' && node.argument) {
       this.trackResult(findEnclosingFunction(ancestors), node.argument);
     } else if (isTopLevelCall(node, ancestors.at(-2))) {
@@ -104,6 +99,16 @@ class Instrumenter {
     } else if (node.attributes?.length > 0) {
       // The file extension decides the module type, so attributes are dropped.
       this.removeAttributes(node);
+    }
+  }
+
+  instrumentConstruction(node, ancestors) {
+    if (this.mayCreatePromise(node)) {
+      this.wrapNode(node, '__runtime.trackPromise(', ')');
+    }
+    // QuickJS also parses `new new Factory()()` as `new (new Factory()())`.
+    if (startsConstructorCallee(node, ancestors)) {
+      this.wrapNode(node, '(', ')');
     }
   }
 
