@@ -1,6 +1,7 @@
-import {render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {AppRegistry, Platform} from 'react-native';
 import {createTestDevice} from 'test/createTestDevice';
+import {renderRoot} from 'test/screenSteps';
 
 /** Runs index.js with each device library replaced by its fake, and returns the root component. */
 function loadDeviceEntry() {
@@ -38,7 +39,7 @@ function loadDeviceEntry() {
 const Root = loadDeviceEntry();
 
 test('the device entry registers an app that reaches the workspace', async () => {
-  render(<Root />);
+  renderRoot(<Root />);
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });

@@ -1,11 +1,9 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import fs from 'node:fs';
 import {renderApp, TABLET_WINDOW} from 'test/renderApp';
+import {pressButton} from 'test/screenSteps';
 import {AppError} from 'utils/AppError';
 import {App} from './App';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 test('a fresh installation shows the empty workspace', async () => {
   await renderApp();

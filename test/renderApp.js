@@ -1,12 +1,13 @@
-import {render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import path from 'node:path';
 import {Dimensions, Platform, View} from 'react-native';
 import {createKeyboardFake} from '../dev/fakes/createKeyboardFake';
 import {App} from '../src/App';
 import {createTestDevice} from './createTestDevice';
 import {createDiskAccess, writeDiskFiles} from './diskFiles';
+import {renderRoot} from './screenSteps';
 
-export const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
+const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
 export const TABLET_WINDOW = {width: 1194, height: 834, scale: 2, fontScale: 1};
 
 /**
@@ -35,7 +36,7 @@ export async function renderApp({
   }
 
   const services = await device.launchApp();
-  render(<App loadServices={async () => services} />);
+  renderRoot(<App loadServices={async () => services} />);
   await screen.findByRole('heading', {name: 'Projects'});
   return {device, services, ...createDiskAccess(directory)};
 }

@@ -14,3 +14,11 @@ jest.mock(
 
 // The first render of a screen transforms its modules, which is slow on a small machine.
 configure({asyncUtilTimeout: 30_000});
+
+// react-native-modal and the drawer read InteractionManager, whose first read warns.
+const warn = jest.spyOn(console, 'warn').mockImplementation();
+expect(require('react-native').InteractionManager).toBeDefined();
+expect(warn.mock.calls).toEqual([
+  [expect.stringContaining('InteractionManager has been deprecated')],
+]);
+warn.mockRestore();

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   BackHandler,
   DeviceEventEmitter,
@@ -6,9 +6,8 @@ import {
   StyleSheet,
 } from 'react-native';
 import {renderApp, TABLET_WINDOW} from 'test/renderApp';
+import {pressButton} from 'test/screenSteps';
 
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 async function openProject() {

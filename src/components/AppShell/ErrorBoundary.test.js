@@ -1,8 +1,6 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {ServicesContext} from 'hooks/useServices';
-import {i18n} from 'localization/i18n';
+import {renderControl} from 'test/renderControl';
 import {createKeyboardFake} from '../../../dev/fakes/createKeyboardFake';
 import {ErrorBoundary} from './ErrorBoundary';
 
@@ -15,15 +13,11 @@ function renderFailingScreen() {
     }
     return <Text>Recovered</Text>;
   };
-  render(
-    <I18nextProvider i18n={i18n}>
-      <ServicesContext
-        value={{nativeModules: {keyboard: createKeyboardFake()}}}>
-        <ErrorBoundary onError={onError}>
-          <FailingScreen />
-        </ErrorBoundary>
-      </ServicesContext>
-    </I18nextProvider>,
+  renderControl(
+    <ErrorBoundary onError={onError}>
+      <FailingScreen />
+    </ErrorBoundary>,
+    {nativeModules: {keyboard: createKeyboardFake()}},
   );
   return onError;
 }

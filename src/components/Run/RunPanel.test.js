@@ -1,11 +1,9 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
-import {ServicesContext} from 'hooks/useServices';
-import {i18n} from 'localization/i18n';
+import {openTestProject} from 'test/openTestProject';
+import {renderControl} from 'test/renderControl';
+import {ScriptedRunner} from 'test/ScriptedRunner';
 import {createKeyboardFake} from '../../../dev/fakes/createKeyboardFake';
-import {openTestProject} from '../../../test/openTestProject';
-import {ScriptedRunner} from '../../../test/ScriptedRunner';
 import {RunPanel} from './RunPanel';
 
 const PAUSE = {
@@ -33,14 +31,11 @@ async function renderPausedRun() {
   );
   services.loadRunner = async () => runner;
   runner.start(id, 'a.js');
-  render(
-    <I18nextProvider i18n={i18n}>
-      <ServicesContext value={services}>
-        <Provider store={store}>
-          <RunPanel />
-        </Provider>
-      </ServicesContext>
-    </I18nextProvider>,
+  renderControl(
+    <Provider store={store}>
+      <RunPanel />
+    </Provider>,
+    services,
   );
   return {runner, services};
 }

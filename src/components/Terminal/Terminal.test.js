@@ -1,8 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderApp, TABLET_WINDOW} from 'test/renderApp';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+import {pressButton} from 'test/screenSteps';
 
 test('a hardware Tab completes the focused input', async () => {
   const {services} = await renderApp({

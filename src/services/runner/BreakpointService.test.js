@@ -1,4 +1,4 @@
-import {createTestProject} from '../../../test/createTestProject';
+import {createTestProject} from 'test/createTestProject';
 
 async function createProject() {
   const project = await createTestProject({'src/a.js': 'a\nb\n'});

@@ -1,4 +1,4 @@
-import {createTestProject} from '../../../test/createTestProject';
+import {createTestProject} from 'test/createTestProject';
 
 /** Returns a project whose runner page is a list of the commands that it got. */
 async function createProject(files = {'a.js': '1'}) {

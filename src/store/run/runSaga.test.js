@@ -1,10 +1,10 @@
 import {commandRequested} from 'store/commands/commandsActions';
 import {selectPanes} from 'store/layout/layoutSelectors';
 import {projectClosed} from 'store/projects/projectsSlice';
+import {openTestProject} from 'test/openTestProject';
+import {ScriptedRunner} from 'test/ScriptedRunner';
+import {waitUntil} from 'test/waitUntil';
 import {createKeyboardFake} from '../../../dev/fakes/createKeyboardFake';
-import {openTestProject} from '../../../test/openTestProject';
-import {ScriptedRunner} from '../../../test/ScriptedRunner';
-import {waitUntil} from '../../../test/waitUntil';
 import {
   selectBreakpoints,
   selectConsoleLines,
