@@ -9,17 +9,7 @@ export function createSqliteFake(callHost) {
     getFirstAsync: async (sql, parameters = []) =>
       (await call('all', sql, parameters))[0] ?? null,
     closeAsync: () => call('close'),
-
-    async withTransactionAsync(task) {
-      try {
-        await call('exec', 'BEGIN');
-        await task();
-        await call('exec', 'COMMIT');
-      } catch (error) {
-        await call('exec', 'ROLLBACK');
-        throw error;
-      }
-    },
+    isInTransactionAsync: () => call('isInTransaction'),
   };
 
   return {

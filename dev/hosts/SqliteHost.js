@@ -1,6 +1,8 @@
 const {Database} = require('node-sqlite3-wasm');
 const fs = require('node:fs');
 
+const toBindValues = parameters => parameters.map(value => value ?? null);
+
 /** The native half of expo-sqlite: real SQLite on a file in the data directory. */
 class SqliteHost {
   constructor({paths}) {
@@ -31,13 +33,20 @@ class SqliteHost {
     this.connection.exec(sql);
   }
 
+  isInTransaction() {
+    return this.connection.inTransaction;
+  }
+
   run(sql, parameters) {
-    const {changes, lastInsertRowid} = this.connection.run(sql, parameters);
+    const {changes, lastInsertRowid} = this.connection.run(
+      sql,
+      toBindValues(parameters),
+    );
     return {changes, lastInsertRowId: lastInsertRowid};
   }
 
   all(sql, parameters) {
-    return this.connection.all(sql, parameters);
+    return this.connection.all(sql, toBindValues(parameters));
   }
 }
 

@@ -1,6 +1,7 @@
 import {AppError} from 'utils/AppError';
 import {Database} from './Database';
 import {MIGRATIONS} from './migrations';
+import {runInTransaction} from './runInTransaction';
 
 const DATABASE_NAME = 'tabstop.db';
 const CORRUPTION_PATTERN = /malformed|not a database|quick_check failed/i;
@@ -16,7 +17,7 @@ async function applyMigrations(connection) {
     );
   }
   if (version < MIGRATIONS.length) {
-    await connection.withTransactionAsync(() =>
+    await runInTransaction(connection, () =>
       connection.execAsync(
         `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
       ),
