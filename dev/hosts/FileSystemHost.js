@@ -3,6 +3,8 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const TOTAL_SPACE_BYTES = 64 * 1024 ** 3;
+// Android counts the blocks that are reserved for the system as free.
+const ANDROID_RESERVED_BYTES = 128 * 1024 ** 2;
 
 const MISSING_PATH_CODES = {
   ios: {
@@ -44,9 +46,10 @@ class FileSystemHost {
   }
 
   getFSInfo() {
+    const minFreeSpace = this.isIos ? 0 : ANDROID_RESERVED_BYTES;
     return {
       totalSpace: TOTAL_SPACE_BYTES,
-      freeSpace: this.isDiskFull ? 0 : TOTAL_SPACE_BYTES / 2,
+      freeSpace: this.isDiskFull ? minFreeSpace : TOTAL_SPACE_BYTES / 2,
     };
   }
 
@@ -71,14 +74,17 @@ class FileSystemHost {
   }
 
   readFile(devicePath) {
-    return fs.readFileSync(this.paths.toHostPath(devicePath), 'base64');
+    return fs.readFileSync(this.getStreamPath(devicePath), 'base64');
   }
 
   read(devicePath, length, position) {
-    const descriptor = fs.openSync(this.paths.toHostPath(devicePath), 'r');
+    const descriptor = fs.openSync(this.getStreamPath(devicePath), 'r');
     try {
-      const buffer = Buffer.alloc(length);
-      const byteCount = fs.readSync(descriptor, buffer, 0, length, position);
+      const readsToEnd = this.isIos && length === 0;
+      const buffer = Buffer.alloc(
+        readsToEnd ? fs.fstatSync(descriptor).size : length,
+      );
+      const byteCount = fs.readSync(descriptor, buffer, {position});
       return buffer.toString('base64', 0, byteCount);
     } finally {
       fs.closeSync(descriptor);
@@ -91,7 +97,7 @@ class FileSystemHost {
   }
 
   writeFile(devicePath, base64) {
-    const hostPath = this.paths.toHostPath(devicePath);
+    const hostPath = this.getStreamPath(devicePath);
     try {
       if (!this.isIos) {
         fs.writeFileSync(hostPath, '');
@@ -105,15 +111,19 @@ class FileSystemHost {
 
   appendFile(devicePath, base64) {
     this.assertFreeSpace();
-    fs.appendFileSync(this.paths.toHostPath(devicePath), base64, 'base64');
+    fs.appendFileSync(this.getStreamPath(devicePath), base64, 'base64');
   }
 
   touch(devicePath, mtime) {
+    if (!this.isIos && !this.exists(devicePath)) {
+      return false;
+    }
     fs.utimesSync(
       this.paths.toHostPath(devicePath),
       new Date(mtime),
       new Date(mtime),
     );
+    return this.isIos ? null : true;
   }
 
   mkdir(devicePath) {
@@ -135,11 +145,14 @@ class FileSystemHost {
   }
 
   copyFile(sourcePath, destinationPath) {
-    const source = this.paths.toHostPath(sourcePath);
+    const source = this.getStreamPath(sourcePath);
     const destination = this.getDestinationPath(destinationPath);
     this.assertFreeSpace();
-    if (this.isIos && fs.statSync(source).isDirectory()) {
-      fs.cpSync(source, destination, {recursive: true});
+    if (this.isIos) {
+      fs.cpSync(source, destination, {
+        recursive: true,
+        preserveTimestamps: true,
+      });
     } else {
       fs.copyFileSync(source, destination);
     }
@@ -156,6 +169,19 @@ class FileSystemHost {
     const mtime = Math.floor(stats.mtimeMs);
     const ctime = this.isIos ? Math.floor(stats.birthtimeMs) : mtime;
     return {type: getType(stats), size: stats.size, mtime, ctime};
+  }
+
+  // Android opens a stream through Uri.parse, for which the first colon ends the scheme.
+  getStreamPath(devicePath) {
+    if (this.isIos || !devicePath.includes(':')) {
+      return this.paths.toHostPath(devicePath);
+    }
+    if (!devicePath.startsWith('file:')) {
+      throw createNativeError('ENOENT', `No content provider: ${devicePath}`);
+    }
+    return this.paths.toHostPath(
+      decodeURIComponent(new URL(devicePath).pathname),
+    );
   }
 
   getExistingPath(devicePath, methodName) {

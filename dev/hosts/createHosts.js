@@ -20,7 +20,7 @@ function createHosts({
   for (const name of ['Documents', 'Library']) {
     fs.mkdirSync(path.join(dataDirectory, name), {recursive: true});
   }
-  const paths = new DevicePaths({dataDirectory, isCaseSensitive});
+  const paths = new DevicePaths({dataDirectory, platform, isCaseSensitive});
   const fileSystem = new FileSystemHost({paths, platform});
 
   return {

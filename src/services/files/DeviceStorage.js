@@ -1,9 +1,14 @@
 import {Buffer} from 'buffer';
+import {encodePath} from 'services/systemFiles/fileUrls';
 import {AppError} from 'utils/AppError';
 import {createId} from 'utils/createId';
 import {getParentPath} from 'utils/paths';
 
 const RESERVED_DISK_BYTES = 1024 * 1024;
+
+// Android's free space includes blocks that only the system may use, so it never reaches zero.
+const isOutOfSpaceError = nativeError =>
+  nativeError.message.includes('ENOSPC (No space left on device)');
 
 const isSymlink = item => !item.isFile() && !item.isDirectory();
 
@@ -75,13 +80,24 @@ export class DeviceStorage {
 
   /** Returns a Buffer with the whole file, or with the `{offset, length}` range. */
   async readBytes(path, range) {
+    // iOS takes a length of 0 to mean the rest of the file.
+    if (range?.length === 0) {
+      return Buffer.alloc(0);
+    }
+    const {fileSystem} = this;
+    const streamPath = this.getStreamPath(path);
     try {
       const base64 = range
-        ? await this.fileSystem.read(path, range.length, range.offset, 'base64')
-        : await this.fileSystem.readFile(path, 'base64');
+        ? await fileSystem.read(
+            streamPath,
+            range.length,
+            range.offset,
+            'base64',
+          )
+        : await fileSystem.readFile(streamPath, 'base64');
       return Buffer.from(base64, 'base64');
     } catch (nativeError) {
-      throw await this.translateReadError(nativeError, path);
+      throw await this.translateFileReadError(nativeError, path);
     }
   }
 
@@ -90,7 +106,7 @@ export class DeviceStorage {
     try {
       return await this.fileSystem.hash(path, 'sha1');
     } catch (nativeError) {
-      throw await this.translateReadError(nativeError, path);
+      throw await this.translateFileReadError(nativeError, path);
     }
   }
 
@@ -119,9 +135,25 @@ export class DeviceStorage {
     }
   }
 
+  /** Appends to a file. A failure may leave part of `base64` in it. */
+  async appendBase64(path, base64) {
+    try {
+      await this.fileSystem.appendFile(
+        this.getStreamPath(path),
+        base64,
+        'base64',
+      );
+    } catch (nativeError) {
+      throw await this.translateWriteError(nativeError, path, base64.length);
+    }
+  }
+
   async setModifiedAt(path, timeMs) {
     try {
-      await this.fileSystem.touch(path, new Date(timeMs));
+      // Android resolves with false where iOS rejects.
+      if ((await this.fileSystem.touch(path, new Date(timeMs))) === false) {
+        throw new Error('touch had no effect');
+      }
     } catch (nativeError) {
       throw await this.translateWriteError(nativeError, path, 0);
     }
@@ -160,7 +192,7 @@ export class DeviceStorage {
     await this.assertTransferable(sourcePath, destinationPath);
     try {
       await this.publishTemporaryFile(destinationPath, temporaryPath =>
-        this.fileSystem.copyFile(sourcePath, temporaryPath),
+        this.fileSystem.copyFile(this.getStreamPath(sourcePath), temporaryPath),
       );
     } catch (nativeError) {
       const sourceEntry = await this.getEntry(sourcePath);
@@ -184,6 +216,17 @@ export class DeviceStorage {
     if (await this.exists(path)) {
       throw new AppError('WRITE_FAILED', `cannot delete ${path}: ${reason}`);
     }
+  }
+
+  /**
+   * Android's read, readFile, appendFile and copyFile parse a path as a URI, and
+   * take the text before a colon for its scheme. A file URI avoids that; it has
+   * one slash because react-native-fs strips "file://".
+   */
+  getStreamPath(path) {
+    return this.platform === 'android' && path.includes(':')
+      ? `file:${encodePath(path)}`
+      : path;
   }
 
   async publishTemporaryFile(path, writeTemporaryFile) {
@@ -226,21 +269,28 @@ export class DeviceStorage {
 
   // Native error codes differ by platform and method, so the cause is looked up.
   async translateReadError(nativeError, path) {
-    const message = `cannot read ${path}: ${nativeError.message}`;
-    if (nativeError.code === 'EISDIR') {
-      return new AppError('IS_DIRECTORY', message);
-    }
     return new AppError(
       (await this.exists(path)) ? 'READ_FAILED' : 'NOT_FOUND',
-      message,
+      `cannot read ${path}: ${nativeError.message}`,
     );
+  }
+
+  // iOS reports any file that it cannot open as EISDIR, and iCloud never uses that code.
+  async translateFileReadError(nativeError, path) {
+    const error = await this.translateReadError(nativeError, path);
+    const isDirectory =
+      error.code === 'READ_FAILED' && (await this.getEntry(path))?.isDirectory;
+    return isDirectory ? new AppError('IS_DIRECTORY', error.message) : error;
   }
 
   // iOS reports every failed write, including a full disk, as ENOENT.
   async translateWriteError(nativeError, path, byteCount) {
     const message = `cannot write ${path}: ${nativeError.message}`;
     const {freeSpace} = await this.fileSystem.getFSInfo();
-    if (freeSpace < byteCount + RESERVED_DISK_BYTES) {
+    if (
+      isOutOfSpaceError(nativeError) ||
+      freeSpace < byteCount + RESERVED_DISK_BYTES
+    ) {
       return new AppError('DISK_FULL', message);
     }
     const parentEntry = await this.getEntry(getParentPath(path));

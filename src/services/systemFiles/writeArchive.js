@@ -60,15 +60,7 @@ export async function writeArchive({
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
       await yieldIfNeeded();
       const base64 = bytes.toString('base64', offset, offset + CHUNK_BYTES);
-      await storage.fileSystem
-        .appendFile(archivePath, base64, 'base64')
-        .catch(async error => {
-          throw await storage.translateWriteError(
-            error,
-            archivePath,
-            CHUNK_BYTES,
-          );
-        });
+      await storage.appendBase64(archivePath, base64);
     }
   }
 
