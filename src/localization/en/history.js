@@ -32,7 +32,7 @@ export default {
   versionCount_one: '{{count}} version',
   versionCount_other: '{{count}} versions',
   limits:
-    'A version is kept on this device every {{minutes}} minutes while you edit, and before a file is overwritten. Each file keeps its latest {{versionCount}}, and the oldest go first when space runs out. Files over {{megabytes}} MB have no history.',
+    'A version is kept on this device every {{minutes}} minutes while you edit, and before a file is overwritten. Each file keeps its latest {{versionCount}}, and the oldest go first when space runs out. A file over {{megabytes}} MB is kept in Recently deleted instead.',
   recentFiles: 'Recent in {{name}}',
   clear: 'Clear file history',
   clearTitle: 'Clear file history?',

@@ -1,3 +1,4 @@
+import {MAX_EDITABLE_BYTES} from 'services/documents/readDiskVersion';
 import {isBinary} from 'services/files/isBinary';
 import {getOriginalPath} from './conflictNames';
 
@@ -33,6 +34,10 @@ export async function readConflictVersions(files, conflictPath) {
 /** Gives the conflict copy's contents to the original file, and deletes the copy. */
 export async function keepConflictCopy(files, conflictPath) {
   const originalPath = getOriginalPath(conflictPath);
+  // A write keeps the original's tab open, but holds the whole copy in memory.
+  if ((await files.getEntry(conflictPath))?.size > MAX_EDITABLE_BYTES) {
+    await files.remove(originalPath);
+  }
   if (!(await files.exists(originalPath))) {
     await files.move(conflictPath, originalPath);
     return;

@@ -65,12 +65,19 @@ export class FileHistory {
     return this.storage.readBytes(this.getContentPath(version));
   }
 
-  /** Keeps the file's bytes as they are on disk. A missing file adds no version. */
+  /**
+   * Keeps the file's bytes as they are on disk. A missing file adds no version.
+   * One over MAX_VERSION_BYTES would displace many versions, so its copy goes to the trash.
+   */
   saveFile(projectId, path, reason) {
     const files = this.services.projects.getFiles(projectId);
     return this.addVersion({projectId, path, reason}, async () => {
       const entry = await files.getEntry(path);
       if (!entry || entry.isDirectory) {
+        return null;
+      }
+      if (entry.size > MAX_VERSION_BYTES) {
+        await this.services.trash.addCopy(projectId, path, entry);
         return null;
       }
       return {
@@ -148,7 +155,7 @@ export class FileHistory {
       return;
     }
     const content = await readContent();
-    if (!content || content.size === 0 || content.size > MAX_VERSION_BYTES) {
+    if (!content || content.size === 0) {
       return;
     }
     const hash = await content.computeHash();

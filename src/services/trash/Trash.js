@@ -16,7 +16,7 @@ import {TrashRecords} from './TrashRecords';
  * isDirectory, size, deletedAt}`. Its row is written before its contents move
  * in, so an interruption leaves at most a row without contents.
  *
- * Events: "itemAdded" with the item, and "changed".
+ * Events: "itemAdded" with the item of a deletion, and "changed".
  */
 export class Trash extends EventEmitter {
   constructor(services) {
@@ -52,19 +52,36 @@ export class Trash extends EventEmitter {
     if (path === '') {
       await this.saveDrafts(projectId);
     }
-    const item = {
-      id: createId(),
-      projectId,
-      projectName: getBaseName(files.rootDirectory),
-      path,
-      isDirectory: entry.isDirectory,
-      size: entry.size,
-      deletedAt: Date.now(),
-    };
-    await this.storage.createDirectory(this.directory);
-    await this.records.insertItem(item);
+    const item = await this.createItem(projectId, path, entry);
     await this.moveContents(files, item);
     this.emit('itemAdded', item);
+    this.emit('changed');
+  }
+
+  /**
+   * Adds a copy of the file at `path`, which is about to be overwritten. An
+   * overwrite that fails and is retried adds no second copy.
+   */
+  async addCopy(projectId, path, entry) {
+    const files = this.services.projects.getFiles(projectId);
+    const latestItem = (await this.listItems()).find(
+      item =>
+        item.projectId === projectId && item.path === path && !item.isDirectory,
+    );
+    if (
+      latestItem &&
+      (await this.storage.hashFile(this.getContentPath(latestItem))) ===
+        (await files.hashFile(path))
+    ) {
+      // The copy is kept for the full period after this overwrite.
+      await this.records.setDeletedAt(latestItem.id, Date.now());
+    } else {
+      const item = await this.createItem(projectId, path, entry);
+      await files.storage.copyFile(
+        files.resolvePath(path),
+        this.getContentPath(item),
+      );
+    }
     this.emit('changed');
   }
 
@@ -136,6 +153,22 @@ export class Trash extends EventEmitter {
     return (await this.storage.exists(this.directory))
       ? this.storage.listDirectory(this.directory)
       : [];
+  }
+
+  async createItem(projectId, path, {isDirectory, size}) {
+    const {rootDirectory} = this.services.projects.getFiles(projectId);
+    const item = {
+      id: createId(),
+      projectId,
+      projectName: getBaseName(rootDirectory),
+      path,
+      isDirectory,
+      size,
+      deletedAt: Date.now(),
+    };
+    await this.storage.createDirectory(this.directory);
+    await this.records.insertItem(item);
+    return item;
   }
 
   async moveContents(files, item) {

@@ -25,6 +25,13 @@ export class TrashRecords {
     );
   }
 
+  setDeletedAt(id, deletedAt) {
+    return this.database.run(
+      'UPDATE trashItems SET deletedAt = ? WHERE id = ?',
+      [deletedAt, id],
+    );
+  }
+
   deleteItem(id) {
     return this.database.run('DELETE FROM trashItems WHERE id = ?', [id]);
   }
