@@ -20,26 +20,29 @@ export class SystemFiles {
    * the user cancels. `isPersistent` keeps the access across restarts on Android.
    */
   async pickDirectory({isPersistent = false} = {}) {
-    const {documentPicker, documentTrees} = this.nativeModules;
     await this.releaseAccess();
-    try {
-      const {uri} = await documentPicker.pickDirectory({
-        requestLongTermAccess: isPersistent,
-      });
-      if (!this.isIos) {
-        return await documentTrees.getTreeRoot(uri);
-      }
+    const result = await this.showDirectoryPicker(isPersistent);
+    if (!result) {
+      return null;
+    }
+    const {uri, bookmarkError} = result;
+    if (this.isIos) {
       this.accessedUri = uri;
       return {name: getBaseName(getPathFromFileUrl(uri)), uri};
-    } catch (error) {
-      if (error.code === documentPicker.errorCodes.OPERATION_CANCELED) {
-        return null;
-      }
-      throw new AppError(
-        'READ_FAILED',
-        `pickDirectory failed: ${error.message}`,
-      );
     }
+    // The picker also resolves if the provider refuses persistent access.
+    if (bookmarkError) {
+      throw createAccessError(bookmarkError);
+    }
+    const rootDocument = await this.nativeModules.documentTrees
+      .getTreeRoot(uri)
+      .catch(error => {
+        throw createAccessError(error.message);
+      });
+    if (!rootDocument) {
+      throw createAccessError(`uri has no root document: ${uri}`);
+    }
+    return rootDocument;
   }
 
   /**
@@ -120,6 +123,18 @@ export class SystemFiles {
     );
   }
 
+  async showDirectoryPicker(requestLongTermAccess) {
+    const {documentPicker} = this.nativeModules;
+    try {
+      return await documentPicker.pickDirectory({requestLongTermAccess});
+    } catch (error) {
+      if (error.code === documentPicker.errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
+      throw createAccessError(error.message);
+    }
+  }
+
   async openShareSheet(path, type) {
     try {
       await this.nativeModules.share.open({
@@ -144,6 +159,13 @@ export class SystemFiles {
       this.accessedUri = null;
     }
   }
+}
+
+function createAccessError(reason) {
+  return new AppError(
+    'DIRECTORY_INACCESSIBLE',
+    `pickDirectory failed: ${reason}`,
+  );
 }
 
 async function getExistingEntry(files, path) {

@@ -197,3 +197,27 @@ describe.each(PLATFORMS)('on %s', platform => {
     ).rejects.toMatchObject({code: 'ARCHIVE_TOO_LARGE'});
   });
 });
+
+test.each([
+  [
+    'a provider that refuses persistent access',
+    {
+      uri: 'content://provider/%2Fdevice%2FDocuments',
+      bookmarkStatus: 'error',
+      bookmarkError: 'No persistable permission grants found',
+    },
+  ],
+  [
+    'a tree without a root document',
+    {uri: 'content://provider/%2Fdevice%2Fmissing'},
+  ],
+])('pickDirectory on Android rejects %s', async (description, pickerResult) => {
+  const {systemFiles} = await createTestDevice({
+    platform: 'android',
+    nativeModules: {documentPicker: {pickDirectory: async () => pickerResult}},
+  }).launchApp();
+
+  await expect(
+    systemFiles.pickDirectory({isPersistent: true}),
+  ).rejects.toMatchObject({code: 'DIRECTORY_INACCESSIBLE'});
+});

@@ -5,6 +5,8 @@ export default {
   CLOUD_NAME_TAKEN:
     'Another project named “{{name}}” is already there, so this one stayed where it was.',
   CLOUD_UNAVAILABLE: 'Cloud storage not available',
+  DIRECTORY_INACCESSIBLE:
+    'Tabstop couldn’t get access to that folder. Try another one.',
   DOCUMENT_NAME_REPEATED:
     'The folder has two items named “{{name}}”. Rename one, then try again.',
   DOCUMENT_NAME_UNSUPPORTED:
