@@ -4,8 +4,8 @@ import fs from 'node:fs';
 
 const CONTAINER_ID = 'iCloud.app.tabstop';
 
-const readPlist = name =>
-  plist.parse(fs.readFileSync(`ios/Tabstop/${name}`, 'utf8'));
+const readText = path => fs.readFileSync(path, 'utf8');
+const readPlist = name => plist.parse(readText(`ios/Tabstop/${name}`));
 const readXml = path => XML.readXMLAsync({path});
 const fontNames = fs
   .readdirSync('src/assets/fonts')
@@ -35,6 +35,37 @@ describe('iOS', () => {
       'com.apple.developer.icloud-container-identifiers': [CONTAINER_ID],
       'com.apple.developer.ubiquity-container-identifiers': [CONTAINER_ID],
     });
+  });
+
+  test('the only scene uses a delegate class that Expo exports', () => {
+    const manifest = info.UIApplicationSceneManifest;
+    const [scene] =
+      manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+    expect(manifest.UIApplicationSupportsMultipleScenes).toBe(false);
+    expect(
+      readText('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+    ).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+  });
+
+  test('the app delegate gives the scene delegate its factory', () => {
+    expect(readText('ios/Tabstop/AppDelegate.swift')).toContain(
+      'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+    );
+  });
+
+  test.each([
+    'ios/Podfile',
+    'ios/Tabstop.xcodeproj/project.pbxproj',
+    'modules/hardware-keys/ios/TabstopHardwareKeys.podspec',
+    'modules/icloud/ios/TabstopICloud.podspec',
+  ])('%s has the deployment target of Expo', path => {
+    const podspec = readText(
+      'node_modules/expo-modules-core/ExpoModulesCore.podspec',
+    );
+    const [, version] = podspec.match(/:ios => '([\d.]+)'/);
+
+    expect(readText(path)).toContain(version);
   });
 
   test('iPad meets the requirements of Split View', () => {
