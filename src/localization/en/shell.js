@@ -40,6 +40,7 @@ export default {
     switched: "Switched to branch '{{branch}}'",
     switchedToNew: "Switched to a new branch '{{branch}}'",
     deletedBranch: 'Deleted branch {{name}} (was {{oid}}).',
+    removed: "rm '{{path}}'",
     conflict: 'CONFLICT: {{path}}',
     merge: {
       upToDate: 'Already up to date.',
@@ -102,6 +103,7 @@ export default {
     LEFT_UNCHANGED: 'left unchanged, because the command failed without output',
     TOO_MUCH_DATA: 'More than {{limit}} MB of data',
     NOTHING_DISCARDED: 'nothing was discarded',
+    NOTHING_DELETED: 'nothing was deleted',
     REMOTE_EXISTS: 'remote {{name}} already exists',
     REMOTE_MISSING: 'no such remote: {{name}}',
     TARGET_UNSUPPORTED:
@@ -111,6 +113,9 @@ export default {
     GIT_NO_REPOSITORY: 'not a git repository (use git init)',
     GIT_MESSAGE_EMPTY: 'a commit needs a message (use -m)',
     GIT_BRANCH_UNMERGED: 'branch {{name}} is not fully merged (use -D)',
+    GIT_PATH_IS_DIRECTORY: '{{path}} is a directory (use -r)',
+    GIT_REMOVAL_UNSAFE:
+      'uncommitted changes in {{paths, pathList}} (use -f to remove anyway)',
     GIT_PATH_IGNORED: '{{path}} is ignored (use -f)',
     GIT_ORPHANED_COMMITS:
       'commits made here belong to no branch; keep them with git switch -c',

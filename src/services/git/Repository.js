@@ -12,6 +12,7 @@ import * as remotes from './operations/remotes';
 import * as staging from './operations/staging';
 import * as stash from './operations/stash';
 import {getStatus} from './operations/status';
+import {movePath, removePaths} from './operations/trackedPaths';
 import {recoverTransaction} from './workingTree/transaction';
 
 // An unsaved file must not block an operation that uses no file.
@@ -123,6 +124,18 @@ export class Repository {
   discardPaths(paths, options) {
     return this.runMutation(context =>
       staging.discardPaths(context, normalizePaths(paths), options),
+    );
+  }
+
+  removePaths(paths, options) {
+    return this.runMutation(context =>
+      removePaths(context, normalizePaths(paths), options),
+    );
+  }
+
+  movePath(sourcePath, destinationPath) {
+    return this.runMutation(context =>
+      movePath(context, ...normalizePaths([sourcePath, destinationPath])),
     );
   }
 

@@ -1,4 +1,4 @@
-import {askQuestion} from './questions';
+import {askQuestion, confirmDestruction} from './questions';
 import {requestForm} from './requestForm';
 
 // The `recoveries` of runWithRecovery, shared by the Git screen and the terminal.
@@ -52,6 +52,13 @@ export const MERGE_RECOVERIES = {
 export const PULL_RECOVERIES = {
   GIT_UNCOMMITTED_CHANGES: createStashRecovery('stashAndPull'),
   GIT_UNRELATED_HISTORIES: offerUnrelatedMerge,
+};
+
+export const DELETE_BRANCH_RECOVERIES = {
+  GIT_BRANCH_UNMERGED: async (context, {name}) => {
+    await confirmDestruction(context, 'deleteUnmergedBranch', {name});
+    return {force: true};
+  },
 };
 
 export const POP_RECOVERIES = {

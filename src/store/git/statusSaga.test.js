@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
 import {treeRefreshRequested} from 'store/tree/treeSlice';
 import {openGitProject} from 'test/git/openGitProject';
@@ -11,7 +12,7 @@ import {
   selectStatusError,
   selectStatusVersion,
 } from './gitSelectors';
-import {draftChanged, operationRequested} from './gitSlice';
+import {draftChanged, operationRequested, screenShown} from './gitSlice';
 
 async function pollProject(project) {
   const polling = once(project.services.events, 'polled');
@@ -43,6 +44,43 @@ test("the poll finds another app's edit of the same size", async () => {
   await waitUntil(() => project.select(selectFileStatuses).size > 0);
 
   expect(getFileStatuses(project)).toEqual({'a.txt': 'modified'});
+});
+
+describe("another app's edit inside a collapsed directory", () => {
+  async function openEditedProject() {
+    const project = await openGitProject({'src/a.txt': '0\n'});
+    project.runGit('branch', 'topic');
+    await project.refreshStatus();
+    project.writeDiskFile('src/a.txt', '1\n');
+    return project;
+  }
+
+  function waitForQuestion({services, dispatch}, name, parameters) {
+    const prompting = once(services.prompts, 'prompt');
+    dispatch(operationRequested({name, parameters}));
+    return prompting.then(([{message}]) => message);
+  }
+
+  test.each([
+    ['the Git screen opens', screenShown],
+    ['the app returns to the foreground', appForegrounded],
+  ])('is listed when %s', async (name, createAction) => {
+    const project = await openEditedProject();
+
+    project.dispatch(createAction());
+    await waitUntil(() => project.select(selectFileStatuses).size > 0);
+
+    expect(getFileStatuses(project)).toEqual({'src/a.txt': 'modified'});
+  });
+
+  test.each([
+    ['commit', {kind: 'commit', message: 'Edit'}],
+    ['switchBranch', {name: 'topic'}],
+  ])('is named by the question of %s', async (name, parameters) => {
+    const project = await openEditedProject();
+
+    expect(await waitForQuestion(project, name, parameters)).toContain('a.txt');
+  });
 });
 
 test("the poll finds another app's branch switch, and the card follows", async () => {

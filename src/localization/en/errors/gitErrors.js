@@ -48,6 +48,8 @@ export default {
   GIT_DIRECTORY_CONFLICT:
     'One side has a file and the other a folder at {{paths, pathList}}. Rename one of them, then try again.',
   GIT_NO_LOCAL_CHANGES: 'No local changes to save',
+  GIT_CHANGED_DURING_STASH:
+    '{{paths, pathList}} changed during the stash, so nothing was stashed and your files are as you left them. Try again.',
   GIT_STASH_NOT_FOUND: 'That stash entry no longer exists.',
   GIT_STASH_CONFLICT:
     'The stash conflicts with {{paths, pathList}}. The entry is kept.',

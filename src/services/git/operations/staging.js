@@ -38,7 +38,7 @@ function listUnmatchedPaths(paths, knownPaths) {
   );
 }
 
-function assertPathsKnown(paths, knownPaths) {
+export function assertPathsKnown(paths, knownPaths) {
   const [path] = listUnmatchedPaths(paths, knownPaths);
   if (path) {
     throw createPathError('GIT_PATH_NOT_FOUND', path);

@@ -131,3 +131,21 @@ describe.each([
     expect(project.runGit('status', '--short')).toBe(gitStatus);
   });
 });
+
+test('a save during a stash is kept, and named as the cause', async () => {
+  const project = await createGitProject({'a.txt': 'committed'});
+  const {files, repository} = project;
+  project.writeDiskFile('a.txt', 'edited');
+  const applyChange = files.applyChange.bind(files);
+  jest.spyOn(files, 'applyChange').mockImplementationOnce((...args) => {
+    project.writeDiskFile('a.txt', 'saved later');
+    return applyChange(...args);
+  });
+
+  await expect(repository.pushStash()).rejects.toMatchObject({
+    code: 'GIT_CHANGED_DURING_STASH',
+    details: {paths: ['a.txt']},
+  });
+  expect(project.readDiskFile('a.txt')).toBe('saved later');
+  expect(await listLabels(project)).toEqual([]);
+});

@@ -80,6 +80,23 @@ async function createStashRecord(context, head, treeOids, message) {
   };
 }
 
+/** The stash has just read each `oldEntry` from the disk, so a mismatch is a concurrent write. */
+function explainRefusal(error, fileChanges) {
+  const stashedPaths = new Set(
+    getPaths(fileChanges.filter(({oldEntry}) => oldEntry)),
+  );
+  const isConcurrentWrite =
+    error.code === 'GIT_WOULD_OVERWRITE' &&
+    error.details.paths.every(path => stashedPaths.has(path));
+  return isConcurrentWrite
+    ? new AppError(
+        'GIT_CHANGED_DURING_STASH',
+        `paths changed after they were read: ${error.details.paths}`,
+        error.details,
+      )
+    : error;
+}
+
 /** Moves the uncommitted changes to a new stash entry, and returns its oid. */
 export async function saveStash(context, {message, includeUntracked} = {}) {
   const {trees, refs} = context;
@@ -129,7 +146,7 @@ export async function saveStash(context, {message, includeUntracked} = {}) {
         controlFiles: getStashLogUpdate(records),
       });
     }
-    throw error;
+    throw explainRefusal(error, plan.fileChanges);
   }
   return record.oid;
 }

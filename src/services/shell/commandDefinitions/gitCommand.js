@@ -32,6 +32,26 @@ const SUBCOMMANDS = [
     ],
   },
   {
+    name: 'rm',
+    usage: 'git rm [options] path...',
+    summary: 'Delete files and stage the deletion',
+    options: [
+      defineOption(
+        '--cached',
+        'keepsFiles',
+        'Stop tracking, and keep the files',
+      ),
+      defineOption('-r', 'isRecursive', 'Remove folders too'),
+      defineOption('-f --force', 'isForced', 'Remove uncommitted changes too'),
+    ],
+  },
+  {
+    name: 'mv',
+    usage: 'git mv source... destination',
+    summary: 'Move or rename files and stage the move',
+    options: [],
+  },
+  {
     name: 'commit',
     usage: 'git commit [options] -m message',
     summary: 'Record staged changes',

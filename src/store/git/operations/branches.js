@@ -1,5 +1,6 @@
 import {confirmDestruction} from 'services/gitPrompts/questions';
 import {
+  DELETE_BRANCH_RECOVERIES,
   MERGE_RECOVERIES,
   requestBranchName,
   SWITCH_RECOVERIES,
@@ -48,12 +49,7 @@ export async function deleteBranch(context, {name}) {
   await runWithRecovery(
     context,
     options => context.repository.deleteBranch(name, options),
-    {
-      GIT_BRANCH_UNMERGED: async () => {
-        await confirmDestruction(context, 'deleteUnmergedBranch', {name});
-        return {force: true};
-      },
-    },
+    DELETE_BRANCH_RECOVERIES,
   );
   showResult(context, 'branchDeleted', {name});
 }

@@ -1,5 +1,6 @@
 import {askQuestion, confirmDestruction} from 'services/gitPrompts/questions';
 import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
+import {AppError} from 'utils/AppError';
 import {getBaseName} from 'utils/paths';
 import {draftChanged} from '../gitSlice';
 import {offerStashResolution} from './mergeFlow';
@@ -37,18 +38,20 @@ export async function discardChanges(context, {changes}) {
 /** `kind` is "commit", "amend" or "merge". */
 export async function commit(context, {kind, message}) {
   const {repository, dispatch} = context;
+  // The store's status can predate another app's edit, so it is read again.
   const offerStaging = async () => {
     const {unstaged} = await repository.getStatus();
     const paths = unstaged.map(({path}) => path);
+    if (paths.length === 0) {
+      throw new AppError('GIT_NOTHING_TO_COMMIT', 'working tree is clean');
+    }
     await askQuestion(context, 'stageAll', {paths});
     await repository.stagePaths(paths);
   };
   const {subject, stash} = await runWithRecovery(
     context,
     () => repository.commit({message, amend: kind === 'amend'}),
-    context.status.unstaged.length > 0
-      ? {GIT_NOTHING_TO_COMMIT: offerStaging}
-      : {},
+    {GIT_NOTHING_TO_COMMIT: offerStaging},
   );
   dispatch(draftChanged({kind, message: kind === 'commit' ? '' : null}));
   showResult(context, kind === 'amend' ? 'amended' : 'committed', {subject});

@@ -1,9 +1,11 @@
 import {formatShortOid} from 'utils/formatShortOid';
 import {confirmAbort} from 'services/gitPrompts/questions';
 import {
+  DELETE_BRANCH_RECOVERIES,
   MERGE_RECOVERIES,
   SWITCH_RECOVERIES,
 } from 'services/gitPrompts/recoveries';
+import {runWithRecovery} from 'services/gitPrompts/runWithRecovery';
 import {isSameOrDescendant} from 'utils/paths';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
@@ -31,6 +33,23 @@ async function writeBranchList(context, repository) {
   }
 }
 
+/** With -D, an unmerged branch is deleted once the user confirms. */
+async function deleteBranch(context, repository, name) {
+  if (!context.options.forcesDeletion) {
+    return repository.deleteBranch(name);
+  }
+  return requireConfirmation(
+    context,
+    promptContext =>
+      runWithRecovery(
+        promptContext,
+        options => repository.deleteBranch(name, options),
+        DELETE_BRANCH_RECOVERIES,
+      ),
+    'NOTHING_DELETED',
+  );
+}
+
 export async function runBranch(context, repository) {
   const {options, operands} = context;
   const deletes = options.deletes || options.forcesDeletion;
@@ -40,8 +59,7 @@ export async function runBranch(context, repository) {
   if (deletes) {
     assertOperandCount(operands, 1);
     for (const name of operands) {
-      const force = options.forcesDeletion;
-      const {oid} = await repository.deleteBranch(name, {force});
+      const {oid} = await deleteBranch(context, repository, name);
       await context.writeLine(
         getGitText('deletedBranch', {name, oid: formatShortOid(oid)}),
       );

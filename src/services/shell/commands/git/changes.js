@@ -1,4 +1,5 @@
 import {formatShortOid} from 'utils/formatShortOid';
+import {forEachTransfer} from '../../fileOperations';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {
@@ -48,6 +49,26 @@ export async function runRestore(context, repository) {
   await (context.options.isStaged
     ? repository.unstagePaths(resolvePaths(context))
     : discardChanges(context, repository));
+}
+
+export async function runRemove(context, repository) {
+  const {keepsFiles, isRecursive, isForced} = context.options;
+  assertOperandCount(context.operands, 1);
+  const paths = await repository.removePaths(resolvePaths(context), {
+    keepsFiles,
+    isRecursive,
+    force: isForced,
+  });
+  for (const path of paths) {
+    await context.writeLine(getGitText('removed', {path}));
+  }
+}
+
+export async function runMove(context, repository) {
+  assertOperandCount(context.operands, 2);
+  await forEachTransfer(context, (source, destinationPath) =>
+    repository.movePath(source.path, destinationPath),
+  );
 }
 
 async function getCommitMessage({options}, repository) {

@@ -29,13 +29,15 @@ export async function runWithPrompts(context, repository, attempt, recoveries) {
   }
 }
 
-/** Calls `askUser(promptContext)`, and throws NOTHING_DISCARDED if its dialog is dismissed. */
-export async function requireConfirmation(context, askUser) {
+/** Returns the result of `askUser(promptContext)`, or throws `dismissalCode` if its dialog is dismissed. */
+export async function requireConfirmation(
+  context,
+  askUser,
+  dismissalCode = 'NOTHING_DISCARDED',
+) {
   try {
-    await askUser(getPromptContext(context));
+    return await askUser(getPromptContext(context));
   } catch (error) {
-    throw error.code === 'CANCELLED'
-      ? createShellError('NOTHING_DISCARDED')
-      : error;
+    throw error.code === 'CANCELLED' ? createShellError(dismissalCode) : error;
   }
 }

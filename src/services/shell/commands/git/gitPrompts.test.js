@@ -193,3 +193,46 @@ test.each([
     expect(project.readDiskFile('a.txt')).toBe(expected);
   },
 );
+
+test.each([
+  [true, '* main\n'],
+  [false, '* main\n  topic\n'],
+])(
+  'git branch -D deletes an unmerged branch only if confirmed (%s)',
+  async (isAccepted, expected) => {
+    const project = await createGitShell();
+    answerPrompts(project, isAccepted);
+    await project.execute(
+      'git switch -c topic; echo b > a.txt; git commit -am b; git switch main',
+    );
+
+    await project.execute('git branch -D topic');
+
+    expect((await project.execute('git branch')).output).toBe(expected);
+  },
+);
+
+test('git branch -D deletes a merged branch without a question', async () => {
+  const project = await createGitShell();
+  const prompts = answerPrompts(project, false);
+
+  await project.execute('git branch topic; git branch -D topic');
+
+  expect([prompts, project.runGit('branch')]).toEqual([[], '* main']);
+});
+
+test.each([
+  [true, ''],
+  [false, 'origin'],
+])(
+  'git remote remove removes only if confirmed (%s)',
+  async (isAccepted, expected) => {
+    const project = await createGitShell();
+    answerPrompts(project, isAccepted);
+    await project.execute('git remote add origin https://host.test/a.git');
+
+    await project.execute('git remote remove origin');
+
+    expect(project.runGit('remote')).toBe(expected);
+  },
+);

@@ -3,7 +3,14 @@ import {formatCommandHelp} from '../../formatHelp';
 import {createShellError} from '../../shellErrors';
 import {parseArguments} from '../../syntax/parseArguments';
 import {runBranch, runCheckout, runMerge, runSwitch} from './branches';
-import {runAdd, runCommit, runInit, runRestore} from './changes';
+import {
+  runAdd,
+  runCommit,
+  runInit,
+  runMove,
+  runRemove,
+  runRestore,
+} from './changes';
 import {runDiff} from './diff';
 import {runLog} from './log';
 import {runFetch, runPull, runPush, runRemote} from './remotes';
@@ -21,10 +28,12 @@ const SUBCOMMANDS = {
   init: runInit,
   log: runLog,
   merge: runMerge,
+  mv: runMove,
   pull: runPull,
   push: runPush,
   remote: runRemote,
   restore: runRestore,
+  rm: runRemove,
   stash: runStash,
   status: runStatus,
   switch: runSwitch,

@@ -1,9 +1,10 @@
+import {confirmDestruction} from 'services/gitPrompts/questions';
 import {PULL_RECOVERIES} from 'services/gitPrompts/recoveries';
 import {createShellError} from '../../shellErrors';
 import {assertOperandCount} from '../../syntax/parseArguments';
 import {applyStyle} from '../../textStyles';
 import {getGitText, getRequiredStatus, reportMerge} from './gitHelpers';
-import {runWithPrompts} from './gitPrompts';
+import {requireConfirmation, runWithPrompts} from './gitPrompts';
 
 const DEFAULT_REMOTE_NAME = 'origin';
 
@@ -34,6 +35,12 @@ export async function runRemote(context, repository) {
   } else if (action === 'remove' || action === 'rm') {
     assertOperandCount(operands, 1, 1);
     await assertRemotePresence(repository, name, true);
+    await requireConfirmation(
+      context,
+      promptContext =>
+        confirmDestruction(promptContext, 'removeRemote', {name}),
+      'NOTHING_DELETED',
+    );
     await repository.removeRemote(name);
   } else {
     throw createShellError('UNSUPPORTED_SUBCOMMAND', {
