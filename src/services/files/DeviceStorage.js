@@ -1,3 +1,4 @@
+import {fromByteArray, toByteArray} from 'base64-js';
 import {Buffer} from 'buffer';
 import {encodePath} from 'services/systemFiles/fileUrls';
 import {AppError} from 'utils/AppError';
@@ -95,7 +96,8 @@ export class DeviceStorage {
             'base64',
           )
         : await fileSystem.readFile(streamPath, 'base64');
-      return Buffer.from(base64, 'base64');
+      // Buffer.from(base64, 'base64') decodes twice and then copies byte by byte.
+      return Buffer.from(toByteArray(base64).buffer);
     } catch (nativeError) {
       throw await this.translateFileReadError(nativeError, path);
     }
@@ -112,12 +114,7 @@ export class DeviceStorage {
 
   /** Creates or replaces a file atomically. The parent directory must exist. */
   writeBytes(path, bytes) {
-    const buffer = Buffer.from(
-      bytes.buffer,
-      bytes.byteOffset,
-      bytes.byteLength,
-    );
-    return this.writeBase64(path, buffer.toString('base64'));
+    return this.writeBase64(path, fromByteArray(bytes));
   }
 
   async writeBase64(path, base64) {

@@ -4,6 +4,7 @@ import {walkDirectory} from 'services/files/walkDirectory';
 
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getAncestorPaths, getBaseName, getParentPath} from 'utils/paths';
+import {encodeBase64} from './bytes';
 
 // The coarsest timestamp resolution of a supported volume.
 export const TIMESTAMP_RESOLUTION_MS = 2000;
@@ -118,7 +119,8 @@ export class ProjectDisk {
   /** Creates or replaces a file atomically, with its missing parents. */
   async writeBytes(path, bytes) {
     await this.createDirectory(getParentPath(path));
-    await this.files.storage.writeBytes(this.files.resolvePath(path), bytes);
+    const base64 = await encodeBase64(bytes, this.yieldIfNeeded);
+    await this.files.storage.writeBase64(this.files.resolvePath(path), base64);
     this.recordEntry(path, {isDirectory: false, size: bytes.length});
   }
 

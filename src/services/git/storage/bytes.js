@@ -1,9 +1,12 @@
+import {fromByteArray} from 'base64-js';
 import {Buffer} from 'buffer';
 import {Unzlib, unzlibSync, Zlib} from 'fflate';
 
 const COMPRESSION_CHUNK_BYTES = 32 * 1024;
 const COMPRESSION_LEVEL = 1;
 const CHUNKS_PER_GROUP = 1000;
+// A multiple of three bytes encodes without padding.
+const BASE64_CHUNK_BYTES = 48 * 1024;
 
 /** Returns a Buffer that shares the memory of `bytes`. */
 const toBuffer = bytes =>
@@ -20,6 +23,17 @@ export async function concatBytes(chunks, yieldIfNeeded) {
     await yieldIfNeeded();
   }
   return Buffer.concat(groups);
+}
+
+export async function encodeBase64(bytes, yieldIfNeeded) {
+  const parts = [];
+  for (let start = 0; start < bytes.length; start += BASE64_CHUNK_BYTES) {
+    parts.push(
+      fromByteArray(bytes.subarray(start, start + BASE64_CHUNK_BYTES)),
+    );
+    await yieldIfNeeded();
+  }
+  return parts.join('');
 }
 
 /** Feeds `bytes` to an fflate stream, until the input or `outputSize` bytes of output end. */
