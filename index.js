@@ -7,7 +7,7 @@ import * as documentPicker from '@react-native-documents/picker';
 import * as crypto from 'expo-crypto';
 import * as sqlite from 'expo-sqlite';
 import {fetch} from 'expo/fetch';
-import {Appearance, Linking, Platform} from 'react-native';
+import {AccessibilityInfo, Appearance, Linking, Platform} from 'react-native';
 import {
   KeyboardController,
   KeyboardEvents,
@@ -25,6 +25,7 @@ import {App} from './src/App';
 
 const nativeModules = {
   platform: Platform.OS,
+  accessibilityInfo: AccessibilityInfo,
   appearance: Appearance,
   clipboard,
   crypto,

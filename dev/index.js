@@ -21,6 +21,10 @@ const sharedFakes = createSharedFakes({
 
 const nativeModules = {
   ...sharedFakes,
+  // The keyboard focus stands in for that of a screen reader.
+  accessibilityInfo: {
+    sendAccessibilityEvent: element => element.focus({preventScroll: true}),
+  },
   clipboard: {
     setString: text => navigator.clipboard.writeText(text),
     getString: () => navigator.clipboard.readText(),

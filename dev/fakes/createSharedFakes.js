@@ -18,6 +18,7 @@ export function createSharedFakes({
 }) {
   return {
     platform,
+    accessibilityInfo: {sendAccessibilityEvent() {}},
     appearance: {
       colorScheme: 'unspecified',
       setColorScheme(colorScheme) {

@@ -4,12 +4,19 @@ import {useServices} from './useServices';
 // With a hardware keyboard, the system still reports its shortcut bar as a short keyboard.
 const MIN_ON_SCREEN_KEYBOARD_HEIGHT = 120;
 
+const getKeyboardHeight = KeyboardController =>
+  KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+
+/** The current value of `useKeyboard().isOnScreen`, without a subscription. */
+export const isKeyboardOnScreen = KeyboardController =>
+  getKeyboardHeight(KeyboardController) >= MIN_ON_SCREEN_KEYBOARD_HEIGHT;
+
 /** Returns the `height` that the keyboard covers, and whether its keys are on screen. */
 export function useKeyboard() {
   const {KeyboardController, KeyboardEvents} =
     useServices().nativeModules.keyboard;
   const [height, setHeight] = useState(() =>
-    KeyboardController.isVisible() ? KeyboardController.state().height : 0,
+    getKeyboardHeight(KeyboardController),
   );
 
   useEffect(() => {

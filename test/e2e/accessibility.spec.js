@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {SCENARIOS} from '../screens/catalogue';
+import {closeDialog} from '../screens/scenarioSteps';
 import {waitForRedraw} from '../screens/waitForRedraw';
 import {expect, test} from './fixtures';
 
@@ -49,4 +50,31 @@ test('a tap on the backdrop closes a menu', async ({app, page}) => {
   await page.mouse.click(20, 20);
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a closed dialog returns the focus to the button of its menu', async ({
+  app,
+}) => {
+  app.writeProject('demo');
+  await app.launch();
+  await app.getButton('Actions for demo').press('Enter');
+  await app.chooseMenuItem('Rename');
+  await expect(app.getField('Name')).toBeFocused();
+
+  await closeDialog(app);
+
+  await expect(app.getButton('Actions for demo')).toBeFocused();
+});
+
+test('the editor gets the keyboard back after a dialog', async ({app}) => {
+  await app.launchProject({'a.js': ''}, {file: 'a.js'});
+  await app.typeCode('1');
+  await app.getButton('JavaScript').click();
+  await app.getField('Search languages').fill('py');
+
+  await closeDialog(app);
+  await expect(app.code).toBeFocused();
+  await app.page.keyboard.type('2');
+
+  await app.expectCode('12');
 });

@@ -1,8 +1,10 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
 import {Overlay} from 'common/Overlay/Overlay';
+import {OverlayTitle} from 'common/Overlay/OverlayTitle';
+import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
@@ -55,7 +57,7 @@ export const ActionMenu = ({
   const styles = useStyles();
   const {isCompact} = useLayout();
   const dismissKeyboard = useDismissKeyboard();
-  const chosenItemRef = useRef(null);
+  const {chooseItem, runChosenItem} = useChosenItem(onClose);
   const {isVisible} = overlayProps;
 
   useEffect(() => {
@@ -63,15 +65,6 @@ export const ActionMenu = ({
       dismissKeyboard();
     }
   }, [isVisible, isCompact, dismissKeyboard]);
-
-  const chooseItem = item => {
-    chosenItemRef.current = item;
-    onClose();
-  };
-  const runChosenItem = () => {
-    chosenItemRef.current?.onPress();
-    chosenItemRef.current = null;
-  };
 
   return (
     <Overlay
@@ -83,13 +76,9 @@ export const ActionMenu = ({
       <View style={styles.header}>
         {leading}
         <View style={styles.text}>
-          <AppText
-            role="heading"
-            weight="semiBold"
-            numberOfLines={1}
-            ellipsizeMode="middle">
+          <OverlayTitle weight="semiBold" numberOfLines={1}>
             {title}
-          </AppText>
+          </OverlayTitle>
           {Boolean(subtitle) && (
             <AppText
               variant="small"

@@ -4,6 +4,7 @@ import {AppText} from 'common/AppText/AppText';
 import {Button} from 'common/Button/Button';
 import {IconButton} from 'common/Button/IconButton';
 import {Overlay} from 'common/Overlay/Overlay';
+import {OverlayTitle} from 'common/Overlay/OverlayTitle';
 import {useLayout} from 'hooks/useLayout';
 import {useStyles} from './styles';
 
@@ -41,14 +42,9 @@ export const Dialog = ({
   return (
     <Overlay label={title} {...overlayProps}>
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={3}
-          ellipsizeMode="middle"
-          style={styles.title}>
+        <OverlayTitle variant="heading" numberOfLines={3} style={styles.title}>
           {title}
-        </AppText>
+        </OverlayTitle>
         {!actions && (
           <IconButton
             icon="close"

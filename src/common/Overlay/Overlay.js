@@ -12,6 +12,7 @@ import {clamp} from 'utils/clamp';
 import {OverlayOpeningContext} from './OverlayOpeningContext';
 import {useStyles} from './styles';
 import {useModalCallbacks} from './useModalCallbacks';
+import {useFocusRestoration} from './useOverlayFocus';
 import {useOverlayPhase} from './useOverlayPhase';
 
 const WINDOW_MARGIN = 12;
@@ -87,6 +88,7 @@ const OverlayContent = ({
  * popover at `anchor`. Children unmount while another overlay covers this one,
  * so form state belongs in the parent. `isFullHeight` gives a list a fixed height.
  * `onHidden` runs once the overlay is gone, when a system sheet can be presented.
+ * The focus then returns to where it was, unless `onHidden` moves it.
  */
 export const Overlay = ({
   isVisible,
@@ -109,7 +111,9 @@ export const Overlay = ({
     }
   });
 
-  // An effect runs after the Modal has unmounted and given the focus back, so `onHidden` can move it.
+  useFocusRestoration(isVisible || phase !== 'hidden');
+
+  // An effect runs after the Modal has unmounted, so `onHidden` can move the focus.
   const notifyHidden = useEffectEvent(() => onHidden?.());
   useEffect(() => {
     if (closeCount > 0) {

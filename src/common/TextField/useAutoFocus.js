@@ -6,7 +6,9 @@ import {
   useState,
 } from 'react';
 import {Platform} from 'react-native';
+import {focusTracker} from 'common/Overlay/focusTracker';
 import {OverlayOpeningContext} from 'common/Overlay/OverlayOpeningContext';
+import {useRestorableInput} from 'common/Overlay/useOverlayFocus';
 
 /**
  * Returns the `ref` and `autoFocus` props of a TextInput. Android attaches a
@@ -21,6 +23,15 @@ export function useAutoFocus(forwardedRef, autoFocus) {
   );
 
   useImperativeHandle(forwardedRef, () => inputRef.current, []);
+  useRestorableInput({
+    isFocused: () => inputRef.current?.isFocused(),
+    focus: () => inputRef.current?.focus(),
+  });
+  useEffect(() => {
+    if (autoFocus) {
+      focusTracker.cancelRestoration();
+    }
+  }, [autoFocus]);
   useEffect(() => {
     if (isDeferred && !isOverlayOpening) {
       inputRef.current.focus();

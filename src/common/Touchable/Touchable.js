@@ -1,19 +1,30 @@
+import {useRef} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
+import {focusTracker} from 'common/Overlay/focusTracker';
 
 /**
  * The base of every control: a role, a label and pressed feedback.
  * `onOpenMenu(anchor)` runs on a long press or secondary click, with the `{x, y}` window position.
+ * An overlay that the control opens returns the focus to it.
  */
 export const Touchable = ({
   role = 'button',
   label,
   disabled = false,
+  onPress,
   onOpenMenu,
   style,
   ...pressableProps
 }) => {
+  const controlRef = useRef(null);
+
+  const handlePress = event => {
+    focusTracker.recordPress(controlRef);
+    onPress?.(event);
+  };
   const openMenu = event => {
     event.preventDefault();
+    focusTracker.recordPress(controlRef);
     onOpenMenu(getEventAnchor(event));
   };
   const menuProps = onOpenMenu && {
@@ -24,6 +35,7 @@ export const Touchable = ({
 
   return (
     <Pressable
+      ref={controlRef}
       role={role}
       aria-label={label}
       disabled={disabled}
@@ -32,6 +44,7 @@ export const Touchable = ({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={handlePress}
       {...menuProps}
       {...pressableProps}
     />

@@ -5,6 +5,7 @@ import {ToggleChip} from 'common/Chip/Chip';
 import {Dialog} from 'common/Dialog/Dialog';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {ErrorState} from 'common/EmptyState/ErrorState';
+import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {LoadingState} from 'common/Progress/LoadingState';
 import {SearchField} from 'common/TextField/SearchField';
 import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
@@ -19,7 +20,7 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const listRef = useRef(null);
-  const chosenItemRef = useRef(null);
+  const {chooseItem, runChosenItem} = useChosenItem(onClose);
   const [query, setQuery] = useState(initialQuery);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const parsedQuery = parseQuickQuery(query);
@@ -30,11 +31,6 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
     setQuery(text);
     setSelectedIndex(0);
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  };
-  // The item runs once the dialog is gone, so that it can take the focus or open another.
-  const chooseItem = item => {
-    chosenItemRef.current = item;
-    onClose();
   };
   const moveSelection = step => {
     if (items.length > 0) {
@@ -104,7 +100,7 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
       title={t(`quickOpen.titles.${mode}`)}
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={() => chosenItemRef.current?.onPress()}>
+      onHidden={runChosenItem}>
       <View style={styles.controls}>
         <SearchField
           autoFocus
