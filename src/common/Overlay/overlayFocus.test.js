@@ -87,7 +87,6 @@ function chooseItem(label) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
-  screen.unmount();
   jest.runOnlyPendingTimers();
   jest.useRealTimers();
 });
