@@ -1,41 +1,18 @@
 import path from 'node:path';
-import {runCleanupTasks} from '../cleanup';
-import {PLATFORMS, createTestDevice} from '../createTestDevice';
+import {createTestDevice} from '../createTestDevice';
 import {readDiskFiles, writeDiskFiles} from '../diskFiles';
+import {INTERRUPTION_CASES, interruptEveryCall} from '../interruptEveryCall';
 import {createCloudDevice, createSyncedProject} from './createCloudDevice';
-import {interruptHostCall} from './interruptHostCall';
 
 const FILES = {'a.js': 'a', 'src/b.js': 'b'};
-const CASES = PLATFORMS.flatMap(platform =>
-  ['fail', 'kill'].map(mode => [platform, mode]),
-);
 
 // Each test sets up a device for every native call of its operation.
 jest.setTimeout(180_000);
 
-beforeEach(() => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-
-describe.each(CASES)(
+describe.each(INTERRUPTION_CASES)(
   'on %s, with a %s at each native call',
   (platform, mode) => {
-    /** `createScenario` resolves with `{device, operation, verify}` on a new device. */
-    async function interruptEveryCall(createScenario) {
-      let callIndex = 0;
-      for (let wasInterrupted = true; wasInterrupted; callIndex++) {
-        const {device, operation, verify} = await createScenario();
-        wasInterrupted = await interruptHostCall(
-          device,
-          {callIndex, mode},
-          operation,
-        );
-        await verify();
-        await runCleanupTasks();
-      }
-      expect(callIndex).toBeGreaterThan(5);
-    }
+    const options = {mode, minRunCount: 6};
 
     async function expectOneCompleteProject(app, id) {
       await app.restart();
@@ -50,7 +27,7 @@ describe.each(CASES)(
     }
 
     test('import leaves a complete project or none', () =>
-      interruptEveryCall(async () => {
+      interruptEveryCall(options, async () => {
         const device = createTestDevice({platform});
         const sourceDirectory = path.join(device.dataDirectory, 'External/app');
         writeDiskFiles(sourceDirectory, FILES);
@@ -74,7 +51,7 @@ describe.each(CASES)(
       }));
 
     test('moveIn leaves one complete project', () =>
-      interruptEveryCall(async () => {
+      interruptEveryCall(options, async () => {
         const app = await createCloudDevice({
           platform,
           localProjects: {demo: FILES},
@@ -88,7 +65,7 @@ describe.each(CASES)(
       }));
 
     test('copyOut leaves one complete project and the cloud copy', () =>
-      interruptEveryCall(async () => {
+      interruptEveryCall(options, async () => {
         const app = await createSyncedProject(platform, FILES);
         return {
           device: app.device,
@@ -101,7 +78,7 @@ describe.each(CASES)(
       }));
 
     test('a conflict keeps both versions once', () =>
-      interruptEveryCall(async () => {
+      interruptEveryCall(options, async () => {
         const app = await createSyncedProject(platform, {'a.js': 'a'});
         app.disk.writeDiskFile('a.js', 'mine');
         if (platform === 'ios') {

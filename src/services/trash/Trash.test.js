@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import {DAY_MS} from 'services/history/historyLimits';
 import {createSyncedProject} from 'test/cloud/createCloudDevice';
-import {interruptHostCall} from 'test/cloud/interruptHostCall';
 import {PLATFORMS} from 'test/createTestDevice';
 import {createTestProject} from 'test/createTestProject';
 import {readDiskFiles} from 'test/diskFiles';
 import {createGitProject} from 'test/git/createGitProject';
+import {interruptEveryCall} from 'test/interruptEveryCall';
 import {listVersionTexts} from 'test/listVersionTexts';
 import {createTestShell} from 'test/shell/createTestShell';
 
@@ -99,27 +99,21 @@ test('an item cannot be restored twice', async () => {
 
 test.each(['fail', 'kill'])(
   'a %s at any native call of a deletion loses nothing',
-  async mode => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
-    for (
-      let callIndex = 0, wasInterrupted = true;
-      wasInterrupted;
-      callIndex++
-    ) {
+  mode =>
+    interruptEveryCall({mode, minRunCount: 2}, async () => {
       const project = await createTestProject(FILES);
-      wasInterrupted = await interruptHostCall(
-        project.device,
-        {callIndex, mode},
-        () => project.files.remove('src'),
-      );
-
-      const {trash} = (await project.restartApp()).services;
-      for (const item of await trash.listItems()) {
-        await trash.restoreItem(item);
-      }
-      expect(project.readDiskFiles()).toEqual(FILES);
-    }
-  },
+      return {
+        device: project.device,
+        operation: () => project.files.remove('src'),
+        async verify() {
+          const {trash} = (await project.restartApp()).services;
+          for (const item of await trash.listItems()) {
+            await trash.restoreItem(item);
+          }
+          expect(project.readDiskFiles()).toEqual(FILES);
+        },
+      };
+    }),
 );
 
 describe('the trash receives', () => {
