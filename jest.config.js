@@ -71,6 +71,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      restoreMocks: true,
       testMatch: [
         '<rootDir>/{src,dev,test,scripts,modules}/**/*.test.js',
         // Jest does not expand <rootDir> in a negated pattern.

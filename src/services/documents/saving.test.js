@@ -46,6 +46,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 
   test('a full disk leaves the document dirty, with the cause', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
     const project = await openFile('a', {platform});
     await project.typeText('b');
     project.device.hosts.fileSystem.setDiskFull(true);
@@ -56,6 +57,9 @@ describe.each(PLATFORMS)('on %s', platform => {
       isDirty: true,
       saveError: {code: 'DISK_FULL'},
     });
+    expect(warn).toHaveBeenCalledWith(
+      expect.stringContaining('no version of src/a.js was kept'),
+    );
   });
 
   test('a save does not overwrite a change that the poll has not seen', async () => {
