@@ -6,6 +6,7 @@ const {spawnSync} = require('node:child_process');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
+const {writeDiskFiles} = require('../test/diskFiles');
 const {
   getSnapshotChanges,
   readSnapshot,
@@ -22,23 +23,10 @@ const OUTPUT_PATH = path.join(
 // In the C locale, tree would escape spaces in names.
 const PRELUDE = 'tree() { command tree -N "$@"; }';
 
-function writeSampleFiles(directory) {
-  for (const [name, contents] of Object.entries(SAMPLE_FILES)) {
-    const fullPath = path.join(directory, name);
-    const isDirectory = name.endsWith('/');
-    fs.mkdirSync(isDirectory ? fullPath : path.dirname(fullPath), {
-      recursive: true,
-    });
-    if (!isDirectory) {
-      fs.writeFileSync(fullPath, contents);
-    }
-  }
-}
-
 function recordCommandLine(commandLine) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'tabstop-bash-'));
   try {
-    writeSampleFiles(directory);
+    writeDiskFiles(directory, SAMPLE_FILES);
     const snapshot = readSnapshot(directory);
     const script = `${PRELUDE}\n${commandLine}`;
     const {stdout, stderr, status} = spawnSync(

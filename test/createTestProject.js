@@ -2,6 +2,19 @@ import path from 'node:path';
 import {createTestDevice} from './createTestDevice';
 import {createDiskAccess, writeDiskFiles} from './diskFiles';
 
+/** Returns the test project for the first project that the `services` of `device` list. */
+export async function getFirstProject(device, services) {
+  const [{id, name}] = await services.projects.listProjects();
+  return {
+    id,
+    device,
+    services,
+    files: services.projects.getFiles(id),
+    restartApp: async () => getFirstProject(device, await device.launchApp()),
+    ...createDiskAccess(path.join(device.projectsDirectory, name)),
+  };
+}
+
 /**
  * Launches the app's services on a device that holds the project "demo" with
  * `contentsByPath`. `deviceOptions` are those of `createTestDevice`.
@@ -11,21 +24,6 @@ export async function createTestProject(
   deviceOptions = {},
 ) {
   const device = createTestDevice(deviceOptions);
-  const directory = path.join(device.projectsDirectory, 'demo');
-  writeDiskFiles(directory, contentsByPath);
-
-  async function launchApp() {
-    const services = await device.launchApp();
-    const [{id}] = await services.projects.listProjects();
-    return {
-      id,
-      device,
-      services,
-      files: services.projects.getFiles(id),
-      restartApp: launchApp,
-      ...createDiskAccess(directory),
-    };
-  }
-
-  return launchApp();
+  writeDiskFiles(path.join(device.projectsDirectory, 'demo'), contentsByPath);
+  return getFirstProject(device, await device.launchApp());
 }

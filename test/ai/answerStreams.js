@@ -70,9 +70,6 @@ const EVENT_FACTORIES = {
   'openai-compatible': createOpenAiEvents,
 };
 
-/** Returns the events that deliver `texts`. A null `finishReason` leaves the stream unfinished. */
-export const createAnswerEvents = (apiStyle, texts, finishReason) =>
-  EVENT_FACTORIES[apiStyle](texts, finishReason);
-
+/** Returns the stream that delivers `texts`. A null `finishReason` leaves it unfinished. */
 export const createAnswerStream = (apiStyle, texts, finishReason) =>
-  createAnswerEvents(apiStyle, texts, finishReason).join('');
+  EVENT_FACTORIES[apiStyle](texts, finishReason).join('');

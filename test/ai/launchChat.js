@@ -9,26 +9,19 @@ import {AI_TEST_KEYS} from '../../dev/aiTestKeys';
 import {createPreviewAiClient} from '../../dev/createPreviewAiClient';
 import {addCleanupTask} from '../cleanup';
 import {createTestProject} from '../createTestProject';
-
-function waitForState(store, isExpected) {
-  return new Promise(resolve => {
-    const checkState = () => isExpected(store.getState()) && resolve();
-    addCleanupTask(store.subscribe(checkState));
-    checkState();
-  });
-}
+import {waitUntil} from '../waitUntil';
 
 async function openChat(project, activePath) {
   const {id: projectId, services, device} = project;
   const store = await createStore(services);
   addCleanupTask(() => store.stopSagas());
   const getState = () => store.getState().assistant;
-  const waitUntil = isExpected =>
-    waitForState(store, state => isExpected(state.assistant));
-  const waitForAnswer = async () => {
-    await waitUntil(state => state.stream !== null);
-    await waitUntil(state => state.stream === null);
-  };
+  const waitForState = isExpected => waitUntil(() => isExpected(getState()));
+  const waitForAnswer = (messageCount = 2) =>
+    waitForState(
+      ({messages, stream}) =>
+        messages.length >= messageCount && stream === null,
+    );
   const submitDraft = text => {
     store.dispatch(draftChanged(text));
     store.dispatch(draftSubmitted());
@@ -39,11 +32,8 @@ async function openChat(project, activePath) {
     projectOpened({projectId, expandedPaths: [], tabPaths, activePath}),
   );
   store.dispatch(assistantOpened());
-  await waitUntil(state => state.projectId === projectId);
-  await waitForState(
-    store,
-    () => !activePath || services.editor.activeDocument,
-  );
+  await waitForState(state => state.projectId === projectId);
+  await waitUntil(() => !activePath || services.editor.activeDocument);
 
   return {
     store,
@@ -51,12 +41,13 @@ async function openChat(project, activePath) {
     device,
     dispatch: store.dispatch,
     getState,
-    waitUntil,
+    waitForState,
     waitForAnswer,
     submitDraft,
     askQuestion(text) {
+      const messageCount = getState().messages.length + 2;
       submitDraft(text);
-      return waitForAnswer();
+      return waitForAnswer(messageCount);
     },
     typeText(insert) {
       const textDocument = services.editor.activeDocument;

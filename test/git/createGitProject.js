@@ -1,6 +1,5 @@
 import {createTestDevice} from '../createTestDevice';
-import {createTestProject} from '../createTestProject';
-import {createDiskAccess} from '../diskFiles';
+import {createTestProject, getFirstProject} from '../createTestProject';
 import {commitWithGit, runGit, TEST_AUTHOR} from './runGit';
 
 /** Adds the app's `repository`, and real git as `runGit` and `commitWithGit`, to a test project. */
@@ -45,21 +44,9 @@ export async function createCloningDevice(deviceOptions) {
   const services = await device.launchApp();
   await services.gitSettings.setAuthor(TEST_AUTHOR);
 
-  async function describeProject(currentServices) {
-    const [{id, name}] = await currentServices.projects.listProjects();
-    return {
-      id,
-      device,
-      services: currentServices,
-      files: currentServices.projects.getFiles(id),
-      restartApp: async () => describeProject(await device.launchApp()),
-      ...createDiskAccess(`${device.projectsDirectory}/${name}`),
-    };
-  }
-
   async function clone(options) {
     await (await services.loadGit()).cloneRepository(options);
-    return attachGit(await describeProject(services));
+    return attachGit(await getFirstProject(device, services));
   }
 
   return {device, services, clone};

@@ -11,7 +11,7 @@ export async function createRunProject(contentsByPath) {
   const lines = [];
 
   /** Runs `action`, and resolves with the status at the next pause or end. */
-  function waitForHalt(action) {
+  function waitForPauseOrEnd(action) {
     return new Promise(resolve => {
       services.events.on('runChanged', function handleStatus(status) {
         if (status.state !== 'running') {
@@ -36,9 +36,9 @@ export async function createRunProject(contentsByPath) {
     runner,
     lines,
     runProgram,
-    runToPause: () => waitForHalt(runProgram),
-    continueRun: () => waitForHalt(() => runner.continue(id)),
-    stepRun: stepMode => waitForHalt(() => runner.step(id, stepMode)),
+    runToPause: () => waitForPauseOrEnd(runProgram),
+    continueRun: () => waitForPauseOrEnd(() => runner.continue(id)),
+    stepRun: stepMode => waitForPauseOrEnd(() => runner.step(id, stepMode)),
     toggleBreakpoint: (line, path = defaultPath) =>
       services.breakpoints.toggleBreakpoint(id, {path, line}),
     waitForOutput: () =>

@@ -21,7 +21,7 @@ async function launchPartialAnswer() {
   const body = createAnswerStream('openai-compatible', ['Part'], null);
   const {chat} = await launchWithServer(() => ({body, isLeftOpen: true}));
   chat.submitDraft('Hi');
-  await chat.waitUntil(state => state.stream?.text === 'Part');
+  await chat.waitForState(state => state.stream?.text === 'Part');
   return chat;
 }
 
@@ -92,9 +92,9 @@ test('a new chat leaves the arriving answer in its own conversation', async () =
   const {conversationId} = chat.getState();
 
   chat.dispatch(actions.conversationChosen(null));
-  await chat.waitUntil(state => state.messages.length === 0);
+  await chat.waitForState(state => state.messages.length === 0);
   chat.dispatch(actions.conversationChosen(conversationId));
-  await chat.waitUntil(state => state.messages.length > 0);
+  await chat.waitForState(state => state.messages.length > 0);
 
   expect(getTexts(chat)).toEqual(['Hi', 'Part']);
 });
@@ -123,7 +123,7 @@ test('Retry sends the failed question with its original code, once', async () =>
   await chat.typeText('new ');
 
   chat.dispatch(actions.retryRequested());
-  await chat.waitUntil(state => state.messages[1].error === null);
+  await chat.waitForState(state => state.messages[1].error === null);
 
   expect(requests[1].body).toEqual(requests[0].body);
   expect(getTexts(chat)).toEqual(['Hi', 'Ok']);
@@ -181,7 +181,7 @@ test('Explain on .env only fills in the draft', async () => {
   const chat = await launchChat({file: ['.env', 'A=1']});
 
   chat.dispatch(actions.assistantActionRequested({action: 'explain'}));
-  await chat.waitUntil(state => state.draft !== '');
+  await chat.waitForState(state => state.draft !== '');
 
   expect(chat.getState()).toMatchObject({
     draft: 'Explain this code.',

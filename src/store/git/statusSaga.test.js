@@ -1,7 +1,6 @@
 import {once} from 'node:events';
 import {appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
-import {treeRefreshRequested} from 'store/tree/treeSlice';
 import {openGitProject} from 'test/git/openGitProject';
 import {openTestProject} from 'test/openTestProject';
 import {waitUntil} from 'test/waitUntil';
@@ -13,12 +12,6 @@ import {
   selectStatusVersion,
 } from './gitSelectors';
 import {draftChanged, operationRequested, screenShown} from './gitSlice';
-
-async function pollProject(project) {
-  const polling = once(project.services.events, 'polled');
-  project.dispatch(treeRefreshRequested());
-  await polling;
-}
 
 const getFileStatuses = project =>
   Object.fromEntries(project.select(selectFileStatuses));
@@ -40,7 +33,7 @@ test("the poll finds another app's edit of the same size", async () => {
   const project = await openGitProject({'a.txt': '0\n'});
 
   project.writeDiskFile('a.txt', '1\n');
-  await pollProject(project);
+  await project.pollProject();
   await waitUntil(() => project.select(selectFileStatuses).size > 0);
 
   expect(getFileStatuses(project)).toEqual({'a.txt': 'modified'});
@@ -87,7 +80,7 @@ test("the poll finds another app's branch switch, and the card follows", async (
   const project = await openGitProject({'a.txt': '0\n'});
 
   project.runGit('switch', '--create', 'topic');
-  await pollProject(project);
+  await project.pollProject();
   await waitUntil(() => project.select(selectOpenProject).branch === 'topic');
 
   expect(project.select(selectGitStatus).branch).toBe('topic');
@@ -96,7 +89,7 @@ test("the poll finds another app's branch switch, and the card follows", async (
 test('the status returns once a damaged index is rebuilt', async () => {
   const project = await openGitProject({'a.txt': '0\n'});
   project.writeDiskFile('.git/index', 'damaged');
-  await pollProject(project);
+  await project.pollProject();
   const error = await waitUntil(() => project.select(selectStatusError));
 
   project.dispatch(operationRequested({name: 'rebuildIndex'}));
@@ -107,13 +100,13 @@ test('the status returns once a damaged index is rebuilt', async () => {
 
 test('an idle poll does not read the status', async () => {
   const project = await openGitProject({'a.txt': '0\n'});
-  await pollProject(project);
+  await project.pollProject();
   await project.refreshStatus();
   const getStatus = jest.spyOn(project.repository, 'getStatus');
 
-  await pollProject(project);
-  await pollProject(project);
-  await pollProject(project);
+  await project.pollProject();
+  await project.pollProject();
+  await project.pollProject();
 
   expect(getStatus).not.toHaveBeenCalled();
 });

@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {appBackgrounded, appForegrounded} from 'store/lifecycle/lifecycleSlice';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {openTestProject} from 'test/openTestProject';
@@ -8,12 +7,6 @@ import {directoryToggled, treeRefreshRequested} from './treeSlice';
 
 const getRowPaths = project =>
   project.select(selectTreeRows).map(row => row.path);
-
-async function pollProject(project, action = treeRefreshRequested()) {
-  const polling = once(project.services.events, 'polled');
-  project.dispatch(action);
-  await polling;
-}
 
 test('rows are directories first, in natural order, without .git', async () => {
   const project = await openTestProject({
@@ -41,7 +34,7 @@ test('returning to the foreground polls', async () => {
   project.dispatch(appBackgrounded());
   project.removeDiskFile('a.js');
 
-  await pollProject(project, appForegrounded());
+  await project.pollProject(appForegrounded());
 
   expect(getRowPaths(project)).toEqual([]);
 });
@@ -62,7 +55,7 @@ test('in a project of 10,000 files, only expanded directories are read', async (
   ]);
   const project = await openTestProject(Object.fromEntries(entries));
 
-  await pollProject(project, directoryToggled('d7'));
+  await project.pollProject(directoryToggled('d7'));
 
   const readPaths = project.device.hostCalls
     .filter(call => call.methodName === 'readDir')
@@ -75,10 +68,10 @@ test('in a project of 10,000 files, only expanded directories are read', async (
 test('an idle poll leaves the state identical', async () => {
   const project = await openTestProject({'a.js': ''});
   await project.openFile('a.js');
-  await pollProject(project);
+  await project.pollProject();
   const state = project.store.getState();
 
-  await pollProject(project);
+  await project.pollProject();
 
   expect(project.store.getState()).toBe(state);
 });
