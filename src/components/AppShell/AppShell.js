@@ -9,6 +9,7 @@ import {FileHistoryDialog} from 'components/History/FileHistoryDialog';
 import {QuickOpenHost} from 'components/QuickOpen/QuickOpenHost';
 import {RecentlyDeletedDialog} from 'components/RecentlyDeleted/RecentlyDeletedDialog';
 import {RunnerHost} from 'components/Run/RunnerHost';
+import {SnippetFormHost} from 'components/Snippets/SnippetFormHost';
 import {useServices} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {appBackgrounded, appForegrounded} from 'store/lifecycle/lifecycleSlice';
@@ -65,6 +66,7 @@ export const AppShell = () => {
           <QuickOpenHost />
           <AppShortcuts />
           <CloudHost />
+          <SnippetFormHost />
         </ErrorBoundary>
         <RunnerHost />
         <GitFormHost />

@@ -32,8 +32,16 @@ const SidePane = ({position, width}) => {
     ),
   );
 
+  // The pane that was touched last stays, with its dialogs, when a rotation leaves room for one.
+  const preferPane = () => {
+    dispatch(paneOpened({position, id: route}));
+    return false;
+  };
+
   return (
-    <View style={isRight ? styles.rightPaneFrame : styles.leftPaneFrame}>
+    <View
+      style={isRight ? styles.rightPaneFrame : styles.leftPaneFrame}
+      onStartShouldSetResponderCapture={preferPane}>
       <FadeInView style={[{width}, isRight && styles.rightPane]}>
         <Component />
       </FadeInView>

@@ -9,10 +9,15 @@ import {useStyles} from './styles';
 import {ViewTabs} from './ViewTabs';
 
 /** Shows one of `viewIds`: the user's choice while it is available, and otherwise `defaultId`. */
-export const RunColumn = ({viewIds, defaultId = viewIds[0], style}) => {
+export const RunColumn = ({
+  viewIds,
+  defaultId = viewIds[0],
+  level,
+  style,
+  onChangeLevel,
+}) => {
   const styles = useStyles();
   const [chosenId, setChosenId] = useState(null);
-  const [level, setLevel] = useState('all');
   const activeId = viewIds.includes(chosenId) ? chosenId : defaultId;
 
   return (
@@ -22,7 +27,7 @@ export const RunColumn = ({viewIds, defaultId = viewIds[0], style}) => {
           <ConsoleActions
             level={level}
             isCollapsed={viewIds.length > 2}
-            onChangeLevel={setLevel}
+            onChangeLevel={onChangeLevel}
           />
         )}
       </ViewTabs>

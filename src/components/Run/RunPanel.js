@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useLayout} from 'hooks/useLayout';
@@ -39,38 +39,51 @@ function useDebuggingHeight(isDebugging) {
   }, [isDebugging]);
 }
 
-export const RunPanel = () => {
+/**
+ * One column, or the console beside the debugger's views. The last column keeps
+ * its position in the tree in both layouts, so a rotation keeps its state.
+ */
+const RunColumns = ({isDebugging}) => {
   const styles = useStyles();
   const isNarrow = useIsPanelNarrow();
-  const sessionId = useSelector(state => selectRunSession(state)?.id);
-  const isDebugging = useSelector(selectLatestPause) !== null;
   const hasBreakpoints = useSelector(selectBreakpoints).length > 0;
-  useDebuggingHeight(isDebugging);
-
-  const debugViewIds = [
+  const [level, setLevel] = useState('all');
+  const levelProps = {level, onChangeLevel: setLevel};
+  const viewIds = [
+    ...(isNarrow ? ['console'] : []),
     ...(isDebugging ? ['variables', 'callStack'] : []),
     ...(isDebugging || hasBreakpoints ? ['breakpoints'] : []),
   ];
 
-  // The keys reset the chosen view and filter, which could hide a new run's output or failure.
-  if (isNarrow) {
-    return (
-      <View key={`${sessionId} ${isDebugging}`} style={styles.fill}>
-        <RunColumn
-          viewIds={['console', ...debugViewIds]}
-          defaultId={isDebugging ? 'variables' : 'console'}
-          style={styles.fill}
-        />
-        {isDebugging && <StepControls style={styles.controlBar} />}
-      </View>
-    );
-  }
   return (
-    <View key={sessionId} style={styles.columns}>
-      <RunColumn viewIds={['console']} style={styles.consoleColumn} />
-      {debugViewIds.length > 0 && (
-        <RunColumn viewIds={debugViewIds} style={styles.debugColumn} />
+    <View style={isNarrow ? styles.fill : styles.columns}>
+      {!isNarrow && (
+        <RunColumn
+          viewIds={['console']}
+          style={styles.consoleColumn}
+          {...levelProps}
+        />
       )}
+      {viewIds.length > 0 && (
+        <RunColumn
+          // The key resets the chosen view, which could hide the variables or the run's result.
+          key={isDebugging}
+          viewIds={viewIds}
+          defaultId={isDebugging ? 'variables' : viewIds[0]}
+          style={isNarrow ? styles.fill : styles.debugColumn}
+          {...levelProps}
+        />
+      )}
+      {isNarrow && isDebugging && <StepControls style={styles.controlBar} />}
     </View>
   );
+};
+
+export const RunPanel = () => {
+  const sessionId = useSelector(state => selectRunSession(state)?.id);
+  const isDebugging = useSelector(selectLatestPause) !== null;
+  useDebuggingHeight(isDebugging);
+
+  // The key resets the level filter, which could hide a new run's output.
+  return <RunColumns key={sessionId} isDebugging={isDebugging} />;
 };

@@ -8,6 +8,7 @@ import {Header} from 'common/Header/Header';
 import {LoadingState} from 'common/Progress/LoadingState';
 import {SearchField} from 'common/TextField/SearchField';
 import {useOverlayState} from 'hooks/useOverlayState';
+import {useServices} from 'hooks/useServices';
 import {appliesToLanguage} from 'services/snippets/snippetLanguages';
 import {selectSnippets} from 'store/snippets/snippetsSelectors';
 import {snippetsRefreshRequested} from 'store/snippets/snippetsSlice';
@@ -17,7 +18,6 @@ import {
 } from 'store/tabs/tabsSelectors';
 import {includesAllWords} from 'utils/searchWords';
 import {LanguageFilter} from './LanguageFilter';
-import {SnippetForm} from './SnippetForm';
 import {SnippetList} from './SnippetList';
 import {SnippetMenu} from './SnippetMenu';
 import {useStyles} from './styles';
@@ -58,6 +58,7 @@ export const SnippetsPane = () => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
+  const {events} = useServices();
   const snippets = useSelector(selectSnippets);
   const hasSelection = useSelector(selectHasSelection);
   const getSelectionBody = useSelectionBody();
@@ -65,14 +66,24 @@ export const SnippetsPane = () => {
   const {fileLanguageId, defaultId, languageId, chooseLanguage} =
     useLanguageFilter(snippets);
   const menu = useOverlayState();
-  const form = useOverlayState();
 
   useEffect(() => {
     dispatch(snippetsRefreshRequested());
   }, [dispatch]);
 
+  const showSavedSnippet = snippet => {
+    setQuery('');
+    if (languageId && !appliesToLanguage(snippet, languageId)) {
+      chooseLanguage(snippet.language);
+    }
+  };
+  const openForm = initialSnippet =>
+    events.emit('snippetFormRequested', {
+      initialSnippet,
+      onSaved: showSavedSnippet,
+    });
   const openNewForm = (body, language) =>
-    form.open({
+    openForm({
       title: '',
       prefix: '',
       body,
@@ -82,12 +93,6 @@ export const SnippetsPane = () => {
     label: t('snippets.newSnippet'),
     icon: 'plus',
     onPress: () => openNewForm('', languageId ?? fileLanguageId),
-  };
-  const showSavedSnippet = snippet => {
-    setQuery('');
-    if (languageId && !appliesToLanguage(snippet, languageId)) {
-      chooseLanguage(snippet.language);
-    }
   };
   const matches = snippets && filterSnippets(snippets, query, languageId);
 
@@ -139,17 +144,8 @@ export const SnippetsPane = () => {
         <SnippetMenu
           {...menu.subject}
           isVisible={menu.isVisible}
-          onEdit={form.open}
+          onEdit={openForm}
           onClose={menu.close}
-        />
-      )}
-      {form.subject && (
-        <SnippetForm
-          key={form.key}
-          initialSnippet={form.subject}
-          isVisible={form.isVisible}
-          onSaved={showSavedSnippet}
-          onClose={form.close}
         />
       )}
     </>
