@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from './useServices';
 
 // With a hardware keyboard, the system still reports its shortcut bar as a short keyboard.
-const MIN_ON_SCREEN_KEYBOARD_HEIGHT = 120;
+export const MIN_ON_SCREEN_KEYBOARD_HEIGHT = 120;
 
 const getKeyboardHeight = KeyboardController =>
   KeyboardController.isVisible() ? KeyboardController.state().height : 0;

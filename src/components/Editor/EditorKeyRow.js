@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {KeyRow} from 'common/KeyRow/KeyRow';
 import {useCommandItems} from 'hooks/useCommandItems';
+import {useIsKeyboardFloating} from 'hooks/useIsKeyboardFloating';
 import {useDismissKeyboard, useKeyboard} from 'hooks/useKeyboard';
 import {useServices} from 'hooks/useServices';
 import {
@@ -17,11 +18,12 @@ export const EditorKeyRow = () => {
   const {t} = useTranslation();
   const {editor} = useServices();
   const keyboard = useKeyboard();
+  const isKeyboardFloating = useIsKeyboardFloating();
   const dismissKeyboard = useDismissKeyboard();
   const hasFocus = useSelector(selectEditorHasFocus);
   const languageId = useSelector(selectActiveLanguageId);
   const getCommandItem = useCommandItems();
-  if (!hasFocus || !keyboard.isOnScreen) {
+  if (!hasFocus || !(keyboard.isOnScreen || isKeyboardFloating)) {
     return null;
   }
 
