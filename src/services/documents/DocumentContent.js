@@ -41,6 +41,16 @@ export class DocumentContent {
     });
   }
 
+  /** Returns the offset in `serialize()` of a position in `text`. The line endings must not be mixed. */
+  getSourceOffset(position) {
+    const lineBreakCount = this.text.lineAt(position).number - 1;
+    return (
+      (this.hasBom ? BOM.length : 0) +
+      position +
+      lineBreakCount * (this.lineEnding.length - 1)
+    );
+  }
+
   /** Returns the source string, with its BOM and line endings. */
   serialize() {
     const parts = [this.hasBom ? BOM : ''];

@@ -36,7 +36,10 @@ export class DocumentService extends EventEmitter {
     this.records = new EditorStateRecords(database);
     this.disk = new DiskSynchronizer({projects, editor, history, hashBytes});
 
-    editor.on('edited', ({textDocument}) => this.handleEdit(textDocument));
+    editor.on('edited', edit => {
+      this.records.recordEdit(edit);
+      this.handleEdit(edit.textDocument);
+    });
     editor.on('selectionChanged', textDocument =>
       this.timersByDocument.get(textDocument)?.scheduleCursor(),
     );

@@ -5,6 +5,7 @@ import createMirror from './004-mirror';
 import createRun from './005-run';
 import createRecovery from './006-recovery';
 import createSnippets from './007-snippets';
+import createDraftChanges from './008-draftChanges';
 
 /**
  * SQL scripts in order; `PRAGMA user_version` counts those applied. A released
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   createRun,
   createRecovery,
   createSnippets,
+  createDraftChanges,
 ];
