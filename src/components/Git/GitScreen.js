@@ -83,13 +83,13 @@ export const GitScreen = () => {
       </>
     );
   }
-  const hasRoomForBars = !(isShort && keyboard.isOnScreen);
+  const showsBars = !(isShort && keyboard.isOnScreen);
   return (
     <>
-      {hasRoomForBars && <GitHeader status={status} />}
+      {showsBars && <GitHeader status={status} />}
       <RemoteProgress />
       <OperationErrorBanner />
-      {hasRoomForBars && <HeadBanner status={status} />}
+      {showsBars && <HeadBanner status={status} />}
       <Tab status={status} />
     </>
   );

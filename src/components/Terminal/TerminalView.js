@@ -11,7 +11,7 @@ import {
   selectIsTerminalUnused,
 } from 'store/terminal/terminalSelectors';
 import {
-  focusTaken,
+  focusApplied,
   lineReplaced,
   submitRequested,
   terminalShown,
@@ -63,7 +63,7 @@ export const TerminalView = () => {
       inputRef.current.blur();
     } else if (isFocusPending) {
       focusInput();
-      dispatch(focusTaken());
+      dispatch(focusApplied());
     }
   }, [isOnScreen, isFocusPending, focusInput, dispatch]);
 

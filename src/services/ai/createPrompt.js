@@ -20,8 +20,8 @@ function getFence(text) {
 function formatContext({path, text, isSelection, firstLine, lastLine, isCut}) {
   const fence = getFence(text);
   const subject = isSelection ? 'Selection in' : 'File';
-  const cutNotice = isCut ? ' (the rest is omitted)' : '';
-  return `${subject} ${path}, lines ${firstLine}-${lastLine}${cutNotice}:\n${fence}\n${text}\n${fence}`;
+  const truncationNotice = isCut ? ' (the rest is omitted)' : '';
+  return `${subject} ${path}, lines ${firstLine}-${lastLine}${truncationNotice}:\n${fence}\n${text}\n${fence}`;
 }
 
 /** Joins neighbours with one role, since some providers require roles to alternate. */

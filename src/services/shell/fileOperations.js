@@ -93,11 +93,11 @@ export async function forEachTransfer(context, transfer) {
     ) {
       throw createShellError('TARGET_NOT_DIRECTORY', {target: targetOperand});
     }
-    const goesIntoTarget =
+    const isTargetParent =
       isTargetDirectory &&
       !endsWithDotSegment(operand) &&
       !isCaseChange(source.path, targetPath);
-    const destinationPath = goesIntoTarget
+    const destinationPath = isTargetParent
       ? joinPath(targetPath, getBaseName(source.path))
       : targetPath;
     assertDistinct(source, destinationPath);

@@ -55,7 +55,7 @@ export function* closeTabs({payload: paths}) {
 }
 
 /** Closes the document of a tab that closed while its file was still loading. */
-export function* closeLateDocuments({payload: closedPaths}) {
+export function* closeOrphanedDocuments({payload: closedPaths}) {
   const {documents} = yield getServices();
   const projectId = yield select(selectOpenProjectId);
   yield documents.loadMutex.waitForUnlock();

@@ -17,7 +17,7 @@ import {filesChanged, projectOpened} from 'store/projects/projectsSlice';
 import {getServices, reportErrors, takeEveryEvent} from 'store/sagaHelpers';
 import {serializeError} from 'utils/AppError';
 import {TO_APP} from 'webviews/editor/protocol';
-import {closeLateDocuments, closeTabs} from './closeTabsSaga';
+import {closeOrphanedDocuments, closeTabs} from './closeTabsSaga';
 import {selectActivePath, selectTabPaths} from './tabsSelectors';
 import {
   cursorMoved,
@@ -184,7 +184,7 @@ export function* tabsSaga() {
   yield takeEvery(fileOpenRequested, showEditor);
   yield takeEvery(fileOpenRequested, reportErrors(saveRecentFile));
   yield takeEvery(tabsCloseRequested, reportErrors(closeTabs));
-  yield takeEvery(tabsClosed, reportErrors(closeLateDocuments));
+  yield takeEvery(tabsClosed, reportErrors(closeOrphanedDocuments));
   yield takeEvery(appBackgrounded, reportErrors(persistDocuments));
 
   yield takeCommand('save', saveActiveTab);

@@ -102,7 +102,7 @@ const terminalSlice = createSlice({
         resetLine(state);
       }
     },
-    focusTaken: state => {
+    focusApplied: state => {
       state.isFocusPending = false;
     },
     controlChanged: (state, {payload: isActive}) => {
@@ -138,7 +138,7 @@ export const {
   lineReset,
   historyStepped,
   escapePressed,
-  focusTaken,
+  focusApplied,
   controlChanged,
 } = terminalSlice.actions;
 export default terminalSlice.reducer;

@@ -26,20 +26,20 @@ async function startPage() {
   );
   const workersBySessionId = new Map();
   // A worker serves one run. The next one loads its script between runs.
-  let spareWorker = new Worker(workerUrl);
+  let idleWorker = new Worker(workerUrl);
 
   listenToApp(command => {
     const {type, sessionId} = command;
     if (type === RunCommand.START) {
       const worker = new SessionWorker({
-        worker: spareWorker ?? new Worker(workerUrl),
+        worker: idleWorker ?? new Worker(workerUrl),
         onEvent: event => postToApp({...event, sessionId}),
         onTerminate: () => {
           workersBySessionId.delete(sessionId);
-          spareWorker ??= new Worker(workerUrl);
+          idleWorker ??= new Worker(workerUrl);
         },
       });
-      spareWorker = null;
+      idleWorker = null;
       workersBySessionId.set(sessionId, worker);
       worker.postCommand({...command, engine});
     } else if (type === RunCommand.STOP) {

@@ -9,7 +9,7 @@ import {REMOTE_PREFIX} from '../storage/RefStore';
 import {isTrackedChange, scanWorkingTree} from '../workingTree/scanWorkingTree';
 
 // Fewer files are quicker to hash again after a restart than the index is to write.
-const STAT_COUNT_WORTH_SAVING = 50;
+const MIN_SAVED_STAT_COUNT = 50;
 
 /** Returns `{upstream, aheadCount, behindCount}` for a local branch. */
 export async function describeUpstream(context, branch, oid) {
@@ -60,7 +60,7 @@ async function describeIndex(context, index) {
 }
 
 async function saveStats({indexFile}, index) {
-  if (indexFile.unsavedStatCount >= STAT_COUNT_WORTH_SAVING) {
+  if (indexFile.unsavedStatCount >= MIN_SAVED_STAT_COUNT) {
     indexFile.unsavedStatCount = 0;
     // Status must work on a full disk, and the saved times only make it faster.
     await indexFile

@@ -16,7 +16,7 @@ function callRemote(context, methodName, recoveries) {
     progress => dispatch(remoteProgressChanged(progress)),
     PROGRESS_INTERVAL_MS,
   );
-  const attempt = async options => {
+  const runAttempt = async options => {
     onProgress({phase: 'connecting', loaded: 0, total: null});
     try {
       return await repository[methodName]({...options, signal, onProgress});
@@ -25,7 +25,7 @@ function callRemote(context, methodName, recoveries) {
       dispatch(remoteProgressChanged(null));
     }
   };
-  return runWithRecovery(context, attempt, {
+  return runWithRecovery(context, runAttempt, {
     GIT_NO_REMOTE: editOrigin,
     ...recoveries,
   });

@@ -135,14 +135,13 @@ export class ProgramRun {
   }
 
   reportFailure({message, frames, isEngineError = false}) {
-    const isMemoryScarce =
-      this.machine?.getMemoryBytes() > MEMORY_LIMIT_BYTES / 2;
+    const isMemoryLow = this.machine?.getMemoryBytes() > MEMORY_LIMIT_BYTES / 2;
     let code = isEngineError ? 'RUN_ENGINE_FAILED' : 'RUN_UNCAUGHT_ERROR';
     if (STACK_OVERFLOW_PATTERN.test(message)) {
       code = 'RUN_STACK_OVERFLOW';
     } else if (
       message === 'InternalError: out of memory' ||
-      (isMemoryScarce &&
+      (isMemoryLow &&
         (isEngineError || ALLOCATION_FAILURE_PATTERN.test(message)))
     ) {
       code = 'RUN_MEMORY_LIMIT';
