@@ -21,7 +21,7 @@ class LineEndingMark extends RangeValue {
  * The immutable content of a text file. `text` is what the editor sees: no BOM,
  * and one position per line break. The other fields restore the exact source.
  */
-export class DocumentContent {
+class DocumentContent {
   constructor({text, hasBom, lineEnding, lineEndingMarks}) {
     this.text = text;
     this.hasBom = hasBom;

@@ -6,7 +6,7 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 64 * MEGABYTE;
 
 /** A pack is held in memory while it is transferred and indexed. */
-export const MAX_PACK_BYTES = 100 * MEGABYTE;
+const MAX_PACK_BYTES = 100 * MEGABYTE;
 
 /** Larger files are neither diffed nor merged line by line. */
 export const MAX_TEXT_BYTES = 2 * MEGABYTE;

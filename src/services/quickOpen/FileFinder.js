@@ -8,7 +8,7 @@ const MATCH_OPTIONS = {limit: MAX_RESULT_COUNT, threshold: 0};
 const RECENT_BONUS = 0.25;
 
 /** Fuzzy search over a project's paths, with recently opened files first. */
-export class FileFinder {
+class FileFinder {
   constructor(paths, targets, recentPaths) {
     const pathSet = new Set(paths);
     this.paths = paths;

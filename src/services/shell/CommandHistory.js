@@ -1,4 +1,4 @@
-export const MAX_HISTORY_LENGTH = 500;
+const MAX_HISTORY_LENGTH = 500;
 
 // User information runs to the last "@" before the path. A pasted password,
 // unlike a port, may also contain an unescaped "/".
