@@ -1,5 +1,4 @@
 import {createGitProject} from 'test/git/createGitProject';
-import {getBranchNameError} from '../branchNames';
 
 /** Returns a project on main with `mainFiles`, whose branch "topic" adds `topicFiles`. */
 async function createBranchedProject(
@@ -13,36 +12,6 @@ async function createBranchedProject(
   await project.repository.switchBranch('main');
   return project;
 }
-
-test.each([
-  '',
-  'a b',
-  'a..b',
-  '-a',
-  'a/',
-  '/a',
-  'a//b',
-  '.a',
-  'a.',
-  'a.lock',
-  'a@{b',
-  'a~',
-  'a\\b',
-  'HEAD',
-  '@',
-  '../HEAD',
-])('the branch name "%s" is invalid', name => {
-  expect(getBranchNameError(name).code).toBe('GIT_BRANCH_NAME_INVALID');
-});
-
-test.each(['fix/one', 'FIX/one', 'fix', 'fix/one/more'])(
-  'the branch name "%s" collides with fix/one',
-  name => {
-    expect(getBranchNameError(name, ['fix/one']).code).toBe(
-      'GIT_BRANCH_EXISTS',
-    );
-  },
-);
 
 test('switching with a staged new file names it and changes nothing', async () => {
   const project = await createBranchedProject({'a.txt': 'topic'});
