@@ -4,6 +4,7 @@ import path from 'node:path';
 import {runCleanupTasks} from '../cleanup';
 import {createCloudDevice, createSyncedProject} from './createCloudDevice';
 import {interruptHostCall} from './interruptHostCall';
+import {createStep} from './simulationSteps';
 
 // "lib" is both a file and a directory, so that changes of type collide.
 const pathArbitrary = fc.constantFrom(
@@ -13,15 +14,6 @@ const pathArbitrary = fc.constantFrom(
   'lib/a.js',
   'lib/deep/c.js',
 );
-
-const createStep = (type, weight, fields = {}) => ({
-  weight,
-  arbitrary: fc.record({
-    type: fc.constant(type),
-    deviceIndex: fc.nat(1),
-    ...fields,
-  }),
-});
 
 const stepArbitrary = fc.oneof(
   createStep('write', 6, {path: pathArbitrary}),

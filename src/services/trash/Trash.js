@@ -179,6 +179,7 @@ export class Trash extends EventEmitter {
       await storage.move(sourcePath, contentPath);
       return;
     }
+    await this.services.cloud.store.prepareDeletion(files, item);
     // A move out of iCloud could take placeholders only; a copy downloads the files.
     await (item.isDirectory
       ? publishDirectory(this.storage, contentPath, temporaryPath =>

@@ -3,7 +3,7 @@ import {
   publishDirectory,
 } from 'services/files/transferEntries';
 import {AppError, throwIfCancelled} from 'utils/AppError';
-import {joinPath} from 'utils/paths';
+import {getParentPath, joinPath} from 'utils/paths';
 import {waitForDelay} from 'utils/waitForDelay';
 import {hashDirectory} from '../hashDirectory';
 import {ICloudStorage, createNotDownloadedError} from './ICloudStorage';
@@ -14,6 +14,7 @@ const DOWNLOAD_POLL_MS = 500;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 const needsDownload = item => !item.isDownloaded || item.isOutdated;
+const isFileInConflict = item => item.hasConflicts && !item.isDirectory;
 
 /** The CloudStore of iOS: the iCloud Documents container, which the system syncs. */
 export class ICloudStore {
@@ -89,21 +90,24 @@ export class ICloudStore {
 
   async syncProject(project) {
     const files = this.services.projects.getFiles(project.id);
-    const {paths, unsyncedItems} = await this.scanProject(files);
+    const {paths, unsyncedItems} = await this.scanDirectory(
+      files.rootDirectory,
+    );
     for (const {path} of unsyncedItems.filter(item => item.isOutdated)) {
       await this.iCloud.startDownload(files.resolvePath(path));
     }
-    const conflictItems = unsyncedItems.filter(
-      item => item.hasConflicts && !item.isDirectory,
-    );
+    const conflictItems = unsyncedItems.filter(isFileInConflict);
     for (const {path} of conflictItems) {
-      await publishConflictVersions(this.iCloud, files, path);
+      await files.applyChange(
+        {type: 'written', path: getParentPath(path)},
+        () => publishConflictVersions(this.iCloud, files, path),
+      );
     }
 
     return {
       paths:
         conflictItems.length > 0
-          ? (await this.scanProject(files)).paths
+          ? (await this.scanDirectory(files.rootDirectory)).paths
           : paths,
       placeholderPaths: unsyncedItems
         .filter(item => !item.isDownloaded)
@@ -115,6 +119,25 @@ export class ICloudStore {
     };
   }
 
+  /**
+   * Deleting a file deletes its conflict versions, which the user has not seen.
+   * This publishes those of the file or directory at `path` first.
+   */
+  async prepareDeletion(files, {path, isDirectory}) {
+    if (!isDirectory) {
+      await publishConflictVersions(this.iCloud, files, path);
+      return;
+    }
+    const {unsyncedItems} = await this.scanDirectory(files.resolvePath(path));
+    for (const item of unsyncedItems.filter(isFileInConflict)) {
+      await publishConflictVersions(
+        this.iCloud,
+        files,
+        joinPath(path, item.path),
+      );
+    }
+  }
+
   /** Throws NOT_DOWNLOADED once no download has finished for DOWNLOAD_TIMEOUT_MS. */
   async downloadProject(files, {signal} = {}) {
     const requestedPaths = new Set();
@@ -123,7 +146,7 @@ export class ICloudStore {
 
     for (;;) {
       throwIfCancelled(signal);
-      const {unsyncedItems} = await this.scanProject(files);
+      const {unsyncedItems} = await this.scanDirectory(files.rootDirectory);
       const paths = unsyncedItems.filter(needsDownload).map(item => item.path);
       if (paths.length === 0) {
         return;
@@ -151,10 +174,9 @@ export class ICloudStore {
     }
   }
 
-  async scanProject({rootDirectory}) {
+  async scanDirectory(directory) {
     try {
-      const {paths, unsyncedItems} =
-        await this.iCloud.scanDirectory(rootDirectory);
+      const {paths, unsyncedItems} = await this.iCloud.scanDirectory(directory);
       return {
         paths: paths.map(getRealPath),
         unsyncedItems: unsyncedItems.map(item => ({
@@ -163,7 +185,7 @@ export class ICloudStore {
         })),
       };
     } catch (nativeError) {
-      throw await this.storage.translateReadError(nativeError, rootDirectory);
+      throw await this.storage.translateReadError(nativeError, directory);
     }
   }
 

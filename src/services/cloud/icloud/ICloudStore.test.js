@@ -211,3 +211,26 @@ test('copyOut to a full disk leaves the project in the cloud', async () => {
   });
   expect(await app.listProjects()).toEqual(['demo:cloud']);
 });
+
+describe('a conflict version that no sync has published', () => {
+  test('stays as a copy when its file is deleted', async () => {
+    const app = await createConflictProject({1: 'theirs'});
+
+    await app.files.remove('a.js');
+
+    expect(app.disk.readDiskFiles()).toEqual({'a (conflict).js': 'theirs'});
+  });
+
+  test('goes to the trash with its project', async () => {
+    const app = await createConflictProject({1: 'theirs'});
+    const {projects, trash} = app.services;
+
+    await projects.deleteProject(app.id);
+
+    const [item] = await trash.listItems();
+    const bytes = await trash.storage.readBytes(
+      `${trash.getContentPath(item)}/a (conflict).js`,
+    );
+    expect(String(bytes)).toBe('theirs');
+  });
+});
