@@ -37,7 +37,7 @@ class SqliteHost {
     return this.connection.inTransaction;
   }
 
-  run(sql, parameters) {
+  run(sql, parameters = []) {
     const {changes, lastInsertRowid} = this.connection.run(
       sql,
       toBindValues(parameters),
@@ -45,7 +45,7 @@ class SqliteHost {
     return {changes, lastInsertRowId: lastInsertRowid};
   }
 
-  all(sql, parameters) {
+  all(sql, parameters = []) {
     return this.connection.all(sql, toBindValues(parameters));
   }
 }
