@@ -142,6 +142,7 @@ test.each([
 test.each([
   ['a syntax error', {'b.js': '\n\nlet = = 1'}, 'SyntaxError', 'b.js:3'],
   ['a type syntax error', {'b.ts': '\nlet x: = 1'}, 'SyntaxError', 'b.ts:2'],
+  ['invalid JSON', {'b.json': '{\r\n"x":\r\nNaN}'}, 'SyntaxError', 'b.json:3'],
   ['a missing export', {'b.js': 'export const y = 1'}, "export 'x'", 'a.js:2'],
   [
     'a namespace with values',

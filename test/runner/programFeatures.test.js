@@ -1,4 +1,4 @@
-import {runFiles} from './createRunProject';
+import {createRunProject, runFiles} from './createRunProject';
 
 test('TypeScript runs with enums, parameter properties and type-only code', async () => {
   const {output} = await runFiles({
@@ -91,4 +91,16 @@ test('a program sees no network, host or app globals', async () => {
   );
 
   expect(output).toEqual(['[]']);
+});
+
+test('a closed file runs in the encoding that was chosen for it', async () => {
+  const project = await createRunProject({
+    'a.js': Buffer.from("\uFEFFconsole.log('é');", 'utf16le'),
+  });
+  const {documents} = project.services;
+  const textDocument = await documents.openDocument(project.id, 'a.js');
+  await documents.reopenWithEncoding(textDocument, 'utf-16le');
+  await documents.closeDocument(textDocument);
+
+  expect((await project.runProgram()).output).toEqual(['é']);
 });

@@ -101,6 +101,7 @@ export default {
     DESTINATION_IS_DIRECTORY: 'Cannot replace a directory with a file',
     DESTINATION_NOT_EMPTY: 'The destination directory is not empty',
     LEFT_UNCHANGED: 'left unchanged, because the command failed without output',
+    UTF_16_INPUT: 'This is UTF-16 text; the terminal reads only UTF-8',
     TOO_MUCH_DATA: 'More than {{limit}} MB of data',
     NOTHING_DISCARDED: 'nothing was discarded',
     NOTHING_DELETED: 'nothing was deleted',

@@ -25,10 +25,11 @@ export async function readSourceText(services, projectId, path) {
       },
     );
   }
+  const record = await documents.records.getRecord(projectId, path);
   const {kind, content} = await readDiskVersion(
     {files, hashBytes},
     path,
-    UTF_8,
+    record?.encoding ?? UTF_8,
   );
   if (kind === 'binary' || kind === 'invalidText') {
     throw new AppError('RUN_FILE_NOT_TEXT', `${path} is ${kind}`, {path});

@@ -40,7 +40,14 @@ export class SnippetService {
     }
     await this.database.run(
       'REPLACE INTO snippets (id, title, prefix, language, body, updatedAt) VALUES (?, ?, ?, ?, ?, ?)',
-      [id, title.trim(), prefix.trim(), language, body, Date.now()],
+      [
+        id,
+        title.trim(),
+        prefix.trim(),
+        language,
+        body.replace(/\r\n?/g, '\n'),
+        Date.now(),
+      ],
     );
   }
 

@@ -22,6 +22,15 @@ test('a saved snippet survives a restart', async () => {
   ]);
 });
 
+test('a pasted body is stored with LF line endings', async () => {
+  const services = await createTestDevice().launchApp();
+  const snippets = await services.loadSnippets();
+
+  await snippets.saveSnippet({...SNIPPET, body: 'a\r\nb\rc'});
+
+  expect(await listUserSnippets(services)).toMatchObject([{body: 'a\nb\nc'}]);
+});
+
 test('saving with an id replaces that snippet', async () => {
   const services = await createTestDevice().launchApp();
   const snippets = await services.loadSnippets();

@@ -11,7 +11,11 @@ const isNonEmpty = match => match.to > match.from;
 // An escaped literal cannot backtrack, so the much faster RegExp is safe here.
 function createLiteralMatcher(text, {isCaseSensitive, isWholeWord}) {
   const caseFlag = isCaseSensitive ? '' : 'i';
-  const literalSource = escapePattern(text);
+  // Text from macOS can hold an accent as a separate character.
+  const spellings = [
+    ...new Set([text, text.normalize('NFC'), text.normalize('NFD')]),
+  ];
+  const literalSource = `(?:${spellings.map(escapePattern).join('|')})`;
   const source = isWholeWord
     ? `(?<![${WORD_CHARACTERS}])${literalSource}(?![${WORD_CHARACTERS}])`
     : literalSource;
@@ -20,7 +24,7 @@ function createLiteralMatcher(text, {isCaseSensitive, isWholeWord}) {
   const globalExpression = new RegExp(source, `gu${caseFlag}`);
 
   const containsLiteral = isCaseSensitive
-    ? content => content.includes(text)
+    ? content => spellings.some(spelling => content.includes(spelling))
     : content => literalExpression.test(content);
 
   return {

@@ -10,6 +10,7 @@ test.each([
   ['a.b', {}, 'axb a.b', '4-7'],
   ['Foo', {}, 'foo Foo', '4-7'],
   ['école', {isCaseSensitive: false}, 'İ ÉCOLE', '2-7'],
+  ['café', {}, 'cafe\u0301 café cafe', '0-5 6-10'],
   ['caf', {isWholeWord: true}, 'café caf caf_', '5-8'],
   ['a.b', {isRegex: true}, 'axb a.b', '0-3 4-7'],
   ['F.O', {isRegex: true, isCaseSensitive: false}, '😀foo', '2-5'],

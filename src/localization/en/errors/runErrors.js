@@ -9,7 +9,8 @@ export default {
   RUN_UNSETTLED_AWAIT:
     'The program ended while a top-level await was still waiting',
   RUN_FILE_TOO_LARGE: '{{path}} is larger than 5 MB, so it can’t run',
-  RUN_FILE_NOT_TEXT: '{{path}} isn’t UTF-8 text, so it can’t run',
+  RUN_FILE_NOT_TEXT:
+    '{{path}} isn’t UTF-8 text, or holds a NUL character. If it has another encoding, open it and choose Reopen with encoding.',
   RUN_ENGINE_FAILED: 'The run engine stopped unexpectedly. Please run again.',
   RUN_ENGINE_TERMINATED:
     'The system ended the run, probably to free memory. Please run again.',

@@ -1,4 +1,5 @@
 import {BINARY_SAMPLE_BYTES, isBinary} from 'services/files/isBinary';
+import {decodeStreamText} from 'services/shell/streams/streamText';
 import {
   createChange,
   FILE_MODE,
@@ -17,13 +18,14 @@ const WORKING_TREE_OID = '0'.repeat(40);
 
 const TOO_LARGE = {kind: 'tooLarge'};
 
+/** Bytes that are not UTF-8 stay distinct in `text`, so that a change of one is a difference. */
 function describeBytes(bytes, oid) {
   if (isBinary(bytes)) {
     return {kind: 'binary', oid};
   }
   return bytes.length > MAX_TEXT_BYTES
     ? {...TOO_LARGE, oid}
-    : {kind: 'text', text: bytes.toString(), oid};
+    : {kind: 'text', text: decodeStreamText(bytes), oid};
 }
 
 async function readWorkingSide({disk, workingTree, objects}, path, indexEntry) {

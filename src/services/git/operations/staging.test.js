@@ -212,3 +212,17 @@ test('concurrent operations do not lose each other’s changes', async () => {
 
   expect(project.runGit('ls-files')).toBe('a\nb\nc');
 });
+
+test.each([
+  ['is UTF-16', Buffer.from('\uFEFF.env\r\n*.log\r\n', 'utf16le')],
+  ['has a line appended as UTF-16', '*.log\n.\0e\0n\0v\0\r\0\n\0'],
+])('a .gitignore that %s applies', async (name, contents) => {
+  const project = await createGitProject();
+  project.writeDiskFile('.gitignore', contents);
+  project.writeDiskFile('.env', 'secret');
+  project.writeDiskFile('a.log', '');
+
+  await project.repository.stagePaths(['']);
+
+  expect(project.runGit('ls-files')).toBe('.gitignore');
+});

@@ -5,6 +5,10 @@ const createMatcher = () =>
 
 const escapePattern = path => path.replace(/[\\*?[\]]/g, '\\$&');
 
+// Windows PowerShell writes and appends UTF-16. Git then misses every rule, and
+// would stage the secrets that they name. Without its BOM and NULs, ASCII is intact.
+const removeUtf16Bytes = text => text.replace(/^\uFFFD{2}|\0/g, '');
+
 /** The ignore files that apply inside one directory, deepest first. */
 export class IgnoreRules {
   constructor(levels = []) {
@@ -17,7 +21,10 @@ export class IgnoreRules {
       return this;
     }
     const prefixLength = directoryPath ? directoryPath.length + 1 : 0;
-    const level = {prefixLength, matcher: createMatcher().add(text)};
+    const level = {
+      prefixLength,
+      matcher: createMatcher().add(removeUtf16Bytes(text)),
+    };
     return new IgnoreRules([level, ...this.levels]);
   }
 

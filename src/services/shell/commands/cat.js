@@ -1,3 +1,5 @@
+import {rejectUtf16} from '../streams/streamText';
+
 const LINE_NUMBER_WIDTH = 6;
 
 // The returned function keeps its count across chunks and files.
@@ -18,7 +20,10 @@ function createLineNumberer() {
 export async function runCat(context) {
   const numberLines = createLineNumberer();
   await context.forEachOperand(context.getInputOperands(), async operand => {
-    for await (const chunk of await context.openInput(operand)) {
+    const chunks = await context.openInput(operand);
+    const isCopy =
+      !context.isTerminalOutput && !context.options.showsLineNumbers;
+    for await (const chunk of isCopy ? chunks : rejectUtf16(chunks)) {
       await context.write(
         context.options.showsLineNumbers ? numberLines(chunk) : chunk,
       );

@@ -1,5 +1,5 @@
 import {getShellText} from '../shellMessages';
-import {countNewlines} from '../streams/streamText';
+import {countNewlines, rejectUtf16} from '../streams/streamText';
 import {parseCount} from '../syntax/parseArguments';
 
 export const DEFAULT_LINE_COUNT = 10;
@@ -26,7 +26,7 @@ export async function writeExcerpts(context, operands, writeExcerpt) {
         await context.writeLine(`${separator}==> ${name} <==`);
         separator = '\n';
       }
-      await writeExcerpt(chunks);
+      await writeExcerpt(rejectUtf16(chunks));
     },
   );
 }

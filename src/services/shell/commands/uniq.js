@@ -1,4 +1,4 @@
-import {readLineBatches} from '../streams/streamText';
+import {getLineContent, readLineBatches} from '../streams/streamText';
 import {assertOperandCount} from '../syntax/parseArguments';
 
 const COUNT_WIDTH = 7;
@@ -24,7 +24,8 @@ export async function runUniq(context) {
     for await (const lines of readLineBatches(chunks)) {
       let output = '';
       for (const line of lines) {
-        const key = options.ignoresCase ? line.toUpperCase() : line;
+        const content = getLineContent(line);
+        const key = options.ignoresCase ? content.toUpperCase() : content;
         if (key === group?.key) {
           group.count++;
         } else {

@@ -1,6 +1,10 @@
 import {resolveOperand} from '../fileOperations';
 import {getShellText} from '../shellMessages';
-import {countNewlines, encodeStreamText} from '../streams/streamText';
+import {
+  countNewlines,
+  encodeStreamText,
+  rejectUtf16,
+} from '../streams/streamText';
 
 const COUNT_KEYS = ['countsLines', 'countsWords', 'countsBytes'];
 const UNKNOWN_SIZE_WIDTH = 7;
@@ -58,7 +62,11 @@ export async function runWc(context) {
     };
     rows.push(row);
     const chunks = await context.openInput(operand);
-    row.counts = await countInput(context, chunks, countKeys);
+    row.counts = await countInput(
+      context,
+      countKeys.includes('countsWords') ? rejectUtf16(chunks) : chunks,
+      countKeys,
+    );
   });
 
   const width = getColumnWidth(rows, countKeys.length);

@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {createShellError} from '../shellErrors';
 
 // Streams carry strings. A byte that is not valid UTF-8 travels as the lone
 // surrogate U+DC00 + byte, as in Python's "surrogateescape", so that binary
@@ -11,6 +12,9 @@ const WIDE_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\x80-\uffff]/g;
 // Over Latin-1 text: one well-formed multi-byte sequence, or one stray byte.
 const NON_ASCII_PATTERN =
   /[\xc2-\xdf][\x80-\xbf]|(?:\xe0[\xa0-\xbf]|[\xe1-\xec\xee\xef][\x80-\xbf]|\xed[\x80-\x9f])[\x80-\xbf]|(?:\xf0[\x90-\xbf]|[\xf1-\xf3][\x80-\xbf]|\xf4[\x80-\x8f])[\x80-\xbf]{2}|[\x80-\xff]/g;
+
+const UTF_16_BOM_PATTERN = /^(\udcff\udcfe|\udcfe\udcff)/;
+export const BYTE_ORDER_MARK = '\ufeff';
 
 /** Returns the escaped form of one byte of 0x80 or more. */
 export const escapeByte = byte => String.fromCharCode(ESCAPE_OFFSET + byte);
@@ -48,10 +52,28 @@ export function countNewlines(text) {
 export const joinLines = lines =>
   lines.length === 0 ? '' : `${lines.join('\n')}\n`;
 
+export const getContentOffset = line => (line[0] === BYTE_ORDER_MARK ? 1 : 0);
+
+/** Returns `line` without a BOM or CR, so that files with them match and compare like others. */
+export const getLineContent = line =>
+  line.slice(getContentOffset(line), line.endsWith('\r') ? -1 : line.length);
+
+/** Yields `chunks`, or throws UTF_16_INPUT, since splitting UTF-16 at LF bytes garbles it. */
+export async function* rejectUtf16(chunks) {
+  let isFirstChunk = true;
+  for await (const chunk of chunks) {
+    if (isFirstChunk && UTF_16_BOM_PATTERN.test(chunk)) {
+      throw createShellError('UTF_16_INPUT');
+    }
+    isFirstChunk = false;
+    yield chunk;
+  }
+}
+
 /** Yields arrays of the lines in `chunks`, without their "\n". */
 export async function* readLineBatches(chunks) {
   let partialLine = '';
-  for await (const chunk of chunks) {
+  for await (const chunk of rejectUtf16(chunks)) {
     const lines = chunk.split('\n');
     lines[0] = partialLine + lines[0];
     partialLine = lines.pop();

@@ -1,4 +1,5 @@
 import {init as initializeLexer, parse as lexCommonJs} from 'cjs-module-lexer';
+import {visit as visitJson} from 'jsonc-parser';
 import {getExtension} from 'utils/paths';
 import {analyzeProgram} from './analyzeProgram';
 import {instrumentProgram} from './instrumentProgram';
@@ -30,14 +31,21 @@ const normalizeSource = text =>
 const getDependencyKey = ({kind, specifier}) =>
   `${kind === 'require' ? 'require' : 'import'} ${specifier}`;
 
+// The errors of JSON.parse have no position in WebKit, and only some do in Chromium.
+function findJsonErrorLine(text) {
+  let errorLine = null;
+  const onError = (code, offset, length, lineIndex) => {
+    errorLine ??= lineIndex + 1;
+  };
+  visitJson(text, {onError}, {disallowComments: true});
+  return errorLine ?? 1;
+}
+
 function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createSyntaxError(
-      error.message,
-      Number(error.message.match(/\(line (\d+)/)?.[1] ?? 1),
-    );
+    throw createSyntaxError(error.message, findJsonErrorLine(text));
   }
 }
 

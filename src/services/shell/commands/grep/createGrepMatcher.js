@@ -1,14 +1,7 @@
 import {escapePattern} from 'services/textMatching/compileLinearPattern';
 import {createLineMatcher} from 'services/textMatching/createLineMatcher';
+import {getContentOffset, getLineContent} from '../../streams/streamText';
 import {translatePosixPattern} from './translatePosixPattern';
-
-const BYTE_ORDER_MARK = '\ufeff';
-
-const getContentOffset = line => (line[0] === BYTE_ORDER_MARK ? 1 : 0);
-
-// "^" and "$" match the same text whether or not the file has a BOM or CRLF.
-const getContent = line =>
-  line.slice(getContentOffset(line), line.endsWith('\r') ? -1 : line.length);
 
 /** Returns a line matcher for grep's patterns, any one of which may match. */
 export function createGrepMatcher(patternArguments, options) {
@@ -31,11 +24,11 @@ export function createGrepMatcher(patternArguments, options) {
 
   return {
     mayMatch: matcher.mayMatch,
-    testLine: line => matcher.testLine(getContent(line)),
+    testLine: line => matcher.testLine(getLineContent(line)),
     findMatches(line) {
       const offset = getContentOffset(line);
       return matcher
-        .findMatches(getContent(line))
+        .findMatches(getLineContent(line))
         .map(({from, to}) => ({from: from + offset, to: to + offset}));
     },
   };

@@ -1,6 +1,12 @@
 import {assertBufferable} from '../../fileOperations';
 import {EXIT_CODES} from '../../shellErrors';
-import {joinLines, readLineBatches} from '../../streams/streamText';
+import {
+  BYTE_ORDER_MARK,
+  getContentOffset,
+  getLineContent,
+  joinLines,
+  readLineBatches,
+} from '../../streams/streamText';
 import {sortInSlices} from './sortInSlices';
 import {createSortKeyEncoder} from './sortKeys';
 
@@ -27,7 +33,9 @@ async function readRecords(context) {
     for await (const batch of readLineBatches(chunks)) {
       for (const line of batch) {
         characterCount += line.length + 1;
-        records.push(createRecord(encodeSortKey(line), lines.length));
+        records.push(
+          createRecord(encodeSortKey(getLineContent(line)), lines.length),
+        );
         if (lines.push(line) % LINES_PER_SLICE === 0) {
           await context.yieldIfNeeded();
         }
@@ -46,6 +54,10 @@ export async function runSort(context) {
   }
   const records = await sortInSlices(unsortedRecords, context.yieldIfNeeded);
 
+  // A BOM stays at the start, wherever its line goes.
+  if (lines[0]?.startsWith(BYTE_ORDER_MARK)) {
+    await context.write(BYTE_ORDER_MARK);
+  }
   const outputLines = [];
   for (let step = 0; step < records.length; step++) {
     const index = isReversed ? records.length - 1 - step : step;
@@ -54,7 +66,8 @@ export async function runSort(context) {
       index > 0 &&
       getSortKey(records[index - 1]) === getSortKey(records[index]);
     if (!isDuplicate) {
-      outputLines.push(lines[getLineIndex(records[index])]);
+      const line = lines[getLineIndex(records[index])];
+      outputLines.push(line.slice(getContentOffset(line)));
     }
     if (step % LINES_PER_SLICE === 0) {
       await context.write(joinLines(outputLines.splice(0)));
