@@ -6,36 +6,15 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
 import {Logo} from 'common/Logo/Logo';
-import {Touchable} from 'common/Touchable/Touchable';
 import {useCommandHandler} from 'hooks/useCommandHandler';
 import {destinationRequested} from 'store/layout/layoutSlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
+import {DestinationItem} from './DestinationItem';
 import {ROUTES} from './routes';
 import {useStyles} from './styles';
 import {useMenuDestinations} from './useMenuDestinations';
 
 const EDITOR_DESTINATION = {route: ROUTES.editor, icon: 'code-tags'};
-
-const DrawerItem = ({destination: {route, icon, Badge}, isActive, onPress}) => {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const label = t(`navigation.${route}`);
-  const color = isActive ? 'onAccent' : 'railText';
-
-  return (
-    <Touchable
-      label={label}
-      accessibilityState={{selected: isActive}}
-      style={[styles.drawerItem, isActive && styles.activeItem]}
-      onPress={onPress}>
-      <Icon name={icon} color={color} />
-      <AppText weight="medium" color={color} style={styles.spacer}>
-        {label}
-      </AppText>
-      {Badge && <Badge />}
-    </Touchable>
-  );
-};
 
 const DrawerHeader = ({project}) => {
   const {t} = useTranslation();
@@ -82,7 +61,7 @@ export const DrawerMenu = ({state, navigation}) => {
   );
 
   const renderItem = destination => (
-    <DrawerItem
+    <DestinationItem
       key={destination.route}
       destination={destination}
       isActive={currentRoute === destination.route}

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {Header} from 'common/Header/Header';
 import {useLayout} from 'hooks/useLayout';
 import {DETAIL_ROUTE, LIST_ROUTE} from './routes';
@@ -21,6 +22,7 @@ export const ListDetailNavigator = ({
 }) => {
   const styles = useStyles();
   const {isCompact} = useLayout();
+  const reducesMotion = useReducedMotion();
 
   const renderList = (navigation, selectedId) => (
     <>
@@ -58,7 +60,7 @@ export const ListDetailNavigator = ({
       layout={renderLayout}
       screenOptions={{
         headerShown: false,
-        animation: isCompact ? 'default' : 'none',
+        animation: isCompact && !reducesMotion ? 'default' : 'none',
       }}>
       <Stack.Screen name={LIST_ROUTE}>
         {({navigation}) =>

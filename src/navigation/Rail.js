@@ -1,48 +1,16 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText} from 'common/AppText/AppText';
-import {Icon} from 'common/Icon/Icon';
 import {Logo} from 'common/Logo/Logo';
-import {Touchable} from 'common/Touchable/Touchable';
 import {useCommandHandler} from 'hooks/useCommandHandler';
 import {selectPanes} from 'store/layout/layoutSelectors';
 import {destinationRequested, paneClosed} from 'store/layout/layoutSlice';
+import {DestinationItem} from './DestinationItem';
 import {getDestination} from './destinations';
 import {ROUTES} from './routes';
 import {useStyles} from './styles';
 import {useMenuDestinations} from './useMenuDestinations';
 import {usePaneWidths} from './usePaneWidths';
-
-const RailItem = ({destination: {route, icon, Badge}, isActive, onPress}) => {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const label = t(`navigation.${route}`);
-  const color = isActive ? 'onAccent' : 'railText';
-
-  return (
-    <Touchable
-      label={label}
-      accessibilityState={{selected: isActive}}
-      style={[styles.railItem, isActive && styles.activeItem]}
-      onPress={onPress}>
-      <Icon name={icon} size={24} color={color} />
-      <AppText
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}>
-        {label}
-      </AppText>
-      {Badge && (
-        <View style={styles.railBadge}>
-          <Badge />
-        </View>
-      )}
-    </Touchable>
-  );
-};
 
 export const Rail = ({state}) => {
   const styles = useStyles();
@@ -69,8 +37,9 @@ export const Rail = ({state}) => {
   );
 
   const renderItem = destination => (
-    <RailItem
+    <DestinationItem
       key={destination.route}
+      isInRail
       destination={destination}
       isActive={
         currentRoute === destination.route || isPaneVisible(destination)

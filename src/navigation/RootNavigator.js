@@ -18,6 +18,7 @@ import {RAIL_WIDTH} from 'theme/tokens';
 import {useTheme} from 'theme/useTheme';
 import {DESTINATIONS, getDestination} from './destinations';
 import {DrawerMenu} from './DrawerMenu';
+import {DrawerSurface} from './DrawerSurface';
 import {Rail} from './Rail';
 import {ROUTES} from './routes';
 import {useBackNavigation} from './useBackNavigation';
@@ -47,7 +48,11 @@ const DestinationScreen = ({route}) => {
   );
 };
 
-const renderDrawerMenu = props => <DrawerMenu {...props} />;
+const renderDrawerMenu = props => (
+  <DrawerSurface>
+    <DrawerMenu {...props} />
+  </DrawerSurface>
+);
 const renderRail = props => <Rail {...props} />;
 
 export const RootNavigator = () => {
@@ -78,7 +83,7 @@ export const RootNavigator = () => {
       borderRightWidth: 0,
       borderTopRightRadius: 0,
       borderBottomRightRadius: 0,
-      backgroundColor: colors.railBackground,
+      backgroundColor: isCompact ? 'transparent' : colors.railBackground,
     },
   };
 

@@ -18,6 +18,7 @@ export const useStyles = createStyles(colors => ({
   },
   railBadge: {position: 'absolute', top: 3, right: 6},
 
+  drawerSurface: {flex: 1, backgroundColor: colors.railBackground},
   drawer: {flexGrow: 1, gap: 2, paddingRight: 12},
   drawerHeader: {
     minHeight: 80,
