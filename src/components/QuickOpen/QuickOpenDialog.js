@@ -87,7 +87,10 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
           />
         )}
         onScrollToIndexFailed={({index, averageItemLength}) =>
-          listRef.current.scrollToOffset({offset: index * averageItemLength})
+          listRef.current.scrollToOffset({
+            offset: index * averageItemLength,
+            animated: false,
+          })
         }
       />
     );

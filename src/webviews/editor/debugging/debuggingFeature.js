@@ -31,6 +31,7 @@ function createTheme({colors}) {
     '.cm-content .cm-line.run-error, .cm-gutters .cm-gutterElement.run-error': {
       backgroundColor: colors.diffRemovedBackground,
     },
+    [`${LINE_NUMBER}.run-paused`]: {boxShadow: `inset 3px 0 ${colors.warning}`},
     [`${LINE_NUMBER}.run-error`]: {
       color: colors.danger,
       boxShadow: `inset 3px 0 ${colors.danger}`,

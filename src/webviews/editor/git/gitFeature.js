@@ -6,16 +6,22 @@ import {conflictDecorations} from './conflictDecorations';
 import {gitStateField, setGitState} from './gitState';
 
 // The marks overlay the right edge of the fold gutter, so they take no width.
-const createBar = color => ({
-  background: `linear-gradient(${color}, ${color}) right 1px top / 3px 100% no-repeat`,
+const createBar = image => ({
+  background: `${image} right 1px top / 3px 100% no-repeat`,
 });
+
+const createSolidImage = color => `linear-gradient(${color}, ${color})`;
+const createStripedImage = color =>
+  `repeating-linear-gradient(${color} 0 17%, transparent 17% 25%)`;
 
 const createTheme = ({colors}) =>
   EditorView.theme({
-    '.cm-foldGutter .cm-git-added': createBar(colors.success),
-    '.cm-foldGutter .cm-git-modified': createBar(colors.info),
+    '.cm-foldGutter .cm-git-added': createBar(createSolidImage(colors.success)),
+    '.cm-foldGutter .cm-git-modified': createBar(
+      createStripedImage(colors.info),
+    ),
     '.cm-foldGutter .cm-git-deleted': {
-      background: `linear-gradient(${colors.danger}, ${colors.danger}) right 1px top / 8px 3px no-repeat`,
+      background: `${createSolidImage(colors.danger)} right 1px top / 8px 3px no-repeat`,
     },
     '.cm-line.cm-conflict-current': {
       backgroundColor: colors.diffAddedBackground,
