@@ -8,6 +8,7 @@ import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {Touchable} from 'common/Touchable/Touchable';
 import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {useStyles} from './styles';
 
 const POPOVER_WIDTH = 280;
@@ -84,7 +85,8 @@ export const ActionMenu = ({
               variant="small"
               color="textMuted"
               numberOfLines={1}
-              ellipsizeMode="middle">
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {subtitle}
             </AppText>
           )}

@@ -3,8 +3,12 @@ import {AppText} from 'common/AppText/AppText';
 import {FadeInView} from 'common/FadeInView/FadeInView';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useLayout} from 'hooks/useLayout';
 import {createStyles} from 'theme/createStyles';
 import {TOUCH_TARGET} from 'theme/tokens';
+
+// With less room than this at the default text size, the actions go under the message.
+const MIN_MESSAGE_WIDTH = 180;
 
 const ICONS = {
   info: 'information-outline',
@@ -21,10 +25,11 @@ export const Banner = ({
   style,
 }) => {
   const styles = useStyles();
+  const flexBasis = MIN_MESSAGE_WIDTH * useLayout().fontScale;
 
   return (
     <FadeInView role="alert" style={[styles.banner, styles[tone], style]}>
-      <View style={styles.messageRow}>
+      <View style={[styles.messageRow, {flexBasis}]}>
         <Icon name={icon} size={18} color={tone} />
         <AppText variant="label" style={styles.message}>
           {message}
@@ -62,7 +67,6 @@ const useStyles = createStyles(colors => ({
   messageRow: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

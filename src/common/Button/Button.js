@@ -21,6 +21,7 @@ export const Button = ({
   variant = 'secondary',
   isBusy = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) => {
@@ -44,6 +45,7 @@ export const Button = ({
         variant="label"
         weight="semiBold"
         color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </AppText>

@@ -3,6 +3,7 @@ import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
 export const useStyles = createStyles(colors => ({
   button: {
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

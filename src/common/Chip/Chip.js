@@ -11,6 +11,7 @@ export const Chip = ({
   icon,
   color = 'textMuted',
   variant = 'small',
+  maxFontSizeMultiplier,
   style,
 }) => {
   const styles = useStyles();
@@ -23,6 +24,7 @@ export const Chip = ({
         color={color}
         numberOfLines={1}
         ellipsizeMode="middle"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </AppText>

@@ -26,10 +26,13 @@ export const Dialog = ({
   const {t} = useTranslation();
   const styles = useStyles();
   const {onClose, isFullHeight} = overlayProps;
-  const {isShort} = useLayout();
+  const {isShort, isLargeText} = useLayout();
   const hasManyActions = actions?.length > MAX_INLINE_ACTION_COUNT;
   const isStacked = hasManyActions && !isShort;
   const hasHeaderActions = isShort && !hasManyActions;
+  const inlineButtonStyle = isLargeText
+    ? styles.wrappingButton
+    : styles.inlineButton;
   const buttons = actions && [
     ...actions,
     {label: t('common.cancel'), onPress: onClose},
@@ -69,7 +72,7 @@ export const Dialog = ({
       )}
       {buttons && !hasHeaderActions && (
         <View style={[styles.actions, !isStacked && styles.inlineActions]}>
-          {renderButtons(!isStacked && styles.inlineButton)}
+          {renderButtons(!isStacked && inlineButtonStyle)}
         </View>
       )}
     </Overlay>

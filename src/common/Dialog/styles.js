@@ -21,6 +21,7 @@ export const useStyles = createStyles(() => ({
   body: {gap: 16, paddingHorizontal: 20, paddingBottom: 12},
   fullHeightBody: {flex: 1},
   actions: {gap: 8, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 12},
-  inlineActions: {flexDirection: 'row-reverse'},
+  inlineActions: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
   inlineButton: {flex: 1},
+  wrappingButton: {flexGrow: 1},
 }));

@@ -2,12 +2,14 @@ import {View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useLayout} from 'hooks/useLayout';
 import {useStyles} from './styles';
 
-/** A row with a title. It is a button when it has `onPress`. */
+/** A row with a title, and a `value` text at its end, or under it with large text. It is a button when it has `onPress`. */
 export const ListRow = ({
   title,
   subtitle,
+  value,
   titleColor,
   leading,
   trailing,
@@ -17,6 +19,12 @@ export const ListRow = ({
   ...touchableProps
 }) => {
   const styles = useStyles();
+  const {isLargeText} = useLayout();
+  const valueText = Boolean(value) && (
+    <AppText color="textMuted" style={!isLargeText && styles.rowValue}>
+      {value}
+    </AppText>
+  );
   const rowStyle = [styles.row, isSelected && styles.selectedRow, style];
   const content = (
     <>
@@ -25,18 +33,20 @@ export const ListRow = ({
         <AppText
           weight="medium"
           color={titleColor}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
           ellipsizeMode="middle">
           {title}
         </AppText>
+        {isLargeText && valueText}
         {Boolean(subtitle) && (
           <AppText variant="small" color="textMuted">
             {subtitle}
           </AppText>
         )}
       </View>
+      {!isLargeText && valueText}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && !isLargeText && <Icon name="chevron-right" />}
     </>
   );
 
@@ -44,6 +54,7 @@ export const ListRow = ({
     <Touchable
       label={title}
       accessibilityHint={subtitle}
+      accessibilityValue={value ? {text: value} : undefined}
       accessibilityState={{selected: isSelected}}
       style={rowStyle}
       {...touchableProps}>

@@ -1,26 +1,34 @@
-import {Switch} from 'react-native';
+import {Switch, View} from 'react-native';
 import {useTheme} from 'theme/useTheme';
 import {ListRow} from './ListRow';
+import {useStyles} from './styles';
 
-export const SwitchRow = ({
-  title,
-  value,
-  disabled,
-  onValueChange,
-  ...rowProps
-}) => {
+/** The whole row is the control, since a Switch is lower than a touch target. */
+export const SwitchRow = ({value, disabled, onValueChange, ...rowProps}) => {
+  const styles = useStyles();
   const {colors} = useTheme();
-  const control = (
-    <Switch
-      aria-label={title}
-      value={value}
+  const indicator = (
+    <View aria-hidden inert style={styles.switchIndicator}>
+      <Switch
+        value={value}
+        disabled={disabled}
+        trackColor={{false: colors.railText, true: colors.accentFill}}
+        thumbColor={colors.onAccent}
+        activeThumbColor={colors.onAccent}
+      />
+    </View>
+  );
+
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
       disabled={disabled}
-      hitSlop={12}
-      trackColor={{false: colors.railText, true: colors.accentFill}}
-      thumbColor={colors.onAccent}
-      activeThumbColor={colors.onAccent}
-      onValueChange={onValueChange}
+      // The subtitle says why the switch is disabled.
+      dimsWhenDisabled={false}
+      trailing={indicator}
+      onPress={() => onValueChange(!value)}
+      {...rowProps}
     />
   );
-  return <ListRow title={title} trailing={control} {...rowProps} />;
 };

@@ -22,4 +22,6 @@ export const useStyles = createStyles(colors => ({
   },
   selectedRow: {backgroundColor: colors.accentTint},
   rowText: {flex: 1},
+  rowValue: {maxWidth: '60%', textAlign: 'right'},
+  switchIndicator: {pointerEvents: 'none'},
 }));

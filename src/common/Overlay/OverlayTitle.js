@@ -1,4 +1,5 @@
 import {AppText} from 'common/AppText/AppText';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {useInitialFocus} from './useOverlayFocus';
 
 /** The heading of a dialog or menu, where a screen reader starts. It takes AppText's props. */
@@ -7,6 +8,7 @@ export const OverlayTitle = props => (
     ref={useInitialFocus()}
     role="heading"
     ellipsizeMode="middle"
+    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
     {...props}
   />
 );

@@ -1,5 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
 import AnimatedModal from 'react-native-modal';
 import {ActionMenu} from 'common/ActionMenu/ActionMenu';
 import {Button} from 'common/Button/Button';
@@ -7,7 +8,7 @@ import {Dialog} from 'common/Dialog/Dialog';
 import {PlainTextInput} from 'common/TextField/PlainTextInput';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {ServicesContext} from 'hooks/useServices';
-import 'localization/i18n';
+import {i18n} from 'localization/i18n';
 import {createKeyboardFake} from '../../../dev/fakes/createKeyboardFake';
 
 const SampleScreen = ({commandRef}) => {
@@ -54,7 +55,9 @@ function renderScreen({isTyping = false, keyboardHeight = 0} = {}) {
   };
   render(
     <ServicesContext value={{nativeModules: {accessibilityInfo, keyboard}}}>
-      <SampleScreen commandRef={commandRef} />
+      <I18nextProvider i18n={i18n}>
+        <SampleScreen commandRef={commandRef} />
+      </I18nextProvider>
     </ServicesContext>,
   );
   commandRef.current.isFocused = () => isTyping;

@@ -61,7 +61,7 @@ const useStyles = createStyles(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 2,
     borderWidth: 3,
     borderColor: colors.inputBackground,
     borderRadius: RADIUS.control,

@@ -11,6 +11,7 @@ export const Touchable = ({
   role = 'button',
   label,
   disabled = false,
+  dimsWhenDisabled = true,
   onPress,
   onOpenMenu,
   style,
@@ -42,7 +43,7 @@ export const Touchable = ({
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && dimsWhenDisabled && styles.disabled,
       ]}
       onPress={handlePress}
       {...menuProps}

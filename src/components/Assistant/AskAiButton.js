@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {assistantActionRequested} from 'store/assistant/assistantSlice';
 import {selectActivePath} from 'store/tabs/tabsSelectors';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 
 /** Asks the assistant about a `problem` in the active file. */
 export const AskAiButton = ({problem: {line, message}}) => {
@@ -15,6 +16,7 @@ export const AskAiButton = ({problem: {line, message}}) => {
       variant="plain"
       icon="creation"
       label={t('assistant.askAi')}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       onPress={() =>
         dispatch(
           assistantActionRequested({

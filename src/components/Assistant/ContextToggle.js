@@ -8,7 +8,7 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {selectIsContextIncluded} from 'store/assistant/assistantSelectors';
 import {contextToggled} from 'store/assistant/assistantSlice';
-import {READING_WIDTH} from 'theme/tokens';
+import {MAX_BAR_FONT_SCALE, READING_WIDTH} from 'theme/tokens';
 import {formatAttachment} from './formatAttachment';
 import {Notice} from './Notice';
 import {useStyles} from './styles';
@@ -88,6 +88,7 @@ export const ContextToggle = ({context}) => {
           label={label}
           icon={isIncluded ? 'check' : 'plus'}
           color={isIncluded ? 'accentText' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.contextChip, isIncluded && styles.includedChip]}
         />
       </Touchable>
@@ -102,7 +103,8 @@ export const ContextToggle = ({context}) => {
             weight="regular"
             color="textMuted"
             numberOfLines={2}
-            ellipsizeMode="middle">
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {attachment}
           </AppText>
         </Touchable>

@@ -23,6 +23,7 @@ import {
   selectHasActiveText,
   selectIsActiveFileEditable,
 } from 'store/tabs/tabsSelectors';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {TO_APP, TO_PAGE} from 'webviews/editor/protocol';
 import {useStyles} from './styles';
 
@@ -68,12 +69,14 @@ const ReplaceRow = ({hasMatches}) => {
         variant="plain"
         label={t('editor.find.replaceOne')}
         disabled={!hasMatches}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => replaceMatches(false)}
       />
       <Button
         variant="plain"
         label={t('editor.find.replaceAll')}
         disabled={!hasMatches}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => replaceMatches(true)}
       />
     </View>

@@ -5,8 +5,6 @@ import {Touchable} from 'common/Touchable/Touchable';
 import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {useStyles} from './styles';
 
-const HIT_SLOP = {top: 6, bottom: 6};
-
 /** One entry of the status bar; a button if it has `onPress`. `text` defaults to `label`. */
 export const StatusItem = ({
   label,
@@ -33,7 +31,6 @@ export const StatusItem = ({
   return onPress ? (
     <Touchable
       label={label}
-      hitSlop={HIT_SLOP}
       style={[styles.statusItem, styles.statusButton]}
       onPress={onPress}>
       {content}

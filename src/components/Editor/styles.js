@@ -66,7 +66,7 @@ export const useStyles = createStyles(colors => ({
   },
   findRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start'},
   findField: {flexGrow: 1000, flexShrink: 1, flexBasis: 220},
-  replaceField: {flex: 1},
+  replaceField: {flexGrow: 1, flexBasis: 96},
   findButtons: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -110,7 +110,7 @@ export const useStyles = createStyles(colors => ({
     borderColor: colors.border,
   },
   statusItem: {
-    minHeight: 32,
+    minHeight: TOUCH_TARGET,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {SectionTitle} from 'common/List/ListGroup';
 import {Touchable} from 'common/Touchable/Touchable';
+import {useLayout} from 'hooks/useLayout';
 import {useStyles} from './styles';
 
 /** A list row. `leading` and `trailing` are inside its button, and the children are buttons beside it. */
@@ -15,6 +16,7 @@ export const GitRow = ({
   ...touchableProps
 }) => {
   const styles = useStyles();
+  const {isLargeText} = useLayout();
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
@@ -25,7 +27,7 @@ export const GitRow = ({
         {...touchableProps}>
         {leading}
         <View style={styles.fill}>
-          <AppText numberOfLines={1} ellipsizeMode="middle">
+          <AppText numberOfLines={isLargeText ? 2 : 1} ellipsizeMode="middle">
             {title}
           </AppText>
           {Boolean(subtitle) && (

@@ -119,7 +119,13 @@ export const useStyles = createStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  composerActions: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  composerActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  composerButton: {flexGrow: 1},
   messageInput: {maxHeight: 132},
   statusLetter: {minWidth: 16, textAlign: 'center'},
   directoryDot: {

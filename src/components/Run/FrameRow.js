@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {AppText} from 'common/AppText/AppText';
+import {useLayout} from 'hooks/useLayout';
 import {formatLocation} from './formatLocation';
 import {LocationLink} from './LocationLink';
 import {useStyles} from './styles';
@@ -8,6 +9,7 @@ import {useStyles} from './styles';
 export const FrameRow = ({frame}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isLargeText} = useLayout();
   const name = frame.functionName ?? t('run.anonymous');
   const location = formatLocation(frame);
 
@@ -15,8 +17,11 @@ export const FrameRow = ({frame}) => {
     <LocationLink
       location={frame}
       label={`${name} ${location}`}
-      style={styles.frameRow}>
-      <AppText variant="code" numberOfLines={1} style={styles.fill}>
+      style={isLargeText ? styles.stackedFrameRow : styles.frameRow}>
+      <AppText
+        variant="code"
+        numberOfLines={1}
+        style={!isLargeText && styles.fill}>
         {name}
       </AppText>
       <AppText

@@ -10,6 +10,7 @@ import {
   selectRunSession,
 } from 'store/run/runSelectors';
 import {runRequested} from 'store/run/runSlice';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {StepControls} from './Debugger/StepControls';
 import {useStyles} from './styles';
 import {useIsPanelNarrow} from './useIsPanelNarrow';
@@ -48,6 +49,7 @@ export const RunToolbar = () => {
           })}
           icon={showsIcon && icon}
           color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
       {pause && !isNarrow && <StepControls />}

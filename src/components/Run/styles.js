@@ -1,12 +1,8 @@
 import {createStyles} from 'theme/createStyles';
 import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
-// These extend the touch areas of dense rows towards TOUCH_TARGET.
-export const VARIABLE_ROW_HIT_SLOP = {top: 6, bottom: 6};
-export const LOCATION_HIT_SLOP = 12;
-
 export const useStyles = createStyles(colors => ({
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
   shrink: {flexShrink: 1},
   engine: {
     position: 'absolute',
@@ -67,7 +63,7 @@ export const useStyles = createStyles(colors => ({
   stackedText: {marginTop: -4, paddingHorizontal: 16, paddingBottom: 4},
   levelIcon: {lineHeight: 20},
   detail: {fontSize: 11},
-  location: {maxWidth: '35%'},
+  location: {maxWidth: '35%', marginVertical: -4, paddingVertical: 4},
 
   failure: {
     marginHorizontal: 8,
@@ -90,6 +86,12 @@ export const useStyles = createStyles(colors => ({
     paddingHorizontal: 16,
   },
 
+  stackedFrameRow: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+  },
+
   variableRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -97,6 +99,7 @@ export const useStyles = createStyles(colors => ({
     paddingVertical: 6,
     paddingRight: 16,
   },
+  expandableRow: {minHeight: TOUCH_TARGET, alignItems: 'center'},
   outdated: {opacity: 0.5},
   chevron: {width: 16, lineHeight: 20},
   scopeTitle: {paddingLeft: 32, paddingTop: 8},

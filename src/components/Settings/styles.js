@@ -12,5 +12,4 @@ export const useStyles = createStyles(colors => ({
   aboutHeader: {alignItems: 'center', gap: 4, paddingVertical: 16},
   licenseRow: {paddingHorizontal: 20},
   stepperValue: {minWidth: TOUCH_TARGET, textAlign: 'center'},
-  rowValue: {maxWidth: '60%', textAlign: 'right'},
 }));

@@ -102,11 +102,7 @@ export const SnippetForm = ({initialSnippet, isVisible, onSaved, onClose}) => {
           <ListRow
             hasChevron
             title={t('snippets.fields.language')}
-            trailing={
-              <AppText color="textMuted">
-                {getLanguageById(snippet.language).name}
-              </AppText>
-            }
+            value={getLanguageById(snippet.language).name}
             style={styles.languageRow}
             onPress={() => languagePicker.open()}
           />

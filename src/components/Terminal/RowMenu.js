@@ -10,7 +10,7 @@ import {
   joinRows,
 } from 'services/shell/screen/scrollbackRows';
 import {linkOpenRequested} from 'store/terminal/terminalSlice';
-import {getBaseName} from 'utils/paths';
+import {findRowLink} from './findRowLink';
 import {SelectTextSheet} from './SelectTextSheet';
 
 // One native text view lays out all of its text at once.
@@ -26,20 +26,31 @@ function getSelectableText(rows, row) {
   );
 }
 
-/** `menu` is an overlay state whose subject is `{row, link, anchor}`. */
+/** A row is lower than a touch target, so its menu also has the links of the rows above and below. */
+function getNearbyLinksByName(rows, row) {
+  return new Map(
+    rows
+      .filter(({id}) => Math.abs(id - row.id) <= 1)
+      .map(findRowLink)
+      .filter(Boolean)
+      .map(link => [link.line ? `${link.path}:${link.line}` : link.path, link]),
+  );
+}
+
+/** `menu` is an overlay state whose subject is `{row, anchor}`. */
 export const RowMenu = ({menu, rows}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const copyText = useCopyText();
   const sheet = useOverlayState();
-  const {row, link, anchor} = menu.subject;
+  const {row, anchor} = menu.subject;
 
   const items = [
-    link && {
-      label: t('terminal.open', {name: getBaseName(link.path)}),
+    ...[...getNearbyLinksByName(rows, row)].map(([name, link]) => ({
+      label: t('terminal.open', {name}),
       icon: 'file-outline',
       onPress: () => dispatch(linkOpenRequested(link)),
-    },
+    })),
     {
       label: t('terminal.copyLine'),
       icon: 'content-copy',

@@ -2,10 +2,10 @@ import {memo} from 'react';
 import {Text, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Touchable} from 'common/Touchable/Touchable';
-import {findPathLink} from 'services/shell/screen/findPathLink';
 import {getRowText} from 'services/shell/screen/scrollbackRows';
 import {FONTS} from 'theme/tokens';
 import {useTheme} from 'theme/useTheme';
+import {findRowLink} from './findRowLink';
 import {getRowSegments} from './getRowSegments';
 import {DirectoryName, PROMPT_SYMBOL} from './Prompt';
 import {useStyles} from './styles';
@@ -37,8 +37,7 @@ export const ScrollbackRow = memo(({row, textStyle, onPress, onOpenMenu}) => {
   const styles = useStyles();
   const text = getRowText(row);
   const isCommand = row.kind === 'command';
-  const pathLink = isCommand || row.isContinuation ? null : findPathLink(text);
-  const link = pathLink && {...pathLink, directory: row.directory};
+  const link = findRowLink(row);
 
   const line = (
     <Touchable
@@ -47,7 +46,7 @@ export const ScrollbackRow = memo(({row, textStyle, onPress, onOpenMenu}) => {
       tabIndex={-1}
       style={styles.row}
       onPress={() => onPress(link)}
-      onOpenMenu={anchor => onOpenMenu({row, link, anchor})}>
+      onOpenMenu={anchor => onOpenMenu({row, anchor})}>
       <AppText
         variant="code"
         color={row.kind === 'error' ? 'danger' : 'text'}

@@ -26,6 +26,7 @@ export default {
     error: 'Errors',
   },
   levelNames: {log: 'Log', info: 'Info', warn: 'Warning', error: 'Error'},
+  goToSource: 'Go to source',
   copyOutput: 'Copy output',
   outputCopied: 'Output copied',
   clearOutput: 'Clear output',

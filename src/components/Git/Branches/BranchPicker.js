@@ -66,18 +66,16 @@ const RecentBranchMenu = ({currentName, ...menuProps}) => {
 export const BranchPicker = ({status}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width} = useLayout();
+  const {width, isLargeText} = useLayout();
+  const isWide = width >= MIN_ICON_WIDTH;
   const menu = useOverlayState();
   const name = formatHead(status);
 
   return (
     <>
       <HeaderButton
-        hasMenu
-        icon={
-          width >= MIN_ICON_WIDTH &&
-          (status.branch ? 'source-branch' : 'source-commit')
-        }
+        hasMenu={isWide || !isLargeText}
+        icon={isWide && (status.branch ? 'source-branch' : 'source-commit')}
         label={t('git.branchLabel', {name})}
         text={name}
         style={styles.branchButton}

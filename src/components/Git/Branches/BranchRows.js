@@ -5,6 +5,7 @@ import {Chip} from 'common/Chip/Chip';
 import {Icon} from 'common/Icon/Icon';
 import {IconTile} from 'common/Icon/IconTile';
 import {getEventAnchor} from 'common/Touchable/Touchable';
+import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {formatAge, formatDivergence} from '../formatters';
 import {GitRow} from '../GitRow';
 import {useGitOperation} from '../useGitOperation';
@@ -34,9 +35,18 @@ export const BranchRow = ({branch, onOpenMenu}) => {
       }
       trailing={
         <>
-          {divergence !== '' && <Chip label={divergence} />}
+          {divergence !== '' && (
+            <Chip
+              label={divergence}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            />
+          )}
           {isCurrent && (
-            <Chip label={t('git.branches.current')} color="accentText" />
+            <Chip
+              label={t('git.branches.current')}
+              color="accentText"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            />
           )}
           <Icon name="dots-horizontal" />
         </>

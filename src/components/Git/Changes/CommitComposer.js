@@ -82,7 +82,7 @@ export const CommitComposer = ({
           label={t(COMMIT_LABEL_KEYS[kind])}
           disabled={!canCommit}
           isBusy={isCommitting}
-          style={!isShort && styles.fill}
+          style={!isShort && styles.composerButton}
           onPress={commit}
         />
       </View>

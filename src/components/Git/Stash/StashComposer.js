@@ -57,7 +57,7 @@ export const StashComposer = ({status}) => {
           variant="primary"
           label={t('git.stash.push')}
           isBusy={isBusy}
-          style={!isShort && styles.fill}
+          style={!isShort && styles.composerButton}
           onPress={pushStash}
         />
       </View>

@@ -9,30 +9,43 @@ import {getErrorMessage} from 'localization/i18n';
 import {selectConsoleLines, selectRunSession} from 'store/run/runSelectors';
 import {outputCleared} from 'store/run/runSlice';
 import {filterLines, getPlainText, LEVEL_APPEARANCES} from './consoleLines';
+import {SourceMenu} from './SourceMenu';
 
 const formatFailure = failure => [
   getErrorMessage(failure),
   ...failure.frames.map(({path, line}) => `    at ${path}:${line}`),
 ];
 
-/** Filter, copy and clear. With `isCollapsed`, all three are in one menu. */
+/** Filter, go to source, copy and clear. With `isCollapsed`, all are in one menu. */
 export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const copyText = useCopyText();
   const menu = useOverlayState();
+  const sourceMenu = useOverlayState();
   const lines = useSelector(selectConsoleLines);
   const failure = useSelector(state => selectRunSession(state)?.failure);
+  const shownLines = filterLines(lines, level);
   const disabled = lines.length === 0 && !failure;
 
   const copyOutput = () => {
-    const texts = filterLines(lines, level).map(getPlainText);
+    const texts = shownLines.map(getPlainText);
     copyText(
       [...texts, ...(failure ? formatFailure(failure) : [])].join('\n'),
       t('run.outputCopied'),
     );
   };
   const actions = [
+    {
+      label: t('run.goToSource'),
+      icon: 'file-code-outline',
+      disabled: !shownLines.some(line => line.path !== null),
+      onPress: event =>
+        sourceMenu.open({
+          lines: shownLines,
+          anchor: getEventAnchor(event) ?? menu.subject,
+        }),
+    },
     {
       label: t('run.copyOutput'),
       icon: 'content-copy',
@@ -53,12 +66,13 @@ export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
     startsGroup: value === 'all',
     onPress: () => onChangeLevel(value),
   }));
+  const idleIcon = isCollapsed ? 'dots-horizontal' : 'filter-variant';
   const title = t(isCollapsed ? 'run.consoleOptions' : 'run.filter');
 
   return (
     <>
       <IconButton
-        icon={isCollapsed ? 'dots-horizontal' : 'filter-variant'}
+        icon={level === 'all' ? idleIcon : 'filter-check'}
         size={20}
         color={level === 'all' ? 'textMuted' : 'accentText'}
         label={title}
@@ -76,6 +90,13 @@ export const ConsoleActions = ({level, isCollapsed, onChangeLevel}) => {
         isVisible={menu.isVisible}
         onClose={menu.close}
       />
+      {sourceMenu.subject && (
+        <SourceMenu
+          {...sourceMenu.subject}
+          isVisible={sourceMenu.isVisible}
+          onClose={sourceMenu.close}
+        />
+      )}
     </>
   );
 };

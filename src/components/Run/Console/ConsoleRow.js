@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
+import {useLayout} from 'hooks/useLayout';
 import {formatLocation} from '../formatLocation';
 import {LocationLink} from '../LocationLink';
-import {LOCATION_HIT_SLOP, useStyles} from '../styles';
+import {useStyles} from '../styles';
 import {ValueText} from '../ValueText';
 import {getPlainText, LEVEL_APPEARANCES} from './consoleLines';
 
@@ -31,10 +32,14 @@ const ConsoleText = ({text, color, isValue}) => {
 export const ConsoleRow = memo(({line, isNarrow}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isLargeText} = useLayout();
   const {icon, iconColor, textColor} = LEVEL_APPEARANCES[line.level];
   const text = getPlainText(line);
   const isStacked =
-    isNarrow && (text.length > MAX_NARROW_INLINE_LENGTH || text.includes('\n'));
+    isNarrow &&
+    (isLargeText ||
+      text.length > MAX_NARROW_INLINE_LENGTH ||
+      text.includes('\n'));
 
   const content = (
     <View style={isStacked ? styles.stackedText : styles.fill}>
@@ -61,10 +66,7 @@ export const ConsoleRow = memo(({line, isNarrow}) => {
         </View>
         {isStacked ? <View style={styles.fill} /> : content}
         {line.path !== null && (
-          <LocationLink
-            location={line}
-            hitSlop={LOCATION_HIT_SLOP}
-            style={styles.location}>
+          <LocationLink location={line} style={styles.location}>
             <AppText
               variant="code"
               color="textMuted"

@@ -11,7 +11,7 @@ import {getErrorMessage} from 'localization/i18n';
 import {selectOpenProjectId} from 'store/projects/projectsSelectors';
 import {selectIsRunPaused} from 'store/run/runSelectors';
 import {useTheme} from 'theme/useTheme';
-import {VARIABLE_ROW_HIT_SLOP, useStyles} from '../styles';
+import {useStyles} from '../styles';
 import {ValueText} from '../ValueText';
 
 const BASE_INDENT = 12;
@@ -99,8 +99,7 @@ export const VariableTree = ({variable, depth = 0, isError = false}) => {
     <>
       <Touchable
         aria-expanded={isExpanded}
-        hitSlop={VARIABLE_ROW_HIT_SLOP}
-        style={rowStyle}
+        style={[rowStyle, styles.expandableRow]}
         onPress={() => setWasExpanded(!isExpanded)}>
         <Icon
           name={isExpanded ? 'chevron-down' : 'chevron-right'}

@@ -51,13 +51,6 @@ function describeAccount(provider, account) {
 
 export const ProviderRow = ({provider, account, onPress}) => {
   const {t} = useTranslation();
-  const status = account ? (
-    <Icon name="check-circle" size={18} color="success" />
-  ) : (
-    <AppText variant="label" color="textMuted">
-      {t('assistant.providers.addKey')}
-    </AppText>
-  );
 
   return (
     <ListRow
@@ -65,7 +58,10 @@ export const ProviderRow = ({provider, account, onPress}) => {
       title={provider.name}
       subtitle={account && describeAccount(provider, account)}
       leading={<Monogram provider={provider} />}
-      trailing={status}
+      value={!account && t('assistant.providers.addKey')}
+      trailing={
+        account && <Icon name="check-circle" size={18} color="success" />
+      }
       onPress={onPress}
     />
   );

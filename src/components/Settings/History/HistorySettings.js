@@ -2,7 +2,6 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText} from 'common/AppText/AppText';
 import {FileIcon} from 'common/Icon/FileIcon';
 import {ListGroup} from 'common/List/ListGroup';
 import {ListRow} from 'common/List/ListRow';
@@ -20,18 +19,8 @@ import {
 import {RETENTION_DAYS} from 'services/trash/trashItems';
 import {fileHistoryOpened, trashOpened} from 'store/history/historySlice';
 import {selectOpenProject} from 'store/projects/projectsSelectors';
-import {useStyles} from '../styles';
 
 const MAX_RECENT_FILE_COUNT = 30;
-
-const ValueText = ({children}) => {
-  const styles = useStyles();
-  return (
-    <AppText color="textMuted" style={styles.rowValue}>
-      {children}
-    </AppText>
-  );
-};
 
 /** Reads the usage, and the project's files that have versions, each time the page shows. */
 function useHistoryOverview(projectId) {
@@ -79,13 +68,7 @@ export const HistorySettings = () => {
         <ListRow
           hasChevron
           title={t('trash.title')}
-          trailing={
-            items && (
-              <ValueText>
-                {t('trash.itemCount', {count: items.length})}
-              </ValueText>
-            )
-          }
+          value={items && t('trash.itemCount', {count: items.length})}
           onPress={() => dispatch(trashOpened())}
         />
       </ListGroup>
@@ -98,26 +81,19 @@ export const HistorySettings = () => {
         })}>
         <ListRow
           title={t('history.keptFor')}
-          trailing={
-            <ValueText>
-              {t('history.days', {count: MAX_VERSION_AGE_DAYS})}
-            </ValueText>
-          }
+          value={t('history.days', {count: MAX_VERSION_AGE_DAYS})}
         />
         <ListRow
           title={t('history.spaceUsed')}
           subtitle={
             usage && t('history.versionCount', {count: usage.versionCount})
           }
-          trailing={
-            usage && (
-              <ValueText>
-                {t('history.usage', {
-                  size: formatFileSize(usage.byteCount),
-                  megabytes: MAX_HISTORY_MEGABYTES,
-                })}
-              </ValueText>
-            )
+          value={
+            usage &&
+            t('history.usage', {
+              size: formatFileSize(usage.byteCount),
+              megabytes: MAX_HISTORY_MEGABYTES,
+            })
           }
         />
         <ListRow
