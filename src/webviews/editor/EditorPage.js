@@ -121,8 +121,10 @@ export class EditorPage {
       isDark: themeName === 'dark',
     };
     this.settings = settings;
+    // A new phrases object makes CodeMirror rebuild the view, which loses the scroll position.
+    this.phrases ??= phrases;
     this.themedExtension = [
-      EditorState.phrases.of(phrases),
+      EditorState.phrases.of(this.phrases),
       this.features.map(
         feature => feature.createThemedExtension?.(context) ?? [],
       ),
