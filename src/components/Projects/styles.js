@@ -39,7 +39,7 @@ export const useStyles = createStyles(colors => ({
   cardText: {minWidth: 0},
   compactCardText: {flex: 1, paddingRight: 32},
   cardMenuButton: {position: 'absolute', top: 8, right: 8},
-  chips: {flexDirection: 'row', gap: 8, marginTop: 8},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8},
   transferStatus: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,8 +8,9 @@ export const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.inputBackground,
   },
+  banner: {borderRadius: RADIUS.control},
   codePreview: {padding: 16},
-  aboutHeader: {alignItems: 'center', gap: 4, paddingVertical: 16},
+  aboutHeader: {alignItems: 'center', gap: 8, paddingVertical: 16},
   licenseRow: {paddingHorizontal: 20},
   stepperValue: {minWidth: TOUCH_TARGET, textAlign: 'center'},
 }));

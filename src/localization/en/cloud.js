@@ -18,6 +18,7 @@ export default {
   startSyncing: 'Move to cloud',
   stopSyncing: 'Stop syncing',
   reviewDeletion: 'Review deletion',
+  pausedNotice: '“{{name}}” isn’t syncing.',
   upToDate: 'Everything is up to date',
   notDownloaded: 'Not downloaded',
   preparingArchive: 'Preparing “{{name}}”…',
@@ -88,7 +89,9 @@ export default {
     title_one: 'Delete {{count}} file of “{{name}}”?',
     title_other: 'Delete {{count}} files of “{{name}}”?',
     projectTitle: 'Delete “{{name}}” from this device?',
-    local:
+    local_one:
+      'It is gone from the sync folder, but still on this device. Keeping it puts it back.',
+    local_other:
       'They are gone from the sync folder, but still on this device. Keeping them puts them back.',
     remote:
       'They are gone from this device, but still in the sync folder. Keeping them brings them back.',

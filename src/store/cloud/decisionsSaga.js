@@ -22,10 +22,10 @@ export function* reviewDeletion({payload: projectId}) {
         : 'cloud.deletion.title',
       {name, count: fileCount},
     ),
-    message: i18n.t(`cloud.deletion.${side}`),
+    message: i18n.t(`cloud.deletion.${side}`, {count: fileCount}),
     choices: [
       {id: 'keep', label: i18n.t('cloud.deletion.keep')},
-      {id: 'delete', label: i18n.t('common.delete'), variant: 'danger'},
+      {id: 'delete', label: i18n.t('common.delete')},
     ],
   });
 

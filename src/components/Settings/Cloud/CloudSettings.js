@@ -16,11 +16,14 @@ import {
   syncToggleRequested,
 } from 'store/cloud/cloudSlice';
 import {selectProjects} from 'store/projects/projectsSelectors';
+import {useStyles} from '../styles';
+import {PausedProjectBanner} from './PausedProjectBanner';
 import {ProjectSyncRow} from './ProjectSyncRow';
 import {useCloudRefresh} from './useCloudRefresh';
 
 export const CloudSettings = () => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const {usesSyncDirectory} = useServices().cloud;
   const {isAvailable, isEnabled, isSyncRunning, syncDirectoryName, syncError} =
@@ -37,8 +40,15 @@ export const CloudSettings = () => {
   return (
     <ScrollPage>
       {isAvailable && syncError && (
-        <Banner tone="danger" message={getErrorMessage(syncError)} />
+        <Banner
+          tone="danger"
+          message={getErrorMessage(syncError)}
+          style={styles.banner}
+        />
       )}
+      {projects.map(project => (
+        <PausedProjectBanner key={project.id} project={project} />
+      ))}
       <ListGroup
         footer={t(
           isAvailable ? `${textKey}Footer` : `${textKey}UnavailableFooter`,
@@ -68,7 +78,7 @@ export const CloudSettings = () => {
           ))}
         </ListGroup>
       )}
-      {isAvailable && isInUse && (
+      {isInUse && (
         <Button
           label={t('cloud.syncNow')}
           icon="sync"
