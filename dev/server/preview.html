@@ -19,6 +19,10 @@
       * {
         scrollbar-width: thin;
       }
+      :where(:focus-visible) {
+        outline: 2px solid #f4512a80;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

@@ -3,10 +3,15 @@ import {serializeError} from 'utils/AppError';
 
 /**
  * Calls `loadValue`, which must be memoised, whenever it changes. Returns
- * `{value, error, isLoading}`; a result of an earlier `loadValue` is never returned.
+ * `{value, error, isLoading, retry}`; a result of an earlier `loadValue` is never returned.
  */
 export function useAsyncValue(loadValue) {
   const [result, setResult] = useState({});
+  const [attemptCount, setAttemptCount] = useState(0);
+  const retry = () => {
+    setResult({});
+    setAttemptCount(count => count + 1);
+  };
 
   useEffect(() => {
     let isCurrent = true;
@@ -19,9 +24,9 @@ export function useAsyncValue(loadValue) {
     return () => {
       isCurrent = false;
     };
-  }, [loadValue]);
+  }, [loadValue, attemptCount]);
 
   return result.loadValue === loadValue
-    ? {value: result.value, error: result.error, isLoading: false}
-    : {isLoading: true};
+    ? {value: result.value, error: result.error, isLoading: false, retry}
+    : {isLoading: true, retry};
 }

@@ -13,6 +13,7 @@ function scrollToEnd(list) {
 export function useFollowEnd() {
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
+  const widthRef = useRef(null);
   // The content can resize between a scroll event and the next render, so handlers read the ref.
   const isFollowingRef = useRef(true);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -28,16 +29,20 @@ export function useFollowEnd() {
   }, [updateFollowing]);
 
   // New content also moves the end away, so only upward movement stops following.
+  // A change of width rewraps the content, which moves it without the user.
   const handleScroll = ({nativeEvent}) => {
     const {contentOffset, contentSize, layoutMeasurement} = nativeEvent;
     const distanceToEnd =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isRewrapped =
+      widthRef.current !== null && widthRef.current !== layoutMeasurement.width;
     if (distanceToEnd <= END_TOLERANCE) {
       updateFollowing(true);
-    } else if (contentOffset.y < offsetRef.current) {
+    } else if (contentOffset.y < offsetRef.current && !isRewrapped) {
       updateFollowing(false);
     }
     offsetRef.current = contentOffset.y;
+    widthRef.current = layoutMeasurement.width;
   };
   const handleResize = () => {
     if (isFollowingRef.current) {

@@ -19,15 +19,13 @@ async function pauseProgram(app) {
   await expect(app.getText('Paused at line 2')).toBeVisible();
 }
 
-/** Rotates, and waits until the Run panel has changed between one column and two. */
+/** Rotates, and waits until the Run panel has one column in place of two. */
 async function rotateRunPanel(app) {
   await rotateWindow(app);
-  await expect(app.getControl('tab', 'Console')).toBeVisible({
-    visible: !app.isPhone,
-  });
+  await expect(app.getControl('tab', 'Console')).toBeVisible();
 }
 
-test('the Run panel keeps its chosen view', async ({app}) => {
+test('the Run panel keeps its chosen view', {tag: '@tablet'}, async ({app}) => {
   await pauseProgram(app);
   await app.getControl('tab', 'Call stack').click();
 
@@ -41,7 +39,7 @@ test('the Run panel keeps its chosen view', async ({app}) => {
 
 test(
   'the Run panel keeps a typed expression',
-  {tag: '@phone'},
+  {tag: '@tablet'},
   async ({app}) => {
     await pauseProgram(app);
     await app.getField('Evaluate an expression').fill('1 + 2');
@@ -93,5 +91,20 @@ test(
 
     await expect(page.getByLabel('Resize pane')).toBeAttached();
     await expect(app.getField('Title')).toHaveValue('Greet');
+  },
+);
+
+test(
+  'a short window has the Run panel beside the code',
+  {tag: '@phone'},
+  async ({app}) => {
+    await pauseProgram(app);
+
+    await rotateWindow(app);
+
+    await expect(app.getControl('tab', 'Variables')).toBeInViewport();
+    await expect
+      .poll(async () => (await app.getControl('tab', 'Run').boundingBox()).x)
+      .toBeGreaterThan(400);
   },
 );

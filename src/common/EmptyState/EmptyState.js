@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Button} from 'common/Button/Button';
@@ -5,9 +6,11 @@ import {IconTile} from 'common/Icon/IconTile';
 import {useLayout} from 'hooks/useLayout';
 import {createStyles} from 'theme/createStyles';
 
+const MIN_ICON_HEIGHT = 160;
+
 /**
  * Fills its parent with an icon, a title, one sentence and the next `actions`
- * (Button props). A short window leaves out the icon, so that the actions show.
+ * (Button props). With little height it leaves out the icon, so that the text shows.
  */
 export const EmptyState = ({
   icon,
@@ -20,12 +23,16 @@ export const EmptyState = ({
 }) => {
   const styles = useStyles();
   const {isShort} = useLayout();
+  const [height, setHeight] = useState(0);
+  // A hidden screen has a height of 0.
+  const hidesIcon = isShort || (height > 0 && height < MIN_ICON_HEIGHT);
 
   return (
     <ScrollView
       contentContainerStyle={styles.container}
-      keyboardShouldPersistTaps="handled">
-      {!isShort &&
+      keyboardShouldPersistTaps="handled"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      {!hidesIcon &&
         (illustration ?? <IconTile name={icon} color={iconColor} size={56} />)}
       <View style={styles.text}>
         <AppText
@@ -67,6 +74,7 @@ const useStyles = createStyles(() => ({
   text: {width: '100%', maxWidth: 340, gap: 4},
   centered: {textAlign: 'center'},
   actions: {
+    maxWidth: 400,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -128,19 +128,24 @@ export const Composer = () => {
       {showsQuickActions && <QuickActions />}
       <SendingBanner />
       {context && <ContextNotices context={context} />}
-      <View style={[styles.composerFrame, isFocused && styles.focusedFrame]}>
+      <View
+        style={[
+          styles.composerFrame,
+          isShort && styles.inlineFrame,
+          isFocused && styles.focusedFrame,
+        ]}>
         <PlainTextInput
           multiline
           isProse
           label={t('assistant.prompt')}
           placeholder={t('assistant.prompt')}
           value={draft}
-          style={styles.promptInput}
+          style={[styles.promptInput, isShort && styles.inlinePromptInput]}
           onChangeText={text => dispatch(draftChanged(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
-        <View style={styles.composerBar}>
+        <View style={[styles.composerBar, isShort && styles.inlineBar]}>
           {context && <ContextToggle context={context} />}
           <IconButton
             variant="primary"

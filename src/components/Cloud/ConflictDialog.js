@@ -56,6 +56,7 @@ export const ConflictDialog = ({isVisible, conflictPath}) => {
     value: versions,
     error,
     isLoading,
+    retry,
   } = useAsyncValue(
     useCallback(async () => {
       await documents.flushDocuments();
@@ -87,7 +88,11 @@ export const ConflictDialog = ({isVisible, conflictPath}) => {
       onClose={() => dispatch(comparisonClosed())}>
       {isLoading && <LoadingState />}
       {error && (
-        <ErrorState title={t('cloud.conflict.loadFailed')} error={error} />
+        <ErrorState
+          title={t('cloud.conflict.loadFailed')}
+          error={error}
+          onRetry={retry}
+        />
       )}
       {versions && (
         <>

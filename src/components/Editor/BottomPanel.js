@@ -15,6 +15,7 @@ import {paneClosed, paneOpened, paneResized} from 'store/layout/layoutSlice';
 import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {BOTTOM_PANELS} from './bottomPanels';
 import {useStyles} from './styles';
+import {usePanelWidth} from './usePanelWidth';
 
 // The bars above and below the panel, and a few lines of code.
 const RESERVED_HEIGHT = 220;
@@ -44,12 +45,14 @@ const PanelTab = ({panel, isActive}) => {
   );
 };
 
+/** Terminal, Run and Problems: under the code, or beside it in a short window. */
 export const BottomPanel = () => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
   const layout = useLayout();
   const keyboard = useKeyboard();
+  const width = usePanelWidth();
   const activeId = useSelector(selectPanes).bottom;
   const preferredHeight = useSelector(selectPaneSizes).bottom;
 
@@ -71,15 +74,18 @@ export const BottomPanel = () => {
   const height = Math.min(preferredHeight, maxHeight);
 
   return (
-    <FadeInView style={{height}}>
-      <PaneDivider
-        label={t('editor.resizePane')}
-        edge="top"
-        size={height}
-        minSize={MIN_PANE_SIZES.bottom}
-        maxSize={maxHeight}
-        onResize={size => dispatch(paneResized({position: 'bottom', size}))}
-      />
+    <FadeInView
+      style={layout.isShort ? [styles.sideBySidePanel, {width}] : {height}}>
+      {!layout.isShort && (
+        <PaneDivider
+          label={t('editor.resizePane')}
+          edge="top"
+          size={height}
+          minSize={MIN_PANE_SIZES.bottom}
+          maxSize={maxHeight}
+          onResize={size => dispatch(paneResized({position: 'bottom', size}))}
+        />
+      )}
       <View style={styles.panelHeader}>
         <View role="tablist" aria-label={t('editor.panels')} style={styles.row}>
           {panels.map(panel => (

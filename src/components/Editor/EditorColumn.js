@@ -6,6 +6,7 @@ import {PreviewSplit} from 'components/MarkdownPreview/PreviewSplit';
 import {ProblemBar} from 'components/Problems/ProblemBar';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
+import {selectPanes} from 'store/layout/layoutSelectors';
 import {selectEditorHasFocus} from 'store/tabs/tabsSelectors';
 import {BottomPanel} from './BottomPanel';
 import {ContextBar} from './ContextBar';
@@ -26,21 +27,27 @@ export const EditorColumn = () => {
   const keyboard = useKeyboard();
   const hasFocus = useSelector(selectEditorHasFocus);
   const isTypingCode = keyboard.isOnScreen && hasFocus;
+  const panelId = useSelector(selectPanes).bottom;
+  const listsProblems = !isTypingCode && panelId === 'problems';
   const hidesTabs =
     keyboard.isOnScreen && height - keyboard.height < MIN_TAB_BAR_HEIGHT;
 
   return (
     <View style={styles.column}>
-      {!(isShort && isTypingCode) && <ContextBar />}
-      {!hidesTabs && <TabBar />}
-      <DocumentBanner />
-      <ConflictBanner />
-      <FindBar />
-      <PreviewSplit>
-        <EditorSurface />
-      </PreviewSplit>
-      <ProblemBar />
-      {!isTypingCode && <BottomPanel />}
+      {!(isShort && keyboard.isOnScreen) && <ContextBar />}
+      <View style={[styles.fill, isShort && styles.row]}>
+        <View style={styles.column}>
+          {!hidesTabs && <TabBar />}
+          <DocumentBanner />
+          <ConflictBanner />
+          <FindBar />
+          <PreviewSplit>
+            <EditorSurface />
+          </PreviewSplit>
+          {!listsProblems && <ProblemBar />}
+        </View>
+        {!isTypingCode && <BottomPanel />}
+      </View>
       {!(isCompact && keyboard.isOnScreen) && <StatusBar />}
       <GoToLineDialog />
       <FileLanguageDialog />

@@ -74,6 +74,7 @@ export const useStyles = createStyles(colors => ({
   },
   matchCount: {paddingRight: 12},
 
+  sideBySidePanel: {borderLeftWidth: 1, borderColor: colors.border},
   panelHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import {ENCODINGS} from 'services/documents/textCodec';
 import {selectActiveStatus} from 'store/tabs/tabsSelectors';
 import {useActiveDocumentAction} from './useActiveDocumentAction';
 
-/** Returns the "Reopen with encoding" `action`, and the `menu` that it opens. */
+/** Returns the "Reopen with encoding" `action`, the `menu` that it opens, and `openAt(anchor)`. */
 export function useEncodingMenu() {
   const {t} = useTranslation();
   const currentEncoding = useSelector(
@@ -28,6 +28,7 @@ export function useEncodingMenu() {
 
   return {
     action: {label, onPress: event => open(getEventAnchor(event))},
+    openAt: open,
     menu: (
       <ActionMenu
         title={label}

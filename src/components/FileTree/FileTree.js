@@ -104,6 +104,12 @@ export const FileTree = () => {
           icon="file-plus-outline"
           title={t('files.emptyTitle')}
           message={t('files.emptyMessage')}
+          // Beside the editor, the editor's own empty state has this button.
+          actions={
+            isCompact
+              ? [{...creation.newFileAction, label: t('files.createFirst')}]
+              : []
+          }
         />
       )}
       {rows.length > 0 && <TreeList rows={rows} onOpenMenu={menu.open} />}

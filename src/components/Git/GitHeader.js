@@ -12,14 +12,14 @@ import {useStyles} from './styles';
 
 const MIN_SINGLE_ROW_WIDTH = 960;
 const MIN_COMPACT_SINGLE_ROW_WIDTH = 780;
-const MIN_TAB_COUNT_WIDTH = 360;
+const MIN_COUNT_WIDTH = 360;
 
 const TabPicker = ({style}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const tab = useSelector(selectGitTab);
   const count = useSelector(selectChangeCount);
-  const showsCount = useLayout().width >= MIN_TAB_COUNT_WIDTH && count > 0;
+  const showsCount = useLayout().width >= MIN_COUNT_WIDTH && count > 0;
   const options = [
     {
       value: 'changes',
@@ -61,7 +61,10 @@ export const GitHeader = ({status}) => {
         }>
         <View style={styles.headerActions}>
           {isSingleRow && branchPicker}
-          <RemoteActions status={status} />
+          <RemoteActions
+            status={status}
+            showsCounts={width >= MIN_COUNT_WIDTH}
+          />
         </View>
       </Header>
       {!isSingleRow && <TabPicker style={styles.stackedTabs} />}

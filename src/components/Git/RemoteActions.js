@@ -12,7 +12,7 @@ import {HeaderButton} from './HeaderButton';
 import {useGitOperation} from './useGitOperation';
 
 /** Pull, Push, and a menu with the rarer actions. */
-export const RemoteActions = ({status}) => {
+export const RemoteActions = ({status, showsCounts}) => {
   const {aheadCount, behindCount, upstream, hasRemote, operation} = status;
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -26,7 +26,8 @@ export const RemoteActions = ({status}) => {
     hasRemote && !upstream && Boolean(status.branch && status.headOid);
 
   const getButtonProps = (name, icon, commitCount) => ({
-    label: `${t(`git.remote.${name}`)} ${commitCount || ''}`.trim(),
+    label:
+      `${t(`git.remote.${name}`)} ${(showsCounts && commitCount) || ''}`.trim(),
     icon: isCompact ? undefined : icon,
     disabled: isTransferring || Boolean(operation),
     onPress: () => runOperation(name),

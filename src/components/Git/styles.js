@@ -53,6 +53,12 @@ export const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   detail: {gap: 12, padding: 16},
+  detailPlaceholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 24,
+  },
   detailHeader: {gap: 12},
   wrappingRow: {
     flexDirection: 'row',

@@ -96,7 +96,11 @@ const HistoryContent = ({path, onRestored}) => {
   const {t} = useTranslation();
   const {history} = useServices();
   const projectId = useSelector(selectOpenProjectId);
-  const {value: versions, error} = useAsyncValue(
+  const {
+    value: versions,
+    error,
+    retry,
+  } = useAsyncValue(
     useCallback(
       () => history.listVersions(projectId, path),
       [history, projectId, path],
@@ -104,7 +108,13 @@ const HistoryContent = ({path, onRestored}) => {
   );
 
   if (error) {
-    return <ErrorState title={t('history.loadFailed')} error={error} />;
+    return (
+      <ErrorState
+        title={t('history.loadFailed')}
+        error={error}
+        onRetry={retry}
+      />
+    );
   }
   if (!versions) {
     return <LoadingState />;

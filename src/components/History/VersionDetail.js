@@ -22,11 +22,21 @@ export const VersionDetail = ({version, onRestored}) => {
   const {prompts} = services;
   const copyText = useCopyText();
   const [isRestoring, setIsRestoring] = useState(false);
-  const {value: comparison, error} = useAsyncValue(
+  const {
+    value: comparison,
+    error,
+    retry,
+  } = useAsyncValue(
     useCallback(() => compareVersion(services, version), [services, version]),
   );
   if (error) {
-    return <ErrorState title={t('history.versionLoadFailed')} error={error} />;
+    return (
+      <ErrorState
+        title={t('history.versionLoadFailed')}
+        error={error}
+        onRetry={retry}
+      />
+    );
   }
   const {status, currentText, versionText} = comparison ?? {status: 'loading'};
 

@@ -23,7 +23,7 @@ export const ViewTabs = ({viewIds, activeId, onChange, children}) => {
         weight="semiBold"
         color={hasChoice && viewId === activeId ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.capitals}>
+        style={!hasChoice && styles.capitals}>
         {t(`run.${viewId}`)}
       </AppText>
     </View>

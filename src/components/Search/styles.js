@@ -38,7 +38,7 @@ export const useStyles = createStyles(colors => ({
     gap: 6,
     paddingRight: 4,
   },
-  fileText: {flex: 1},
+  fileText: {flex: 1, paddingVertical: 4},
   matchButton: {
     flex: 1,
     minHeight: TOUCH_TARGET,

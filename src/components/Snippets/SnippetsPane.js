@@ -108,38 +108,40 @@ export const SnippetsPane = () => {
         )}
         <IconButton color="accentText" {...newAction} />
       </Header>
-      <View style={styles.search}>
-        <SearchField
-          label={t('snippets.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
+      <View style={styles.column}>
+        <View style={styles.search}>
+          <SearchField
+            label={t('snippets.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        {!snippets && <LoadingState />}
+        {snippets && (
+          <LanguageFilter
+            snippets={snippets}
+            firstId={defaultId}
+            selectedId={languageId}
+            onSelect={chooseLanguage}
+          />
+        )}
+        {matches?.length === 0 && (
+          <EmptyState
+            icon="magnify"
+            title={t('snippets.noMatchTitle')}
+            message={t('snippets.noMatchMessage')}
+            actions={[newAction]}
+          />
+        )}
+        {matches?.length > 0 && (
+          <SnippetList
+            key={languageId}
+            snippets={matches}
+            showsLanguage={!languageId}
+            onOpenMenu={menu.open}
+          />
+        )}
       </View>
-      {!snippets && <LoadingState />}
-      {snippets && (
-        <LanguageFilter
-          snippets={snippets}
-          firstId={defaultId}
-          selectedId={languageId}
-          onSelect={chooseLanguage}
-        />
-      )}
-      {matches?.length === 0 && (
-        <EmptyState
-          icon="magnify"
-          title={t('snippets.noMatchTitle')}
-          message={t('snippets.noMatchMessage')}
-          actions={[newAction]}
-        />
-      )}
-      {matches?.length > 0 && (
-        <SnippetList
-          key={languageId}
-          snippets={matches}
-          showsLanguage={!languageId}
-          onOpenMenu={menu.open}
-        />
-      )}
       {menu.subject && (
         <SnippetMenu
           {...menu.subject}

@@ -1,7 +1,13 @@
 import {createStyles} from 'theme/createStyles';
-import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
+import {RADIUS, READING_WIDTH, TOUCH_TARGET} from 'theme/tokens';
 
 export const useStyles = createStyles(colors => ({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+  },
   search: {
     paddingHorizontal: 12,
     paddingTop: 12,

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {KeyRow} from 'common/KeyRow/KeyRow';
 import {useDismissKeyboard, useKeyboard} from 'hooks/useKeyboard';
+import {useLayout} from 'hooks/useLayout';
 import {selectIsControlActive} from 'store/terminal/terminalSelectors';
 import {
   controlChanged,
@@ -24,6 +25,8 @@ export const TerminalKeyRow = () => {
   const dispatch = useDispatch();
   const isControlActive = useSelector(selectIsControlActive);
   const keyboard = useKeyboard();
+  // A short window hides the header while typing, so this key is the way out.
+  const pinsHideKey = useLayout().isShort && keyboard.isOnScreen;
   const dismissKeyboard = useDismissKeyboard();
   const createKey = (label, action) => ({
     label,
@@ -57,8 +60,14 @@ export const TerminalKeyRow = () => {
     },
     createKey(t('terminal.keys.escape'), KEY_ACTIONS.Escape),
     ...(isControlActive ? controlKeys : [...arrowKeys, ...symbolKeys]),
-    ...(keyboard.isOnScreen ? [hideKeyboardKey] : []),
+    ...(keyboard.isOnScreen && !pinsHideKey ? [hideKeyboardKey] : []),
   ];
 
-  return <KeyRow label={t('terminal.keyRow')} keys={keys} />;
+  return (
+    <KeyRow
+      label={t('terminal.keyRow')}
+      keys={keys}
+      pinnedKey={pinsHideKey && hideKeyboardKey}
+    />
+  );
 };

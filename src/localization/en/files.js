@@ -22,6 +22,7 @@ export default {
   deleteDirectoryMessage:
     'You can restore the folder and everything in it from Recently deleted for {{dayCount}} days.',
   emptyTitle: 'No files yet',
-  emptyMessage: 'Create the first file of this project.',
+  emptyMessage: 'This project’s files appear here.',
+  createFirst: 'Create a file',
   rowHint: 'Long press for more actions',
 };

@@ -84,8 +84,7 @@ export default {
     unstagedTitle: 'Unstaged changes',
     emptyTitle: 'No changes',
     emptyMessage: 'Files that you edit appear here, ready to commit.',
-    noSelectionTitle: 'Nothing to compare',
-    noSelectionMessage: 'A changed file shows its lines here.',
+    noSelection: 'A changed file shows its lines here.',
     filtered:
       '{{paths, pathList}} can’t be staged here: a Git filter, such as LFS or git-crypt, handles it, and Tabstop can’t run filters.',
     skipped:
@@ -121,7 +120,7 @@ export default {
   branches: {
     local: 'On this device',
     remote: 'On the remote',
-    noOrigin: 'Connect a repository to pull and push',
+    noOrigin: 'To pull and push commits',
     create: 'New branch',
     createFromHere: 'New branch from here',
     createMessage: 'It starts at {{name}}.',
@@ -144,8 +143,7 @@ export default {
     entryTitle: 'Stashed changes',
     emptyTitle: 'Nothing stashed',
     emptyMessage: 'Stash changes to set them aside, and pop them to carry on.',
-    noSelectionTitle: 'Nothing to compare',
-    noSelectionMessage: 'A stash entry shows its changes here.',
+    noSelection: 'A stash entry shows its changes here.',
   },
   graph: {
     emptyTitle: 'No commits yet',
@@ -170,7 +168,7 @@ export default {
     requestTitle: 'Who is committing?',
     message: 'Your name and e-mail are recorded in each commit you make.',
     email: 'E-mail',
-    incomplete: 'Saved as soon as both your name and e-mail are filled in.',
+    incomplete: 'Saved once both are filled in.',
   },
   tokens: {
     title: 'Access tokens',

@@ -1,7 +1,6 @@
 export default {
   title: 'Recently deleted',
-  retention:
-    'Deleted files, folders and projects stay here for {{count}} days.',
+  retention: 'Deleted files and projects stay here for {{count}} days.',
   emptyTitle: 'Nothing to restore',
   loadFailed: 'Deleted items couldn’t be listed',
   project: 'Project',

@@ -6,6 +6,7 @@ import {EmptyState} from 'common/EmptyState/EmptyState';
 import {useLayout} from 'hooks/useLayout';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {DetailLayout} from '../DetailLayout';
+import {DetailPlaceholder} from '../DetailPlaceholder';
 import {useStyles} from '../styles';
 import {ChangeDetail} from './ChangeDetail';
 import {AreaHeader, ChangeRow} from './ChangeRows';
@@ -16,13 +17,7 @@ import {findSelectedItem, listChangeItems} from './listChangeItems';
 const ItemDetail = ({item, onAction}) => {
   const {t} = useTranslation();
   if (!item) {
-    return (
-      <EmptyState
-        icon="file-compare"
-        title={t('git.changes.noSelectionTitle')}
-        message={t('git.changes.noSelectionMessage')}
-      />
-    );
+    return <DetailPlaceholder text={t('git.changes.noSelection')} />;
   }
   return item.area === 'conflicts' ? (
     <ConflictDetail conflict={item} />

@@ -6,6 +6,7 @@ import {IconTile} from 'common/Icon/IconTile';
 import {useLayout} from 'hooks/useLayout';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {DetailLayout} from '../DetailLayout';
+import {DetailPlaceholder} from '../DetailPlaceholder';
 import {formatAge} from '../formatters';
 import {GitRow} from '../GitRow';
 import {ReadFallback} from '../ReadFallback';
@@ -58,11 +59,7 @@ export const StashTab = ({status}) => {
       onAction={selection.close}
     />
   ) : (
-    <EmptyState
-      icon="file-compare"
-      title={t('git.stash.noSelectionTitle')}
-      message={t('git.stash.noSelectionMessage')}
-    />
+    <DetailPlaceholder text={t('git.stash.noSelection')} />
   );
 
   return (

@@ -55,10 +55,16 @@ export const GitSettingsPage = () => {
       },
     [gitSettings, isFocused],
   );
-  const {value: settings, error} = useAsyncValue(readSettings);
+  const {value: settings, error, retry} = useAsyncValue(readSettings);
 
   if (error) {
-    return <ErrorState title={t('git.settingsFailed')} error={error} />;
+    return (
+      <ErrorState
+        title={t('git.settingsFailed')}
+        error={error}
+        onRetry={retry}
+      />
+    );
   }
   if (!settings) {
     return <LoadingState />;

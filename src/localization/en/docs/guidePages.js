@@ -113,7 +113,7 @@ If a pull or merge conflicts, open each listed file, choose **Accept current**, 
     title: 'Ask an AI',
     actions: [
       {label: 'Add an API key', route: ROUTES.settings, itemId: 'aiProviders'},
-      {label: 'Open AI', route: ROUTES.assistant},
+      {label: 'Open the assistant', route: ROUTES.assistant},
     ],
     text: `Tabstop talks directly to any of fifteen providers, with your own key. The provider bills you for what you use.
 

@@ -14,7 +14,7 @@ export default {
   OUTSIDE_PROJECT: 'Outside project',
   LINK_TARGET_MISSING: 'This project has no file at “{{href}}”.',
   DISK_FULL: 'This device is out of space. Free some up, then try again.',
-  READ_FAILED: 'The file couldn’t be read.',
+  READ_FAILED: 'The device couldn’t read the data. Please try again.',
   WRITE_FAILED: 'The device didn’t accept the change. Please try again.',
   CHANGED_ON_DISK: 'Another app changed this file.',
   UNSAVED_CHANGES: '“{{name}}” isn’t saved yet. Open its tab to see why.',
