@@ -42,6 +42,10 @@ export class AppDriver {
       .getByRole('button', {name, exact: true});
   }
 
+  readClipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
   /** Writes a project directory as another app would, and returns its disk access. */
   writeProject(name, contentsByPath = {}) {
     const directory = path.join(this.dataDirectory, 'Documents', name);
@@ -121,6 +125,11 @@ export class AppDriver {
   async chooseMenuItem(name) {
     await this.getControl('menuitem', name).click();
     await expect(this.getControl('menuitem', name)).toBeHidden();
+  }
+
+  async chooseProjectAction(name, action) {
+    await this.getButton(`Actions for ${name}`).click();
+    await this.chooseMenuItem(action);
   }
 
   /** Long-presses a tree row and chooses from its context menu. */

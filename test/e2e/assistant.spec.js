@@ -11,7 +11,7 @@ import {
   OPEN_REPLY,
   sendQuestion,
 } from './steps/assistantSteps';
-import {selectFirstLine} from './steps/editorSteps';
+import {chooseEditorAction, selectFirstLine} from './steps/editorSteps';
 
 async function launchAssistant(app, form, contents = 'a();\n') {
   const project = await app.launchProject({'a.js': contents}, {file: 'a.js'});
@@ -29,7 +29,7 @@ async function launchWithServer(app, getReply, contents) {
   return {project, requests};
 }
 
-test('acceptance 10: without a key, sending is disabled', async ({app}) => {
+test('without a key, sending is disabled', async ({app}) => {
   await app.launchProject({});
 
   await app.openMenuItem('AI');
@@ -39,7 +39,7 @@ test('acceptance 10: without a key, sending is disabled', async ({app}) => {
   await expect(app.getButton('Send')).toBeDisabled();
 });
 
-test('acceptance 12: offline shows "No connection" and keeps the prompt', async ({
+test('offline shows "No connection" and keeps the prompt', async ({
   app,
   page,
 }) => {
@@ -75,15 +75,14 @@ test('an answer about the selection replaces it, and one undo restores it', asyn
     .poll(() => project.readDiskFile('a.js'))
     .toBe('fixed();\r\nmore();\r\nend();\r\n');
 
-  await app.getButton('More').click();
-  await app.chooseMenuItem('Undo');
+  await chooseEditorAction(app, 'Undo');
   await app.expectCode('broken();\nend();\n');
 });
 
 test(
   'each of several code blocks can be inserted or copied alone',
   {tag: '@tablet'},
-  async ({app, page}) => {
+  async ({app}) => {
     await launchWithServer(app, () =>
       createReply('```js\none();\n```\nor\n```js\ntwo();\n```'),
     );
@@ -93,9 +92,7 @@ test(
     await app.getButton('Insert at cursor').nth(1).click();
 
     await app.expectCode('two();a();\n');
-    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-      'one();',
-    );
+    expect(await app.readClipboard()).toBe('one();');
   },
 );
 

@@ -20,16 +20,11 @@ async function toggleSync(app, label) {
   await expect(app.page.getByRole('dialog')).toBeHidden();
 }
 
-async function chooseProjectAction(app, action) {
-  await app.getButton('Actions for demo').click();
-  await app.chooseMenuItem(action);
-}
-
 /** Launches with "demo" moved to the cloud from its card. */
 async function launchCloudProject(app, contentsByPath) {
   app.writeProject('demo', contentsByPath);
   await app.launch();
-  await chooseProjectAction(app, 'Move to cloud');
+  await app.chooseProjectAction('demo', 'Move to cloud');
   await expect(app.getButton('demo')).toContainText('Cloud');
   await expect(app.page.getByRole('dialog')).toBeHidden();
   return getCloudDisk(app);
@@ -120,7 +115,7 @@ test(
     app.writeProject('demo', {'a.js': 'mine'});
     await app.launch();
 
-    await chooseProjectAction(app, 'Move to cloud');
+    await app.chooseProjectAction('demo', 'Move to cloud');
     await app.getDialogButton('Keep both').click();
 
     await expect(app.getButton('demo 2')).toContainText('Cloud');

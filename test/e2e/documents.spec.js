@@ -1,5 +1,9 @@
 import {expect, test} from './fixtures';
-import {selectFirstLine, turnOffAutosave} from './steps/editorSteps';
+import {
+  chooseEditorAction,
+  selectFirstLine,
+  turnOffAutosave,
+} from './steps/editorSteps';
 
 const pasteIntoEditor = (app, type, text) =>
   app.code.evaluate(
@@ -200,8 +204,7 @@ test.describe('in one layout', {tag: '@tablet'}, () => {
     await app.typeCode('!');
 
     await page.setViewportSize({width: 390, height: 844});
-    await app.getButton('More').click();
-    await app.chooseMenuItem('Undo');
+    await chooseEditorAction(app, 'Undo');
 
     await app.expectCode('a');
   });

@@ -1,3 +1,4 @@
+import {TEST_GIT_CREDENTIALS} from '../../dev/testGitCredentials';
 import {createDiskAccess} from '../diskFiles';
 import {
   commitWithGit,
@@ -7,8 +8,7 @@ import {
 } from '../git/runGit';
 import {startGitServer} from '../git/startGitServer';
 import {expect, test} from './fixtures';
-
-const CREDENTIALS = {username: 'tester', token: 'loopback-server-token-1234'};
+import {submitAuthor} from './steps/gitSteps';
 
 /** Writes the project "demo" as a repository with `contentsByPath` committed on main. */
 function writeRepository(app, contentsByPath) {
@@ -28,14 +28,8 @@ async function openGitTab(app, name) {
   await app.getControl('tab', name).click();
 }
 
-async function submitAuthor(app) {
-  await app.getField('Name').fill(TEST_AUTHOR.name);
-  await app.getField('E-mail').fill(TEST_AUTHOR.email);
-  await app.getDialogButton('Save').click();
-}
-
 async function submitToken(app, token) {
-  await app.getField('User name').fill(CREDENTIALS.username);
+  await app.getField('User name').fill(TEST_GIT_CREDENTIALS.username);
   await app.page.getByLabel('Token', {exact: true}).fill(token);
   await app.page.keyboard.press('Enter');
 }
@@ -174,7 +168,7 @@ test(
   async ({app, page}) => {
     const server = await startGitServer({
       files: {'a.txt': ''},
-      credentials: CREDENTIALS,
+      credentials: TEST_GIT_CREDENTIALS,
     });
     await app.launch();
     await app.getButton('Clone').click();
@@ -185,13 +179,13 @@ test(
     await expect(
       page.getByText(`${server.host} rejected the token.`),
     ).toBeVisible();
-    await submitToken(app, CREDENTIALS.token);
+    await submitToken(app, TEST_GIT_CREDENTIALS.token);
     await expect(app.getButton('remote')).toBeVisible();
     await app.openMenuItem('Settings');
     await app.getButton('Git').click();
 
     await expect(app.getButton(server.host)).toContainText(
-      'tester · ••••••••1234',
+      'tester · ••••••••6789',
     );
   },
 );

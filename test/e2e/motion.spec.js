@@ -1,9 +1,9 @@
 import {expect, test} from './fixtures';
+import {chooseEditorAction} from './steps/editorSteps';
 
 async function openFindBar(app) {
   await app.launchProject({'a.js': 'let a;'}, {file: 'a.js'});
-  await app.getButton('More').click();
-  await app.chooseMenuItem('Find and replace');
+  await chooseEditorAction(app, 'Find and replace');
   await expect(app.getField('Find')).toBeFocused();
   return app.page.getByRole('search');
 }

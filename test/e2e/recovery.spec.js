@@ -1,13 +1,9 @@
 import {expect, test} from './fixtures';
+import {chooseEditorAction} from './steps/editorSteps';
 
 async function editAndSave(app, project) {
   await app.typeCode(' second');
   await expect.poll(() => project.readDiskFile('a.txt')).toBe('first second');
-}
-
-async function openFileHistory(app) {
-  await app.getButton('More').click();
-  await app.chooseMenuItem('File history');
 }
 
 async function deleteFile(app, name) {
@@ -20,7 +16,7 @@ test('file history restores the text from before an edit', async ({app}) => {
   const project = await app.launchProject({'a.txt': 'first'}, {file: 'a.txt'});
   await editAndSave(app, project);
 
-  await openFileHistory(app);
+  await chooseEditorAction(app, 'File history');
   await app.getDialogButton('Before editing').click();
   await expect(
     app.page.getByRole('dialog').getByText('first second'),
@@ -74,8 +70,7 @@ test('Recently deleted restores a file beside its replacement', async ({
 test('a deleted project is restored after a restart', async ({app}) => {
   const project = app.writeProject('demo', {'a.js': 'a'});
   await app.launch();
-  await app.getButton('Actions for demo').click();
-  await app.chooseMenuItem('Delete');
+  await app.chooseProjectAction('demo', 'Delete');
   await app.getDialogButton('Delete').click();
   await expect(app.getControl('heading', 'No projects yet')).toBeVisible();
 

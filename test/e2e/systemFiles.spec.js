@@ -2,11 +2,10 @@ import {unzipSync} from 'fflate';
 import fs from 'node:fs';
 import {expect, test} from './fixtures';
 
-async function chooseProjectAction(app, action) {
+async function launchAndChooseAction(app, action) {
   app.writeProject('demo', {'.gitignore': '*.log', 'a.js': 'a', 'a.log': ''});
   await app.launch();
-  await app.getButton('Actions for demo').click();
-  await app.chooseMenuItem(action);
+  await app.chooseProjectAction('demo', action);
 }
 
 test(
@@ -15,7 +14,7 @@ test(
   async ({app, page}) => {
     const downloadEvent = page.waitForEvent('download');
 
-    await chooseProjectAction(app, 'Share');
+    await launchAndChooseAction(app, 'Share');
 
     const archive = fs.readFileSync(await (await downloadEvent).path());
     expect(Object.keys(unzipSync(archive))).toEqual([
@@ -30,7 +29,7 @@ test(
   "Reveal opens the project's directory",
   {tag: '@tablet'},
   async ({app}) => {
-    await chooseProjectAction(app, 'Reveal');
+    await launchAndChooseAction(app, 'Reveal');
 
     await expect(app.getControl('dialog', 'System file browser')).toContainText(
       'Documents › demo',

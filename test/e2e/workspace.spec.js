@@ -70,8 +70,7 @@ test(
     app.writeProject('demo');
     await app.launch();
 
-    await app.getButton('Actions for demo').click();
-    await app.chooseMenuItem('Rename');
+    await app.chooseProjectAction('demo', 'Rename');
     await app.submitName('site', 'Rename');
 
     await expect(app.getButton('site')).toBeVisible();
@@ -86,8 +85,7 @@ test(
     await app.launchProject({'a.js': ''}, {file: 'a.js'});
     await app.openMenuItem('Projects');
 
-    await app.getButton('Actions for demo').click();
-    await app.chooseMenuItem('Delete');
+    await app.chooseProjectAction('demo', 'Delete');
     await app.getDialogButton('Delete').click();
 
     await expect(app.getText('No projects yet')).toBeVisible();
