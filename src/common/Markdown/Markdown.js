@@ -10,25 +10,14 @@ import {
 import {useStyles} from './styles';
 
 /**
- * Renders Markdown `text` as native views. HTML stays text, and remote images
- * are never loaded. The optional functions should be memoised:
- *
- * - `onLinkPress(href)` replaces `openExternalLink`. An error that it throws is shown.
- * - `loadImage(path)` resolves with `{uri, width, height}`, or null, for an image with a relative path.
- * - `renderCodeFooter(code)` returns a view for the end of each fenced block.
- *
- * Set `isStreaming` while text is being appended.
+ * Renders Markdown `text` as native views. HTML stays text, and images are never
+ * loaded. `renderCodeFooter(code)`, which should be memoised, returns a view for
+ * the end of each fenced block. Set `isStreaming` while text is being appended.
  */
-export const Markdown = ({
-  text,
-  onLinkPress,
-  loadImage,
-  renderCodeFooter,
-  isStreaming,
-}) => {
+export const Markdown = ({text, renderCodeFooter, isStreaming}) => {
   const styles = useStyles();
   const {blocks, references} = useParsedMarkdown(text);
-  const options = useMarkdownOptions({references, onLinkPress, loadImage});
+  const options = useMarkdownOptions({references});
   const codeOptions = useMemo(
     () => ({renderCodeFooter, isStreaming}),
     [renderCodeFooter, isStreaming],

@@ -2,11 +2,14 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {renderControl} from 'test/renderControl';
 import {Markdown} from './Markdown';
+import {MarkdownDocument} from './MarkdownDocument';
+
+beforeEach(() => jest.useFakeTimers());
 
 test('a tapped link goes to onLinkPress', () => {
   const onLinkPress = jest.fn();
   renderControl(
-    <Markdown text="[Next](guide/next.md)" onLinkPress={onLinkPress} />,
+    <MarkdownDocument text="[Next](guide/next.md)" onLinkPress={onLinkPress} />,
   );
 
   fireEvent.press(screen.getByText('Next'));
@@ -28,7 +31,7 @@ test('loadImage gets local paths only, decoded', async () => {
   const loadImage = jest.fn(async () => null);
 
   renderControl(
-    <Markdown
+    <MarkdownDocument
       text="![A](<my logo.png>) ![B](//example.test/b.png)"
       loadImage={loadImage}
     />,

@@ -24,12 +24,15 @@ const renderBlock = ({item}) => (
 );
 
 /**
- * `Markdown` as a scrolling page that draws only the blocks on screen, between
- * the optional `header` and `footer`. It follows links to its own headings.
+ * Markdown `text` as a scrolling page that draws only the blocks on screen, above
+ * the optional `footer`. It follows links to its own headings, and never loads a
+ * remote image. The optional functions should be memoised:
+ *
+ * - `onLinkPress(href)` replaces `openExternalLink`. An error that it throws is shown.
+ * - `loadImage(path)` resolves with `{uri, width, height}`, or null, for an image with a relative path.
  */
 export const MarkdownDocument = ({
   text,
-  header,
   footer,
   onLinkPress = openExternalLink,
   loadImage,
@@ -69,7 +72,6 @@ export const MarkdownDocument = ({
         getItemType={getBlockType}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.document}
-        ListHeaderComponent={header && <DocumentRow>{header}</DocumentRow>}
         ListFooterComponent={footer && <DocumentRow>{footer}</DocumentRow>}
       />
     </MarkdownContext>
