@@ -164,6 +164,19 @@ test('the destructured parameters of an async function are its variables', async
   expect(getPreviews(status, 'local')).toMatchObject({a: '1', b: '2', c: '3'});
 });
 
+test('a file that is renamed during a run pauses and logs under its new name', async () => {
+  const {project} = await pauseAt(
+    'for (const i of [1, 2]) {\nconsole.log(i);\n}',
+    2,
+  );
+  const breakpointsChange = once(project.services.breakpoints, 'changed');
+  await project.files.move('a.js', 'b.js');
+  await breakpointsChange;
+
+  expect(getLocation(await project.continueRun())).toBe('b.js:2');
+  expect(project.lines).toMatchObject([{text: '1', path: 'b.js'}]);
+});
+
 test('variables are grouped by scope, without shadowed or uninitialised ones', async () => {
   const {status} = await pauseAt(
     'const top = [1, {}], x = 0;\n(outer => function (x) {\nlet later = 1;\n}.call({id: 1}, new Map([[1, "a"]])))(2n);',

@@ -9,6 +9,21 @@ export default {
   fileCount_other: '{{count}} files',
   binaryFileMatches: 'grep: {{name}}: binary file matches',
 
+  // What to use instead of a familiar command that the shell lacks.
+  alternatives: {
+    node: 'Use run to run a JavaScript or TypeScript file.',
+    npm: 'Packages can’t be installed here. Those already in node_modules work with run.',
+    vim: 'Use open to edit a file.',
+    nano: 'Use open to edit a file.',
+    man: 'Use help, or add --help to a command.',
+    'git clone': 'Use Clone on the Projects screen.',
+    'git config': 'Set your name and e-mail in Settings, under Git.',
+    'git reset':
+      'Use git restore --staged to unstage, or Undo on the Git screen to undo a commit.',
+    'git show':
+      'Use git diff HEAD~1 HEAD, or tap a commit in the Git screen’s graph.',
+  },
+
   git: {
     initialized: 'Initialized empty Git repository',
     onBranch: 'On branch {{branch}}',
@@ -111,6 +126,7 @@ export default {
       'unsupported target {{target}}; only the current branch and its remote can be used',
     STASH_PATH_UNSUPPORTED:
       'cannot stash only {{path}}; use -m for a message of that name',
+    GIT_STASH_NOT_FOUND: 'no such stash entry',
     GIT_NO_REPOSITORY: 'not a git repository (use git init)',
     GIT_MESSAGE_EMPTY: 'a commit needs a message (use -m)',
     GIT_BRANCH_UNMERGED: 'branch {{name}} is not fully merged (use -D)',

@@ -1,4 +1,6 @@
 import {createId} from 'utils/createId';
+import {getMovedPath} from 'utils/paths';
+import {moveFrames, moveLocations} from './moveLocations';
 
 const TIME_LIMIT_MS = 30_000;
 
@@ -18,6 +20,8 @@ export class RunSession {
   /** The loaded modules that cannot pause. */
   pathsWithoutHooks = new Set();
   hasReportedBreakpoint = false;
+  /** The `{previousPath, path}` of each move since the start. The program keeps its original paths. */
+  moves = [];
   /** Resolves when the page has terminated the worker and sent its last lines. */
   termination = null;
   remainingTimeMs = TIME_LIMIT_MS;
@@ -64,6 +68,24 @@ export class RunSession {
     this.pause = null;
     this.endedAt = Date.now();
     this.resolveCompletion();
+  }
+
+  recordMove(move) {
+    this.moves.push(move);
+    this.entryPath = getMovedPath(this.entryPath, move.previousPath, move.path);
+    this.pause = moveFrames(this.pause, move);
+  }
+
+  toCurrentLocations(programLocations) {
+    return this.moves.reduce(moveLocations, programLocations);
+  }
+
+  toProgramLocations(currentLocations) {
+    return this.moves.reduceRight(
+      (locations, {path, previousPath}) =>
+        moveLocations(locations, {path: previousPath, previousPath: path}),
+      currentLocations,
+    );
   }
 
   startClock() {

@@ -30,10 +30,9 @@ export class Runner {
     });
     this.listenToPage(RunEvent.OUTPUT, this.receiveOutput);
     this.listenToPage(RunEvent.PAUSED, this.receivePause);
-    this.listenToPage(RunEvent.ENDED, (session, {failure}) =>
-      this.endSession(session, failure ? 'failed' : 'finished', failure),
-    );
+    this.listenToPage(RunEvent.ENDED, this.receiveEnd);
     this.page.on('disconnected', () => this.failLaunchedSessions());
+    services.events.on('filesChanged', change => this.followMove(change));
     services.breakpoints.on('changed', ({projectId}) =>
       this.sendBreakpoints(projectId),
     );
@@ -154,22 +153,32 @@ export class Runner {
       session.markLaunched();
       this.sendCommand(session, RunCommand.START, {
         entryPath: session.entryPath,
-        breakpoints: this.listEnabledBreakpoints(session.projectId),
+        breakpoints: this.listEnabledBreakpoints(session),
       });
     }
   }
 
-  listEnabledBreakpoints(projectId) {
-    return this.services.breakpoints
-      .listBreakpoints(projectId)
-      .filter(({enabled}) => enabled);
+  listEnabledBreakpoints(session) {
+    return session.toProgramLocations(
+      this.services.breakpoints
+        .listBreakpoints(session.projectId)
+        .filter(({enabled}) => enabled),
+    );
+  }
+
+  followMove({projectId, type, path, previousPath}) {
+    const session = this.sessionsByProjectId.get(projectId);
+    if (type === 'moved' && session?.isLaunched) {
+      session.recordMove({path, previousPath});
+      this.publishStatus(session);
+    }
   }
 
   sendBreakpoints(projectId) {
     const session = this.sessionsByProjectId.get(projectId);
     if (session?.isLaunched) {
       this.sendCommand(session, RunCommand.SET_BREAKPOINTS, {
-        breakpoints: this.listEnabledBreakpoints(projectId),
+        breakpoints: this.listEnabledBreakpoints(session),
       });
       this.reportUnusableBreakpoint(session);
     }
@@ -179,7 +188,7 @@ export class Runner {
     const isUnusable = ({path}) => session.pathsWithoutHooks.has(path);
     if (
       !session.hasReportedBreakpoint &&
-      this.listEnabledBreakpoints(session.projectId).some(isUnusable)
+      this.listEnabledBreakpoints(session).some(isUnusable)
     ) {
       session.hasReportedBreakpoint = true;
       this.services.events.emit('runCannotPause', session.getStatus());
@@ -217,15 +226,30 @@ export class Runner {
     this.sendCommand(session, RunCommand.PROVIDE_FILE, {path, text});
   }
 
-  async receiveOutput({id: sessionId, projectId, onLines}, {lines}) {
+  async receiveOutput(session, event) {
+    const {id: sessionId, projectId, onLines} = session;
+    const lines = session.toCurrentLocations(event.lines);
     this.services.events.emit('runOutput', {projectId, sessionId, lines});
     onLines?.(lines);
     await this.records.appendLines(sessionId, lines);
   }
 
   receivePause(session, {frames, scopes}) {
-    session.markPaused({id: createId(), frames, scopes});
+    session.markPaused({
+      id: createId(),
+      frames: session.toCurrentLocations(frames),
+      scopes,
+    });
     this.publishStatus(session);
+  }
+
+  receiveEnd(session, {failure}) {
+    if (failure) {
+      const frames = session.toCurrentLocations(failure.frames);
+      this.endSession(session, 'failed', {...failure, frames});
+    } else {
+      this.endSession(session, 'finished', null);
+    }
   }
 
   failLaunchedSessions() {

@@ -3,7 +3,7 @@ import {findCommandDefinition} from './commandDefinitions';
 import {COMMANDS} from './commands';
 import {formatCommandHelp} from './formatHelp';
 import {createShellError, EXIT_CODES, isInterruption} from './shellErrors';
-import {formatError} from './shellMessages';
+import {formatAlternative, formatError} from './shellMessages';
 import {parseArguments} from './syntax/parseArguments';
 
 async function invokeCommand(context) {
@@ -25,7 +25,9 @@ export async function runCommand([name, ...args], environment) {
   const definition = findCommandDefinition(name);
   if (!definition) {
     const error = createShellError('COMMAND_NOT_FOUND', {name});
-    await environment.streams.stderr.write(`${formatError(error)}\n`);
+    await environment.streams.stderr.write(
+      `${formatError(error)}\n${formatAlternative(name)}`,
+    );
     return EXIT_CODES.commandNotFound;
   }
 

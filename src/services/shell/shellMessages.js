@@ -11,6 +11,14 @@ export function getShellText(key, values = {}) {
   return i18n.t(`shell.${key}`, {replace: values, count: values.count});
 }
 
+/** Returns a line that says what to use instead of the missing command `name`, or "". */
+export function formatAlternative(name) {
+  const alternatives = i18n.t('shell.alternatives', {returnObjects: true});
+  return Object.keys(alternatives).includes(name)
+    ? `${alternatives[name]}\n`
+    : '';
+}
+
 /** Returns the user's text for `{code, details}`, in the shell's wording if it has one. */
 export function getShellErrorText({code, details = {}}) {
   return i18n.t(

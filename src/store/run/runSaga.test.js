@@ -90,6 +90,18 @@ test('the entry file of the last run follows a rename', async () => {
   expect(project.select(selectRunSession).entryPath).toBe('main.js');
 });
 
+test('the stack of the last run follows a rename', async () => {
+  const failure = {code: 'RUN_UNCAUGHT_ERROR', details: {}, frames: FRAMES};
+  const project = await openProject([{end: 'failed', failure}]);
+  await project.runner.start(project.id, 'a.js');
+
+  await project.files.move('b.js', 'lib.js');
+
+  expect(project.select(selectRunSession).failure.frames).toMatchObject([
+    {path: 'lib.js'},
+  ]);
+});
+
 test('closing the project stops its run', async () => {
   const project = await openProject([]);
   const completion = project.runner.start(project.id, 'a.js');

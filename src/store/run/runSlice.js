@@ -1,4 +1,5 @@
 import {createAction, createSlice, original} from '@reduxjs/toolkit';
+import {moveFrames, moveLocations} from 'services/runner/moveLocations';
 import {filesChanged, projectClosed} from 'store/projects/projectsSlice';
 import {getMovedPath} from 'utils/paths';
 
@@ -55,18 +56,24 @@ const runSlice = createSlice({
         state.lines = [];
         state.breakpoints = [];
       })
-      .addCase(
-        filesChanged,
-        ({session}, {payload: {type, path, previousPath}}) => {
-          if (type === 'moved' && session) {
-            session.entryPath = getMovedPath(
-              session.entryPath,
-              previousPath,
-              path,
-            );
-          }
-        },
-      ),
+      .addCase(filesChanged, (state, {payload: change}) => {
+        const {session} = state;
+        if (change.type !== 'moved' || !session) {
+          return;
+        }
+        state.lines = Object.freeze(
+          moveLocations(original(state.lines), change),
+        );
+        // The runner moves the status of an active run itself.
+        if (session.endedAt !== null) {
+          session.entryPath = getMovedPath(
+            session.entryPath,
+            change.previousPath,
+            change.path,
+          );
+          session.failure = moveFrames(session.failure, change);
+        }
+      }),
 });
 
 export const {

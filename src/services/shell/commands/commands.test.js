@@ -17,6 +17,21 @@ test('--help prints the definition', async () => {
   );
 });
 
+test.each([
+  ['node a.js', /^command not found: node\nUse run /],
+  ['git clone url', /^git: unsupported command: clone\nUse Clone /],
+])('%s names what to use instead', async (commandLine, expectedPattern) => {
+  const {execute} = await createTestShell();
+
+  expect((await execute(commandLine)).errors).toMatch(expectedPattern);
+});
+
+test('git help lists the commands of git', async () => {
+  const {execute} = await createTestShell();
+
+  expect((await execute('git help')).output).toContain('Stage changes');
+});
+
 test('help lists every command', async () => {
   const {execute} = await createTestShell();
 

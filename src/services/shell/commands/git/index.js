@@ -1,6 +1,7 @@
 import {findCommandDefinition} from '../../commandDefinitions';
 import {formatCommandHelp} from '../../formatHelp';
 import {createShellError} from '../../shellErrors';
+import {formatAlternative} from '../../shellMessages';
 import {parseArguments} from '../../syntax/parseArguments';
 import {runBranch, runCheckout, runMerge, runSwitch} from './branches';
 import {
@@ -42,7 +43,7 @@ const SUBCOMMANDS = {
 export async function runGit(context) {
   const {shell} = context;
   const [name, ...args] = context.args;
-  if (name === undefined) {
+  if (name === undefined || name === 'help') {
     await context.write(formatCommandHelp(context.definition, context));
     return;
   }
@@ -51,7 +52,11 @@ export async function runGit(context) {
     context.definition.subcommands,
   );
   if (!definition) {
-    throw createShellError('UNSUPPORTED_SUBCOMMAND', {name});
+    await context.reportError(
+      createShellError('UNSUPPORTED_SUBCOMMAND', {name}),
+    );
+    await context.streams.stderr.write(formatAlternative(`git ${name}`));
+    return;
   }
   Object.assign(context, parseArguments(definition, args));
   if (context.options.showsHelp) {
