@@ -1,6 +1,6 @@
 import {runCleanupTasks} from './cleanup';
-import {interruptHostCall} from './cloud/interruptHostCall';
 import {PLATFORMS} from './createTestDevice';
+import {interruptHostCall} from './interruptHostCall';
 
 /** `[platform, mode]` for each mode of `interruptHostCall`. */
 export const INTERRUPTION_CASES = PLATFORMS.flatMap(platform =>

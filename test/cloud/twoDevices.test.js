@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import fs from 'node:fs';
 import path from 'node:path';
-import {runCleanupTasks} from '../cleanup';
+import {interruptHostCall} from '../interruptHostCall';
 import {createCloudDevice, createSyncedProject} from './createCloudDevice';
-import {interruptHostCall} from './interruptHostCall';
-import {createStep} from './simulationSteps';
+import {assertSimulation, createStep} from './simulation';
 
 // "lib" is both a file and a directory, so that changes of type collide.
 const pathArbitrary = fc.constantFrom(
@@ -131,16 +130,5 @@ async function runSimulation(steps) {
   );
 }
 
-test('two devices converge and lose no version that nobody replaced', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-
-  await fc.assert(
-    fc
-      .asyncProperty(
-        fc.array(stepArbitrary, {minLength: 10, maxLength: 40, size: 'max'}),
-        runSimulation,
-      )
-      .afterEach(runCleanupTasks),
-    {seed: 1, numRuns: 20},
-  );
-});
+test('two devices converge and lose no version that nobody replaced', () =>
+  assertSimulation(stepArbitrary, runSimulation));

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import {getParentPath} from 'utils/paths';
-import {runCleanupTasks} from '../cleanup';
+import {interruptHostCall} from '../interruptHostCall';
 import {createCloudDevice, createSyncedProject} from './createCloudDevice';
 import {ICloudServer, readContainerFiles} from './ICloudServer';
-import {interruptHostCall} from './interruptHostCall';
-import {createStep} from './simulationSteps';
+import {assertSimulation, createStep} from './simulation';
 
 const pathArbitrary = fc.constantFrom('a.js', 'lib/a.js', 'a (conflict).js');
 
@@ -126,17 +125,5 @@ async function runSimulation(steps) {
   );
 }
 
-test('two iCloud devices converge and lose no version that nobody replaced', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-
-  await fc.assert(
-    fc
-      .asyncProperty(
-        fc.array(stepArbitrary, {minLength: 10, maxLength: 40, size: 'max'}),
-        runSimulation,
-      )
-      .afterEach(runCleanupTasks),
-    {seed: 1, numRuns: 20},
-  );
-});
+test('two iCloud devices converge and lose no version that nobody replaced', () =>
+  assertSimulation(stepArbitrary, runSimulation));

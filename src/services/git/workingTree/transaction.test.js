@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import {createTemporaryDirectory} from 'test/cleanup';
-import {interruptHostCall} from 'test/cloud/interruptHostCall';
 import {PLATFORMS} from 'test/createTestDevice';
 import {cloneGitProject, createGitProject} from 'test/git/createGitProject';
 import {startGitServer} from 'test/git/startGitServer';
+import {interruptHostCall} from 'test/interruptHostCall';
 import {AppError} from 'utils/AppError';
 
 const WRITING_METHODS = ['writeFile', 'moveFile', 'mkdir', 'unlink', 'run'];

@@ -1,3 +1,4 @@
+import {TEST_AUTHOR} from 'test/git/runGit';
 import {TEST_GIT_CREDENTIALS} from '../../../../../dev/testGitCredentials';
 import {startGitServer} from 'test/git/startGitServer';
 import {createGitShell} from 'test/shell/createGitShell';
@@ -22,10 +23,9 @@ function answerForms({services}, submitForm) {
 
 test('a commit asks for a missing author, and continues', async () => {
   const project = await createTestShell({'a.txt': 'a'});
-  const author = {name: 'Test Author', email: 'author@example.com'};
   answerForms(project, async () => {
-    await project.services.gitSettings.setAuthor(author);
-    return author;
+    await project.services.gitSettings.setAuthor(TEST_AUTHOR);
+    return TEST_AUTHOR;
   });
 
   await project.execute('git init && git add . && git commit -m first');
