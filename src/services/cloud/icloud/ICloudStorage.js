@@ -88,25 +88,25 @@ export class ICloudStorage extends DeviceStorage {
     try {
       await super.copyFile(sourcePath, destinationPath);
     } catch (error) {
-      throw await this.explainError(error, sourcePath);
+      throw await this.translateCloudError(error, sourcePath);
     }
   }
 
   async translateReadError(nativeError, path) {
-    return this.explainError(
+    return this.translateCloudError(
       await super.translateReadError(nativeError, path),
       path,
     );
   }
 
   async translateWriteError(nativeError, path, byteCount) {
-    return this.explainError(
+    return this.translateCloudError(
       await super.translateWriteError(nativeError, path, byteCount),
       path,
     );
   }
 
-  async explainError(error, path) {
+  async translateCloudError(error, path) {
     if (
       !['READ_FAILED', 'WRITE_FAILED'].includes(error.code) ||
       !(await this.exists(path))

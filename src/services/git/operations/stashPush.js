@@ -81,7 +81,7 @@ async function createStashRecord(context, head, treeOids, message) {
 }
 
 /** The stash has just read each `oldEntry` from the disk, so a mismatch is a concurrent write. */
-function explainRefusal(error, fileChanges) {
+function translateRefusal(error, fileChanges) {
   const stashedPaths = new Set(
     getPaths(fileChanges.filter(({oldEntry}) => oldEntry)),
   );
@@ -146,7 +146,7 @@ export async function saveStash(context, {message, includeUntracked} = {}) {
         controlFiles: getStashLogUpdate(records),
       });
     }
-    throw explainRefusal(error, plan.fileChanges);
+    throw translateRefusal(error, plan.fileChanges);
   }
   return record.oid;
 }
