@@ -1,11 +1,13 @@
-import {lazy, Suspense} from 'react';
+import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {useEventListener} from 'hooks/useEventListener';
 import {useOverlayState} from 'hooks/useOverlayState';
 import {useServices} from 'hooks/useServices';
 
-const SnippetForm = lazy(async () => ({
-  default: (await import('./SnippetForm')).SnippetForm,
-}));
+const SnippetForm = createLazyComponent(
+  () => import('./SnippetForm'),
+  'SnippetForm',
+  {fallback: null},
+);
 
 /**
  * Shows the form on "snippetFormRequested", with `{initialSnippet, onSaved}`. It is
@@ -16,15 +18,13 @@ export const SnippetFormHost = () => {
   useEventListener(useServices().events, 'snippetFormRequested', open);
 
   return (
-    <Suspense>
-      {request && (
-        <SnippetForm
-          key={key}
-          {...request}
-          isVisible={isVisible}
-          onClose={close}
-        />
-      )}
-    </Suspense>
+    request && (
+      <SnippetForm
+        key={key}
+        {...request}
+        isVisible={isVisible}
+        onClose={close}
+      />
+    )
   );
 };

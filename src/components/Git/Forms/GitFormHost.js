@@ -1,10 +1,13 @@
-import {lazy, Suspense, useState} from 'react';
+import {useState} from 'react';
+import {createLazyComponent} from 'common/Lazy/createLazyComponent';
 import {useEventListener} from 'hooks/useEventListener';
 import {useServices} from 'hooks/useServices';
 
-const RequestedForm = lazy(async () => ({
-  default: (await import('./RequestedForm')).RequestedForm,
-}));
+const RequestedForm = createLazyComponent(
+  () => import('./RequestedForm'),
+  'RequestedForm',
+  {fallback: null},
+);
 
 /** Shows the dialogs that `requestForm` asks for, the latest on top. Their code loads with the first. */
 export const GitFormHost = () => {
@@ -18,15 +21,11 @@ export const GitFormHost = () => {
     request.resolve(values);
   };
 
-  return (
-    <Suspense>
-      {requests.map(request => (
-        <RequestedForm
-          key={request.id}
-          request={request}
-          onFinish={values => finishRequest(request, values)}
-        />
-      ))}
-    </Suspense>
-  );
+  return requests.map(request => (
+    <RequestedForm
+      key={request.id}
+      request={request}
+      onFinish={values => finishRequest(request, values)}
+    />
+  ));
 };
