@@ -1,6 +1,6 @@
 import {createId} from 'utils/createId';
+import {moveFrames, moveLocations} from 'utils/moveLocations';
 import {getMovedPath} from 'utils/paths';
-import {moveFrames, moveLocations} from './moveLocations';
 
 const TIME_LIMIT_MS = 30_000;
 

@@ -1,6 +1,6 @@
 import {createAction, createSlice, original} from '@reduxjs/toolkit';
-import {moveFrames, moveLocations} from 'services/runner/moveLocations';
 import {filesChanged, projectClosed} from 'store/projects/projectsSlice';
+import {moveFrames, moveLocations} from 'utils/moveLocations';
 import {getMovedPath} from 'utils/paths';
 
 /** The payload is the entry path. */

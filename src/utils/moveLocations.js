@@ -1,4 +1,4 @@
-import {getMovedPath} from 'utils/paths';
+import {getMovedPath} from './paths';
 
 /** Returns `locations`, which are objects with a `path` that can be null, after the file or directory `move`. */
 export const moveLocations = (locations, move) =>
