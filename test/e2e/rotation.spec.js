@@ -108,3 +108,19 @@ test(
       .toBeGreaterThan(400);
   },
 );
+
+test(
+  'the focused field of a form stays visible',
+  {tag: '@phone'},
+  async ({app}) => {
+    await app.launch({hasOnScreenKeyboard: true});
+    await app.openMenuItem('Snippets');
+    await app.getButton('New snippet').click();
+    await app.getField('Code').fill('a');
+
+    await rotateWindow(app);
+
+    await expect(app.getField('Title')).not.toBeInViewport();
+    await expect(app.getField('Code')).toBeInViewport();
+  },
+);

@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Icon} from 'common/Icon/Icon';
 import {Overlay} from 'common/Overlay/Overlay';
+import {OverlayScrollView} from 'common/Overlay/OverlayScrollView';
 import {OverlayTitle} from 'common/Overlay/OverlayTitle';
 import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {Touchable} from 'common/Touchable/Touchable';
@@ -12,6 +13,8 @@ import {MAX_BAR_FONT_SCALE} from 'theme/tokens';
 import {useStyles} from './styles';
 
 const POPOVER_WIDTH = 280;
+// A short window shows this many items without scrolling; more go in two columns.
+const MAX_SHORT_COLUMN_LENGTH = 5;
 
 const MenuItem = ({item, onPress}) => {
   const styles = useStyles();
@@ -56,10 +59,12 @@ export const ActionMenu = ({
   ...overlayProps
 }) => {
   const styles = useStyles();
-  const {isCompact} = useLayout();
+  const {isCompact, isShort} = useLayout();
   const dismissKeyboard = useDismissKeyboard();
   const {chooseItem, runChosenItem} = useChosenItem(onClose);
   const {isVisible} = overlayProps;
+  const shownItems = items.filter(Boolean);
+  const hasTwoColumns = isShort && shownItems.length > MAX_SHORT_COLUMN_LENGTH;
 
   useEffect(() => {
     if (isVisible && isCompact) {
@@ -92,20 +97,20 @@ export const ActionMenu = ({
           )}
         </View>
       </View>
-      <ScrollView
+      <View style={styles.separator} />
+      <OverlayScrollView
         role="menu"
         aria-label={title}
-        style={styles.list}
-        keyboardShouldPersistTaps="always">
-        {items.filter(Boolean).map((item, index) => (
-          <View key={item.label}>
-            {(index === 0 || item.startsGroup) && (
+        contentContainerStyle={hasTwoColumns && styles.grid}>
+        {shownItems.map((item, index) => (
+          <View key={item.label} style={hasTwoColumns && styles.gridCell}>
+            {index > 0 && item.startsGroup && !hasTwoColumns && (
               <View style={styles.separator} />
             )}
             <MenuItem item={item} onPress={() => chooseItem(item)} />
           </View>
         ))}
-      </ScrollView>
+      </OverlayScrollView>
     </Overlay>
   );
 };

@@ -15,13 +15,14 @@ export const useStyles = createStyles(() => ({
     flexDirection: 'row-reverse',
     gap: 8,
     marginRight: 12,
-    marginBottom: 4,
+    marginVertical: 6,
   },
-  scrollView: {flexGrow: 0},
   body: {gap: 16, paddingHorizontal: 20, paddingBottom: 12},
   fullHeightBody: {flex: 1},
   actions: {gap: 8, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 12},
   inlineActions: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
   inlineButton: {flex: 1},
+  // A long label takes width from Cancel before it wraps.
+  onlyActionButton: {minWidth: '49%', maxWidth: '68%'},
   wrappingButton: {flexGrow: 1},
 }));

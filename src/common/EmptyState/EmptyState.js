@@ -29,7 +29,10 @@ export const EmptyState = ({
 
   return (
     <ScrollView
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[
+        styles.container,
+        hidesIcon && styles.lowContainer,
+      ]}
       keyboardShouldPersistTaps="handled"
       onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       {!hidesIcon &&
@@ -71,6 +74,7 @@ const useStyles = createStyles(() => ({
     gap: 16,
     padding: 24,
   },
+  lowContainer: {paddingVertical: 8},
   text: {width: '100%', maxWidth: 340, gap: 4},
   centered: {textAlign: 'center'},
   actions: {

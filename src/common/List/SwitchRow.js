@@ -8,10 +8,12 @@ export const SwitchRow = ({value, disabled, onValueChange, ...rowProps}) => {
   const styles = useStyles();
   const {colors} = useTheme();
   const indicator = (
-    <View aria-hidden inert style={styles.switchIndicator}>
+    <View
+      aria-hidden
+      inert
+      style={[styles.switchIndicator, disabled && styles.disabledSwitch]}>
       <Switch
         value={value}
-        disabled={disabled}
         trackColor={{false: colors.railText, true: colors.accentFill}}
         thumbColor={colors.onAccent}
         activeThumbColor={colors.onAccent}

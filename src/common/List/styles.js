@@ -23,5 +23,6 @@ export const useStyles = createStyles(colors => ({
   selectedRow: {backgroundColor: colors.accentTint},
   rowText: {flex: 1},
   rowValue: {maxWidth: '60%', textAlign: 'right'},
+  disabledSwitch: {opacity: 0.4},
   switchIndicator: {pointerEvents: 'none'},
 }));

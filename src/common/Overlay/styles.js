@@ -34,6 +34,8 @@ export const useStyles = createStyles(colors => ({
   },
   fullHeightSheet: {flex: 1, marginTop: 12},
   fullHeightDialog: {height: 640},
+  scrollView: {flexGrow: 0, borderBottomWidth: 1, borderColor: 'transparent'},
+  overflowingScrollView: {borderColor: colors.border},
   grabber: {
     alignSelf: 'center',
     width: 36,

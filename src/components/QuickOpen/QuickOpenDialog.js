@@ -9,6 +9,8 @@ import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {LoadingState} from 'common/Progress/LoadingState';
 import {SearchField} from 'common/TextField/SearchField';
 import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
+import {useKeyboard} from 'hooks/useKeyboard';
+import {useLayout} from 'hooks/useLayout';
 import {parseQuickQuery} from 'services/quickOpen/parseQuickQuery';
 import {QuickRow} from './QuickRow';
 import {useStyles} from './styles';
@@ -20,12 +22,17 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const listRef = useRef(null);
+  const {isShort} = useLayout();
+  const keyboard = useKeyboard();
+  // Above the keyboard in a short window, the results need the row of the modes.
+  const showsModes = !(isShort && keyboard.isOnScreen);
   const {chooseItem, runChosenItem} = useChosenItem(onClose);
   const [query, setQuery] = useState(initialQuery);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const parsedQuery = parseQuickQuery(query);
   const {mode} = parsedQuery;
-  const {items, isLoading, error, needsFile} = useQuickItems(parsedQuery);
+  const {items, isLoading, error, needsFile, retry} =
+    useQuickItems(parsedQuery);
 
   const changeQuery = text => {
     setQuery(text);
@@ -57,7 +64,13 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
 
   const renderResults = () => {
     if (error) {
-      return <ErrorState title={t('quickOpen.listFailed')} error={error} />;
+      return (
+        <ErrorState
+          title={t('quickOpen.listFailed')}
+          error={error}
+          onRetry={retry}
+        />
+      );
     }
     if (isLoading) {
       return <LoadingState />;
@@ -117,16 +130,18 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
             items[selectedIndex] && chooseItem(items[selectedIndex])
           }
         />
-        <View style={styles.modes}>
-          {Object.entries(PREFIXES_BY_MODE).map(([name, prefix]) => (
-            <ToggleChip
-              key={name}
-              label={t(`quickOpen.modes.${name}`)}
-              isChecked={name === mode}
-              onPress={() => changeQuery(name === mode ? '' : prefix)}
-            />
-          ))}
-        </View>
+        {showsModes && (
+          <View style={styles.modes}>
+            {Object.entries(PREFIXES_BY_MODE).map(([name, prefix]) => (
+              <ToggleChip
+                key={name}
+                label={t(`quickOpen.modes.${name}`)}
+                isChecked={name === mode}
+                onPress={() => changeQuery(name === mode ? '' : prefix)}
+              />
+            ))}
+          </View>
+        )}
       </View>
       {renderResults()}
     </Dialog>

@@ -63,7 +63,7 @@ function useSymbols(isNeeded) {
 }
 
 /**
- * Returns `{items, isLoading, error}` for a result of `parseQuickQuery`. An item is
+ * Returns `{items, isLoading, error, retry}` for a result of `parseQuickQuery`. An item is
  * `{label, onPress}`, with optional `indexes` (matched offsets in `label`), `icon`, `path` and `detail`.
  */
 export function useQuickItems({mode, text, line, column}) {

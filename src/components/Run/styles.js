@@ -45,7 +45,7 @@ export const useStyles = createStyles(colors => ({
   capitals: {textTransform: 'uppercase', letterSpacing: 0.4},
   viewTab: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
   viewLabel: {
-    paddingHorizontal: 8,
+    paddingHorizontal: 7,
     paddingVertical: 4,
     borderRadius: RADIUS.small,
   },

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {usePanelWidth} from 'components/Editor/usePanelWidth';
 import {useFollowEnd} from 'hooks/useFollowEnd';
 import {
   selectConsoleLines,
@@ -30,6 +31,7 @@ export const ConsoleList = ({level}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsPanelNarrow();
+  const panelWidth = usePanelWidth();
   const {scrollViewProps} = useFollowEnd();
   const session = useSelector(selectRunSession);
   const isActive = useSelector(selectIsRunActive);
@@ -60,7 +62,7 @@ export const ConsoleList = ({level}) => {
         item === failure ? (
           <FailureCard failure={item} />
         ) : (
-          <ConsoleRow line={item} isNarrow={isNarrow} />
+          <ConsoleRow line={item} isNarrow={isNarrow} panelWidth={panelWidth} />
         )
       }
       maintainVisibleContentPosition={{disabled: true}}

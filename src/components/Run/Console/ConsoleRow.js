@@ -11,8 +11,9 @@ import {useStyles} from '../styles';
 import {ValueText} from '../ValueText';
 import {getPlainText, LEVEL_APPEARANCES} from './consoleLines';
 
-// In a narrow panel, such text needs the full width and goes under its time and location.
-const MAX_NARROW_INLINE_LENGTH = 22;
+// In a narrow panel, text that does not fit between its time and location goes under them.
+const DETAILS_WIDTH = 216;
+const CHARACTER_WIDTH = 7.8;
 const TABLE_PATTERN = /^ *┌/;
 
 /** Text wraps, except for that of `console.table`, which scrolls. */
@@ -29,7 +30,7 @@ const ConsoleText = ({text, color, isValue}) => {
   );
 };
 
-export const ConsoleRow = memo(({line, isNarrow}) => {
+export const ConsoleRow = memo(({line, isNarrow, panelWidth}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isLargeText} = useLayout();
@@ -38,7 +39,7 @@ export const ConsoleRow = memo(({line, isNarrow}) => {
   const isStacked =
     isNarrow &&
     (isLargeText ||
-      text.length > MAX_NARROW_INLINE_LENGTH ||
+      DETAILS_WIDTH + text.length * CHARACTER_WIDTH > panelWidth ||
       text.includes('\n'));
 
   const content = (

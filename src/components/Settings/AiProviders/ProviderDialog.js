@@ -7,6 +7,7 @@ import {Icon} from 'common/Icon/Icon';
 import {openExternalLink} from 'common/Markdown/openExternalLink';
 import {TextField} from 'common/TextField/TextField';
 import {RequestError} from 'components/Assistant/RequestError';
+import {useDismissKeyboard} from 'hooks/useKeyboard';
 import {useServices} from 'hooks/useServices';
 import {getErrorMessage} from 'localization/i18n';
 import {formatMaskedKey} from './ProviderRow';
@@ -21,6 +22,7 @@ export const ProviderDialog = ({provider, account, isVisible, onClose}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {prompts} = useServices();
+  const dismissKeyboard = useDismissKeyboard();
   const {form, errorCodes, isChanged, outcome, ...actions} = useProviderForm({
     provider,
     account,
@@ -32,6 +34,11 @@ export const ProviderDialog = ({provider, account, isVisible, onClose}) => {
     variant: 'primary',
     disabled: !isValid || !isChanged,
     onPress: actions.saveKey,
+  };
+  const testKey = () => {
+    // The keyboard would cover the result.
+    dismissKeyboard();
+    actions.testKey();
   };
   const openKeyPage = () =>
     openExternalLink(provider.keyPageUrl).catch(error =>
@@ -83,7 +90,7 @@ export const ProviderDialog = ({provider, account, isVisible, onClose}) => {
           label={t('assistant.providers.testKey')}
           disabled={!isValid}
           isBusy={outcome?.status === 'testing'}
-          onPress={actions.testKey}
+          onPress={testKey}
         />
         {outcome?.status === 'works' && (
           <View role="alert" style={styles.success}>
