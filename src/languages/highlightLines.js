@@ -1,5 +1,6 @@
 import {DocInput} from '@codemirror/language';
 import {Text} from '@codemirror/state';
+import {TreeFragment} from '@lezer/common';
 import {highlightCode} from '@lezer/highlight';
 import {createTimeSlicer} from 'utils/createTimeSlicer';
 import {getLanguageByName} from './languages';
@@ -8,6 +9,7 @@ import {pruneTree} from './pruneTree';
 import {createTokenHighlighter} from './tokenHighlighter';
 import {TOKEN_STYLES} from './tokenStyles';
 
+const PARSE_CHUNK_LENGTH = 16_000;
 const HIGHLIGHT_CHUNK_LENGTH = 4000;
 
 const highlighter = createTokenHighlighter();
@@ -31,10 +33,7 @@ async function loadFenceLanguages(markdown) {
   }
 }
 
-async function parseInSlices(parser, code, yieldIfNeeded) {
-  // Given a string, a stream mode slices off the whole remainder for each line,
-  // and Hermes copies every slice.
-  const parse = parser.startParse(new DocInput(Text.of(code.split('\n'))));
+async function finishParse(parse, yieldIfNeeded) {
   let tree = null;
   for (let stepCount = 0; !tree; stepCount++) {
     // One step is about one token, which costs less than an await.
@@ -43,7 +42,36 @@ async function parseInSlices(parser, code, yieldIfNeeded) {
     }
     tree = parse.advance();
   }
+  await yieldIfNeeded();
   return tree;
+}
+
+function* listChunkEnds(code, languageId) {
+  // Markdown parses an unfinished list again from its start, so its chunks end at headings.
+  const boundary = languageId === 'markdown' ? '\n#' : '';
+  let end = code.indexOf(boundary, PARSE_CHUNK_LENGTH);
+  while (end !== -1 && end < code.length) {
+    yield end;
+    end = code.indexOf(boundary, end + PARSE_CHUNK_LENGTH);
+  }
+}
+
+/**
+ * The last step of a parse builds all new nodes at once. So each parse goes one
+ * chunk further than the previous one, whose nodes it reuses.
+ */
+async function parseInSlices(parser, code, chunkEnds, yieldIfNeeded) {
+  // Given a string, a stream mode slices off the whole remainder for each line,
+  // and Hermes copies every slice.
+  const input = new DocInput(Text.of(code.split('\n')));
+  let fragments = [];
+  for (const end of chunkEnds) {
+    const parse = parser.startParse(input, fragments);
+    parse.stopAt(end);
+    const tree = await finishParse(parse, yieldIfNeeded);
+    fragments = TreeFragment.addTree(tree, [], true);
+  }
+  return finishParse(parser.startParse(input, fragments), yieldIfNeeded);
 }
 
 /**
@@ -63,6 +91,7 @@ export async function highlightLines(code, languageId, signal) {
   const tree = await parseInSlices(
     support.language.parser,
     code,
+    listChunkEnds(code, languageId),
     yieldIfNeeded,
   );
 

@@ -119,3 +119,15 @@ test('highlightLines rejects after its signal is aborted', async () => {
     highlightLines('a', 'python', controller.signal),
   ).rejects.toMatchObject({code: 'CANCELLED'});
 });
+
+test.each([
+  ['javascript', 'function f(a) {\n  return `${a}\n`; /* b\n*/\n}\n'],
+  ['markdown', '# A\n\n- *b*\n\n```sh\n# c\necho "d"\n```\n\n'],
+  ['swift', 'let a = """\nb\n""" // c\n'],
+])('%s has the same tokens in every chunk of a long text', async (id, code) => {
+  const lines = (await highlightLines(code, id)).slice(0, -1);
+
+  const longLines = await highlightLines(code.repeat(1500), id);
+
+  expect(longLines.slice(0, -1)).toEqual(Array(1500).fill(lines).flat());
+});
