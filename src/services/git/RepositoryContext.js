@@ -111,7 +111,7 @@ export class RepositoryContext {
     return this.memoize('indexChanges', [treeOid, index], async () => {
       const treeFiles = await this.trees.listFiles(treeOid);
       const changes = [];
-      for (const [path, entry] of index) {
+      await this.disk.forEachInSlices(index, ([path, entry]) => {
         const treeEntry = treeFiles.get(path);
         if (
           !entry.stages &&
@@ -120,12 +120,12 @@ export class RepositoryContext {
         ) {
           changes.push(createChange(path, treeEntry, entry));
         }
-      }
-      for (const [path, treeEntry] of treeFiles) {
+      });
+      await this.disk.forEachInSlices(treeFiles, ([path, treeEntry]) => {
         if (!index.has(path)) {
           changes.push(createChange(path, treeEntry, null));
         }
-      }
+      });
       return sortBytewise(changes);
     });
   }

@@ -9,6 +9,9 @@ import {encodeBase64} from './bytes';
 // The coarsest timestamp resolution of a supported volume.
 export const TIMESTAMP_RESOLUTION_MS = 2000;
 
+// An await for each item would cost more than the work on it.
+const ITEMS_PER_YIELD_CHECK = 200;
+
 /** Only a stable file is certain to get another `modifiedAt` from its next write. */
 export const isStable = diskEntry =>
   diskEntry.modifiedAt < Date.now() - TIMESTAMP_RESOLUTION_MS;
@@ -27,6 +30,17 @@ export class ProjectDisk {
     this.listings = new Map();
     this.texts = new Map();
     this.yieldIfNeeded = createTimeSlicer();
+  }
+
+  /** Calls the synchronous `visitItem` for each of `items`, in time slices. */
+  async forEachInSlices(items, visitItem) {
+    let count = 0;
+    for (const item of items) {
+      visitItem(item);
+      if (++count % ITEMS_PER_YIELD_CHECK === 0) {
+        await this.yieldIfNeeded();
+      }
+    }
   }
 
   clearListings() {

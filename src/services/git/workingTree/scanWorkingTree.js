@@ -10,13 +10,13 @@ const NON_ASCII = /[\u0080-\uffff]/;
 const layoutsByIndex = new WeakMap();
 
 /** Returns the tracked directories, and the tracked spelling of each path that is not NFC. Skipped entries are not on disk. */
-function getIndexLayout(index) {
+async function getIndexLayout(disk, index) {
   if (!layoutsByIndex.has(index)) {
     const directoryPaths = new Set(['']);
     const spellings = new Map();
-    for (const [filePath, entry] of index) {
+    await disk.forEachInSlices(index, ([filePath, entry]) => {
       if (entry.isSkipped) {
-        continue;
+        return;
       }
       for (
         let path = filePath;
@@ -30,16 +30,15 @@ function getIndexLayout(index) {
           spellings.set(path.normalize('NFC'), path);
         }
       }
-    }
+    });
     layoutsByIndex.set(index, {directoryPaths, spellings});
   }
   return layoutsByIndex.get(index);
 }
 
 class WorkingTreeScan {
-  constructor(context, index, {paths = [''], includeIgnored = false}) {
-    Object.assign(this, {context, index, includeIgnored});
-    this.layout = getIndexLayout(index);
+  constructor(context, index, layout, {paths = [''], includeIgnored = false}) {
+    Object.assign(this, {context, index, layout, includeIgnored});
     this.filter = createPathFilter(paths);
     this.presentPaths = new Set();
     this.changes = [];
@@ -145,7 +144,7 @@ class WorkingTreeScan {
   }
 
   collectDeletions() {
-    for (const [path, entry] of this.index) {
+    return this.context.disk.forEachInSlices(this.index, ([path, entry]) => {
       if (
         !this.presentPaths.has(path) &&
         !entry.stages &&
@@ -154,7 +153,7 @@ class WorkingTreeScan {
       ) {
         this.changes.push({path, status: 'deleted'});
       }
-    }
+    });
   }
 }
 
@@ -163,10 +162,11 @@ class WorkingTreeScan {
  * `{changes, filteredPaths}`. Conflicted paths and nested repositories are left out.
  */
 export async function scanWorkingTree(context, index, options = {}) {
-  const scan = new WorkingTreeScan(context, index, options);
+  const layout = await getIndexLayout(context.disk, index);
+  const scan = new WorkingTreeScan(context, index, layout, options);
   const excludeText = await context.disk.readText('.git/info/exclude');
   await scan.scanDirectory('', new IgnoreRules().addPatterns('', excludeText));
-  scan.collectDeletions();
+  await scan.collectDeletions();
   return {
     changes: sortBytewise(scan.changes),
     filteredPaths: scan.filteredPaths.sort(),
