@@ -3,6 +3,7 @@ import {
   compileLinearPattern,
   escapePattern,
 } from './compileLinearPattern';
+import {findRequiredLiteral} from './findRequiredLiteral';
 
 const WORD_CHARACTERS = '\\p{L}\\p{M}\\p{N}_';
 
@@ -67,7 +68,6 @@ function createRegexMatcher(source, options) {
   }
 
   return {
-    mayMatch: () => true,
     testLine: line => expression.test(line),
     findMatches,
   };
@@ -100,7 +100,6 @@ function createWholeWordRegexMatcher(source, options) {
   }
 
   return {
-    mayMatch: () => true,
     testLine: line => firstExpression.test(line),
     findMatches,
   };
@@ -130,7 +129,16 @@ export function createLineMatcher(
   if (!isRegex || escapePattern(pattern) === pattern) {
     return createLiteralMatcher(pattern, options);
   }
-  return isWholeWord
+  const {testLine, findMatches} = isWholeWord
     ? createWholeWordRegexMatcher(pattern, options)
     : createRegexMatcher(pattern, options);
+  // Most lines fail this test, which costs far less than a run of RE2.
+  const {mayMatch} = createLiteralMatcher(findRequiredLiteral(pattern), {
+    isCaseSensitive,
+  });
+  return {
+    mayMatch,
+    testLine: line => mayMatch(line) && testLine(line),
+    findMatches,
+  };
 }
