@@ -70,7 +70,7 @@ async function mergeStash(context, index, stash) {
 }
 
 /** As in git, only new files are staged; so is a mode, which the disk cannot hold. */
-function planIndexChanges(index, changes, stash) {
+async function planIndexChanges(disk, index, changes, stash) {
   const untrackedPaths = new Set(getPaths(stash.untrackedChanges));
   const indexChanges = changes.flatMap(change => {
     const {path, newEntry, stages} = change;
@@ -90,9 +90,12 @@ function planIndexChanges(index, changes, stash) {
     indexChanges.filter(({path, newEntry}) => newEntry && !index.has(path)),
   );
   const {shouldEnter: isDisplaced} = createPathFilter(addedPaths);
-  const removals = [...index.keys()]
-    .filter(isDisplaced)
-    .map(path => ({path, newEntry: null}));
+  const removals = [];
+  await disk.forEachInSlices(index.keys(), path => {
+    if (isDisplaced(path)) {
+      removals.push({path, newEntry: null});
+    }
+  });
   const deletedPaths = new Set(
     getPaths(changes.filter(change => !change.newEntry)),
   );
@@ -137,7 +140,7 @@ export async function applyStash(
     indexChanges:
       restoresIndex && isOnBase
         ? await context.trees.diffTrees(stash.baseTreeOid, stash.indexTreeOid)
-        : planIndexChanges(index, changes, stash),
+        : await planIndexChanges(context.disk, index, changes, stash),
     controlFiles: {
       [RESTORE_STATE_PATH]:
         conflictPaths.length > 0
