@@ -1,7 +1,9 @@
 import {Buffer} from 'buffer';
 
-const toItem = ({type, mtime, ctime, ...fields}) => ({
-  ...fields,
+const toItem = ({name, path, size, type, mtime, ctime}) => ({
+  name,
+  path,
+  size,
   mtime: new Date(mtime),
   ctime: new Date(ctime),
   isFile: () => type === 'file',

@@ -1,6 +1,16 @@
 import {getEntryStamp} from 'services/files/getEntryStamp';
+import {waitForDelay} from 'utils/waitForDelay';
+
+// From this size, listing, comparing and storing a directory exceed one time slice together.
+const LARGE_DIRECTORY_ENTRY_COUNT = 1000;
 
 const MISSING_DIRECTORY_CODES = ['NOT_FOUND', 'NOT_DIRECTORY'];
+
+async function yieldIfLarge(entries) {
+  if (entries?.length >= LARGE_DIRECTORY_ENTRY_COUNT) {
+    await waitForDelay(0);
+  }
+}
 
 /**
  * Reads single directories, and emits "directoryRead" on `events` with
@@ -19,6 +29,7 @@ export class DirectoryWatcher {
   /** Resolves with the entries, or null if the directory is gone. Open files in it are checked. */
   async readDirectory(projectId, path) {
     const entries = await this.listEntries(projectId, path);
+    await yieldIfLarge(entries);
     const directoryKey = `${projectId}/${path}`;
     const stamps = new Map(
       entries?.map(entry => [entry.path, getEntryStamp(entry)]),
@@ -31,6 +42,7 @@ export class DirectoryWatcher {
       entryPath => stamps.get(entryPath) !== previousStamps.get(entryPath),
     );
 
+    await yieldIfLarge(entries);
     this.events.emit('directoryRead', {projectId, path, entries, changedPaths});
     await this.documents.checkDirectory(projectId, path, entries ?? []);
     return entries;
