@@ -2,7 +2,10 @@ import {View} from 'react-native';
 import {AppText} from 'common/AppText/AppText';
 import {Touchable} from 'common/Touchable/Touchable';
 import {createStyles} from 'theme/createStyles';
-import {MAX_BAR_FONT_SCALE, RADIUS, TOUCH_TARGET} from 'theme/tokens';
+import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
+
+// At this scale, Git's four tabs just fit a 320 pt window.
+const MAX_FONT_SCALE = 1.2;
 
 /** Picks one of `options` (`{value, label}`). With `isTabList`, the options are tabs, not radio buttons. */
 export const SegmentedControl = ({
@@ -38,7 +41,7 @@ export const SegmentedControl = ({
               color={isSelected ? 'text' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {option.label}
             </AppText>
           </Touchable>
