@@ -2,7 +2,9 @@ import AxeBuilder from '@axe-core/playwright';
 import {SCENARIOS} from '../screens/catalogue';
 import {closeDialog} from '../screens/scenarioSteps';
 import {waitForRedraw} from '../screens/waitForRedraw';
+import {findSmallTargets} from './findSmallTargets';
 import {expect, test} from './fixtures';
+import {runCommand, showTerminal} from './steps/terminalSteps';
 
 const REPORTED_IMPACTS = ['serious', 'critical'];
 
@@ -18,7 +20,7 @@ async function findViolations(page) {
 }
 
 for (const [name, runScenario] of Object.entries(SCENARIOS)) {
-  test(`axe finds nothing serious: ${name}`, async ({app, page}) => {
+  test(`passes axe and has 44 pt targets: ${name}`, async ({app, page}) => {
     test.slow();
     // One theme per layout checks each state in both themes, in half the time.
     const colorScheme = app.isPhone ? 'light' : 'dark';
@@ -28,6 +30,7 @@ for (const [name, runScenario] of Object.entries(SCENARIOS)) {
       await expect(locator).toBeVisible();
       await waitForRedraw(page);
       expect.soft(await findViolations(page), stateName).toEqual([]);
+      expect.soft(await findSmallTargets(page), stateName).toEqual([]);
     });
   });
 }
@@ -78,3 +81,34 @@ test('the editor gets the keyboard back after a dialog', async ({app}) => {
 
   await app.expectCode('12');
 });
+
+test(
+  'Go to source opens the line that wrote to the console',
+  {tag: '@phone'},
+  async ({app}) => {
+    await app.launchProject({'a.js': '\n\nconsole.log(1);\n'}, {file: 'a.js'});
+    await app.getButton('Run').click();
+
+    await app.getButton('Go to source').click();
+    await app.chooseMenuItem('a.js:3');
+
+    await expect(app.getButton('Ln 3, Col 1')).toBeVisible();
+  },
+);
+
+test(
+  'the menu of a terminal row opens the link of the next row',
+  {tag: '@phone'},
+  async ({app}) => {
+    await app.launchProject({'a.txt': 'foo\nbar\nfoo\n'});
+    await showTerminal(app);
+    await runCommand(app, 'grep -rn foo .');
+
+    await app.page
+      .getByRole('link', {name: 'a.txt:1:'})
+      .click({button: 'right'});
+    await app.page.getByRole('menuitem', {name: 'a.txt:3'}).click();
+
+    await expect(app.getButton('Ln 3, Col 1')).toBeVisible();
+  },
+);
