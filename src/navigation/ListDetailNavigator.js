@@ -21,7 +21,7 @@ export const ListDetailNavigator = ({
   Detail,
 }) => {
   const styles = useStyles();
-  const {isCompact} = useLayout();
+  const {isCompact, isLargeText} = useLayout();
   const reducesMotion = useReducedMotion();
 
   const renderList = (navigation, selectedId) => (
@@ -44,7 +44,7 @@ export const ListDetailNavigator = ({
   const renderLayout = ({state, navigation, children}) => (
     <View style={styles.listDetail}>
       {!isCompact && (
-        <View style={styles.listColumn}>
+        <View style={[styles.listColumn, isLargeText && styles.wideListColumn]}>
           {renderList(
             navigation,
             state.routes[state.index].params?.itemId ?? defaultItemId,

@@ -38,4 +38,5 @@ export const useStyles = createStyles(colors => ({
 
   listDetail: {flex: 1, flexDirection: 'row'},
   listColumn: {width: 280, borderRightWidth: 1, borderColor: colors.border},
+  wideListColumn: {width: 320},
 }));
