@@ -1,5 +1,5 @@
 import {getEntryStamp} from 'services/files/getEntryStamp';
-import {serializeError} from 'utils/AppError';
+import {AppError, serializeError} from 'utils/AppError';
 import {getParentPath} from 'utils/paths';
 import {computeTextChanges} from './computeTextChanges';
 import {readDiskVersion} from './readDiskVersion';
@@ -44,6 +44,13 @@ export class DiskSynchronizer {
     const {files} = this.getSource(textDocument.projectId);
     const {content, path} = textDocument;
     try {
+      // The text of a read-only document need not reproduce the file's bytes.
+      if (!textDocument.isEditable) {
+        throw new AppError(
+          'WRITE_FAILED',
+          `${path} has the read-only kind ${textDocument.kind}`,
+        );
+      }
       const bytes = await encodeText(content.serialize(), encoding);
       const hash = await this.hashBytes(bytes);
       if (overwrites && textDocument.diskState === 'deleted') {

@@ -175,6 +175,16 @@ test('bytes that an encoding cannot reproduce stay read-only', async () => {
   expect(project.textDocument.kind).toBe('invalidText');
 });
 
+test('a read-only file is never written', async () => {
+  const bytes = Buffer.from('café', 'latin1');
+  const project = await openFile(bytes);
+
+  await project.typeText('x');
+  await project.saveDocument();
+
+  expect(project.readDiskBytes('src/a.js')).toEqual(bytes);
+});
+
 test.each([
   [
     'invalidText',
