@@ -1,8 +1,8 @@
 import {Buffer} from 'buffer';
 import fc from 'fast-check';
 import {createTestShell} from 'test/shell/createTestShell';
+import {decodeLosslessText, encodeLosslessText} from 'utils/losslessText';
 import {CHUNK_BYTES} from './streams/readFileChunks';
-import {decodeStreamText, encodeStreamText} from './streams/streamText';
 
 test.each(['sort a > a', 'cat a | sort > a', 'sort < a > a'])(
   '%s sorts the file in place',
@@ -101,8 +101,8 @@ test('any bytes survive decoding and encoding', () => {
 
   fc.assert(
     fc.property(fc.array(byte, {maxLength: 16}), bytes => {
-      const text = decodeStreamText(Buffer.from(bytes));
-      expect([...encodeStreamText(text)]).toEqual(bytes);
+      const text = decodeLosslessText(Buffer.from(bytes));
+      expect([...encodeLosslessText(text)]).toEqual(bytes);
     }),
     {seed: 7, numRuns: 3000},
   );

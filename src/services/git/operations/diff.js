@@ -1,5 +1,5 @@
 import {BINARY_SAMPLE_BYTES, isBinary} from 'services/files/isBinary';
-import {decodeStreamText} from 'services/shell/streams/streamText';
+import {decodeLosslessText} from 'utils/losslessText';
 import {
   createChange,
   FILE_MODE,
@@ -25,7 +25,7 @@ function describeBytes(bytes, oid) {
   }
   return bytes.length > MAX_TEXT_BYTES
     ? {...TOO_LARGE, oid}
-    : {kind: 'text', text: decodeStreamText(bytes), oid};
+    : {kind: 'text', text: decodeLosslessText(bytes), oid};
 }
 
 async function readWorkingSide({disk, workingTree, objects}, path, indexEntry) {

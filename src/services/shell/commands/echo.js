@@ -1,8 +1,8 @@
 import {
-  decodeStreamText,
-  encodeStreamText,
+  decodeLosslessText,
+  encodeLosslessText,
   escapeByte,
-} from '../streams/streamText';
+} from 'utils/losslessText';
 
 const ESCAPE_PATTERN =
   /\\(?:0[0-7]{0,3}|x[\da-fA-F]{1,2}|u[\da-fA-F]{1,4}|[abceEfnrtv\\])/g;
@@ -43,7 +43,9 @@ function interpretEscapes(text, ending) {
   const source = stop ? text.slice(0, stop.index) : text;
   const result = source.replace(ESCAPE_PATTERN, getEscapedText);
   // Consecutive escaped bytes can form a UTF-8 character.
-  return decodeStreamText(encodeStreamText(stop ? result : result + ending));
+  return decodeLosslessText(
+    encodeLosslessText(stop ? result : result + ending),
+  );
 }
 
 // As in bash, only leading arguments made of n, e and E are options.

@@ -1,10 +1,7 @@
+import {encodeLosslessText} from 'utils/losslessText';
 import {resolveOperand} from '../fileOperations';
 import {getShellText} from '../shellMessages';
-import {
-  countNewlines,
-  encodeStreamText,
-  rejectUtf16,
-} from '../streams/streamText';
+import {countNewlines, rejectUtf16} from '../streams/streamText';
 
 const COUNT_KEYS = ['countsLines', 'countsWords', 'countsBytes'];
 const UNKNOWN_SIZE_WIDTH = 7;
@@ -22,7 +19,7 @@ async function countInput(context, chunks, countKeys) {
       isInsideWord = /[^ \t-\r]/.test(chunk.slice(-1));
     }
     if (countKeys.includes('countsBytes')) {
-      counts.countsBytes += encodeStreamText(chunk).length;
+      counts.countsBytes += encodeLosslessText(chunk).length;
     }
   }
   return countKeys.map(key => counts[key]);

@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
+import {encodeLosslessText} from 'utils/losslessText';
 import {assertBufferable, replaceFile} from '../fileOperations';
 import {createShellError} from '../shellErrors';
-import {encodeStreamText} from './streamText';
 
 /**
  * The target of `>` or `>>`. Output is collected and written once, after the
@@ -29,7 +29,7 @@ export class FileOutput {
   }
 
   write(text) {
-    const buffer = encodeStreamText(text);
+    const buffer = encodeLosslessText(text);
     this.buffers.push(buffer);
     this.byteCount += buffer.length;
     assertBufferable(this.byteCount);

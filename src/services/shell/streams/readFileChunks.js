@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import {readChunks} from 'services/files/readChunks';
-import {decodeStreamText} from './streamText';
+import {decodeLosslessText} from 'utils/losslessText';
 
 // Decoding and processing one chunk fits in a time slice without a JIT.
 export const CHUNK_BYTES = 64 * 1024;
@@ -20,7 +20,7 @@ function getCompleteLength(buffer) {
 /** Yields the text of the file at `path`, whose listed size is `size`. No chunk splits a character. */
 export async function* readFileChunks(files, path, size, yieldIfNeeded) {
   if (size <= CHUNK_BYTES) {
-    yield decodeStreamText(await files.readBytes(path));
+    yield decodeLosslessText(await files.readBytes(path));
     return;
   }
   let remainder = Buffer.alloc(0);
@@ -30,7 +30,7 @@ export async function* readFileChunks(files, path, size, yieldIfNeeded) {
     const length = isFinal ? buffer.length : getCompleteLength(buffer);
     remainder = Buffer.from(buffer.subarray(length));
     if (length > 0) {
-      yield decodeStreamText(Buffer.from(buffer.subarray(0, length)));
+      yield decodeLosslessText(Buffer.from(buffer.subarray(0, length)));
     }
     await yieldIfNeeded();
   }
