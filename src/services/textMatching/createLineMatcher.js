@@ -3,7 +3,7 @@ import {
   compileLinearPattern,
   escapePattern,
 } from './compileLinearPattern';
-import {findRequiredLiteral} from './findRequiredLiteral';
+import {findRequiredLiterals} from './findRequiredLiterals';
 
 const WORD_CHARACTERS = '\\p{L}\\p{M}\\p{N}_';
 
@@ -133,9 +133,11 @@ export function createLineMatcher(
     ? createWholeWordRegexMatcher(pattern, options)
     : createRegexMatcher(pattern, options);
   // Most lines fail this test, which costs far less than a run of RE2.
-  const {mayMatch} = createLiteralMatcher(findRequiredLiteral(pattern), {
-    isCaseSensitive,
-  });
+  const literalMatchers = findRequiredLiterals(pattern).map(literal =>
+    createLiteralMatcher(literal, {isCaseSensitive}),
+  );
+  const mayMatch = text =>
+    literalMatchers.some(matcher => matcher.mayMatch(text));
   return {
     mayMatch,
     testLine: line => mayMatch(line) && testLine(line),

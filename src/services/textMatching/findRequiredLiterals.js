@@ -7,31 +7,35 @@ const TOKEN_PATTERN =
 const LITERAL_TOKEN = /^(?:[\w "'/:;<=>@#-]|\\[$()*+./?[\\\]^{|}-])$/;
 const QUANTIFIER_TOKEN = /^[*+?{]/;
 
+// Each literal costs one uninterruptible pass over a text.
+const MAX_LITERAL_COUNT = 8;
+
 /**
- * Returns the longest run of ASCII text, outside any group, that every match of
- * the valid RE2 `source` contains. It is empty if no such text is certain.
+ * Returns strings of which every match of the valid RE2 `source` contains one:
+ * for each top-level alternative, its longest run of ASCII text outside any
+ * group. A string is empty if no such text is certain.
  */
-export function findRequiredLiteral(source) {
+export function findRequiredLiterals(source) {
   if (UNSUPPORTED_SYNTAX.test(source)) {
-    return '';
+    return [''];
   }
   const tokens = source.match(TOKEN_PATTERN) ?? [];
-  let longestLiteral = '';
-  let literal = '';
+  const literals = [''];
+  let run = '';
   let depth = 0;
   for (const [index, token] of tokens.entries()) {
-    if (token === '|' && depth === 0) {
-      return '';
-    }
     depth += Number(token === '(') - Number(token === ')');
+    if (token === '|' && depth === 0) {
+      literals.push('');
+    }
     const isRequired =
       depth === 0 &&
       LITERAL_TOKEN.test(token) &&
       !QUANTIFIER_TOKEN.test(tokens[index + 1] ?? '');
-    literal = isRequired ? literal + token.at(-1) : '';
-    if (literal.length > longestLiteral.length) {
-      longestLiteral = literal;
+    run = isRequired ? run + token.at(-1) : '';
+    if (run.length > literals.at(-1).length) {
+      literals[literals.length - 1] = run;
     }
   }
-  return longestLiteral;
+  return literals.length <= MAX_LITERAL_COUNT ? literals : [''];
 }
