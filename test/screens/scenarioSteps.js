@@ -38,5 +38,15 @@ export async function returnToList(app) {
   }
 }
 
+/** Taps `button`, and picks `directory` in the system picker that it opens. */
+export async function chooseDirectory(app, button, directory) {
+  const chooserEvent = app.page.waitForEvent('filechooser');
+  await button.click();
+  await (await chooserEvent).setFiles(directory);
+}
+
+export const findLoadingIndicator = app =>
+  app.getControl('progressbar', 'Loading').first();
+
 export const findText = (app, pattern) =>
   app.page.getByText(pattern).filter({visible: true}).first();

@@ -40,6 +40,15 @@ async function visitChat(app, inspectState) {
   await inspectState('assistant-no-key', app.getButton('Open Settings'));
   await connectAssistant(app, {apiKey: API_KEY, address: origin});
   await inspectState('assistant-empty', app.getText('How can I help?'));
+  await app.getButton('summary.ts · line 1').click();
+  await inspectState(
+    'assistant-context',
+    app.getControl('heading', 'Sent with your question'),
+  );
+  await closeDialog(app);
+  await app.getButton('Chats').click();
+  await inspectState('assistant-chats-empty', app.getText('No chats yet'));
+  await closeDialog(app);
 
   await sendQuestion(app, QUESTION);
   await inspectState('assistant-answer', app.getButton('Replace selection'));

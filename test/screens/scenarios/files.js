@@ -1,4 +1,5 @@
 import {expect} from '../../e2e/fixtures';
+import {failHostCalls, suspendHostCalls} from '../hostCalls';
 import {
   closeDialog,
   findText,
@@ -41,6 +42,14 @@ async function visitFileTree(app, inspectState) {
   await inspectState('files-move', app.getDialogButton('Move here'));
   await closeDialog(app);
 
+  await app.chooseFileAction(fileName, 'Delete');
+  await inspectState('files-delete', app.getDialogButton('Delete'));
+  await closeDialog(app);
+
+  await app.getButton('New file').click();
+  await inspectState('files-new', app.getDialogButton('Create'));
+  await closeDialog(app);
+
   await app.chooseFileAction(fileName, 'Rename');
   await app.getField('Name').fill('format.js');
   await inspectState('files-name-taken', findText(app, /that name exists/));
@@ -57,13 +66,40 @@ async function visitSearch(app, inspectState) {
 
   await app.getButton('Replace all').click();
   await inspectState('search-replace', findText(app, /^Replace \d+ matches/));
-  await closeDialog(app);
+  await findText(app, /^Replace \d+ matches/).click();
+  await inspectState('search-replaced', findText(app, /^Replaced \d+ matches/));
+  await app.getButton('Dismiss').click();
 
   await app.getButton('Filter files').click();
   await app.getField('Search in project').fill('median(');
   await inspectState('search-no-results', app.getText('No results'));
   await app.getControl('checkbox', 'Regular expression').click();
   await inspectState('search-invalid', findText(app, /^Invalid pattern/));
+}
+
+async function visitUnreadableProject(app, inspectState) {
+  await app.launchProject({'a.js': ''});
+  await app.openMenuItem('Search');
+  await failHostCalls(app, 'fileSystem/readDir', /demo"/);
+  const resumeListing = await suspendHostCalls(
+    app,
+    'fileSystem/readDir',
+    /demo"/,
+  );
+  await app.getField('Search in project').fill('mean');
+  await inspectState(
+    'search-loading',
+    app.page.getByRole('progressbar').first(),
+  );
+  resumeListing();
+  await inspectState('search-error', app.getText('The search didn’t finish'));
+
+  await app.showEditor();
+  await app.getButton('Go to file').click();
+  await inspectState(
+    'quick-open-error',
+    app.getText('Files couldn’t be listed'),
+  );
 }
 
 async function visitSnippets(app, inspectState) {
@@ -81,6 +117,10 @@ async function visitSnippets(app, inspectState) {
   await app.getDialogButton('Save').click();
   await expect(app.page.getByRole('dialog')).toBeHidden();
 
+  await app.getButton('Actions for Greet').click();
+  await inspectState('snippets-menu', app.getControl('menuitem', 'Delete'));
+  await closeDialog(app);
+
   await app.getField('Search snippets').fill('qqqq');
   await inspectState('snippets-no-match', app.getText('No matching snippets'));
 }
@@ -89,5 +129,6 @@ export const FILE_SCENARIOS = {
   'empty project': visitEmptyProject,
   'file tree': visitFileTree,
   search: visitSearch,
+  'unreadable project': visitUnreadableProject,
   snippets: visitSnippets,
 };

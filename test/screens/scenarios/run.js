@@ -5,6 +5,11 @@ import {findText, openSample, writeSamples} from '../scenarioSteps';
 async function visitDebugger(app, inspectState) {
   writeSamples(app);
   await openSample(app);
+  await app.getButton('No problems').click();
+  await app.getControl('tab', 'Run').click();
+  await inspectState('run-empty', findText(app, /^Open a JavaScript/));
+  await app.getButton('Hide panel').click();
+
   await getLineNumber(app, 11).click();
   await app.getButton('Run').click();
   await inspectState('run-paused', app.getText('Paused at line 11'));
@@ -20,6 +25,8 @@ async function visitDebugger(app, inspectState) {
   await app.typeCode('console.warn(readings); readings.Rome.length;');
   await app.getButton('Run again').click();
   await inspectState('run-failed', app.getText('Failed'));
+  await app.getButton('Filter by level').click();
+  await inspectState('run-filter-menu', app.getControl('menuitem', 'Errors'));
 }
 
 async function visitTerminal(app, inspectState) {
@@ -29,6 +36,13 @@ async function visitTerminal(app, inspectState) {
   await inspectState('terminal-empty', findText(app, /^Type a command/));
   await runCommand(app, 'ls; grep -rn total src; cat missing.txt');
   await inspectState('terminal-output', findText(app, /No such file/));
+  await findText(app, /No such file/).click({button: 'right'});
+  await inspectState('terminal-menu', app.getControl('menuitem', 'Copy line'));
+  await app.chooseMenuItem('Select text');
+  await inspectState(
+    'terminal-select',
+    app.getControl('heading', 'Select text'),
+  );
 }
 
 export const RUN_SCENARIOS = {

@@ -1,7 +1,16 @@
+import path from 'node:path';
+import {createTemporaryDirectory} from '../../cleanup';
 import {writeDiskFiles} from '../../diskFiles';
 import {expect} from '../../e2e/fixtures';
 import {startGitServer} from '../../git/startGitServer';
-import {closeDialog, findText, LONG_NAME, writeSamples} from '../scenarioSteps';
+import {suspendHostCalls} from '../hostCalls';
+import {
+  chooseDirectory,
+  closeDialog,
+  findText,
+  LONG_NAME,
+  writeSamples,
+} from '../scenarioSteps';
 
 async function visitFirstLaunch(app, inspectState) {
   const server = await startGitServer({
@@ -10,6 +19,9 @@ async function visitFirstLaunch(app, inspectState) {
   });
   await app.launch({hasOnScreenKeyboard: true});
   await inspectState('projects-empty', app.getText('No projects yet'));
+  await app.openMenuItem('Snippets');
+  await inspectState('snippets-no-project', app.getButton('For loop'));
+  await app.openMenuItem('Projects');
 
   await app.getButton('New project').click();
   await app.getField('Name').fill('a/b');
@@ -42,6 +54,10 @@ async function visitProjects(app, inspectState) {
   await inspectState('toast', app.getButton('Undo'));
   await app.getButton('Recently deleted').click();
   await inspectState('trash', app.getButton(`Restore ${LONG_NAME}`));
+  await app.getButton(`Delete ${LONG_NAME} forever`).click();
+  await inspectState('trash-delete', app.getDialogButton('Delete forever'));
+  await app.getDialogButton('Delete forever').click();
+  await inspectState('trash-empty', app.getText('Nothing to restore'));
   await closeDialog(app);
 
   server.sendResponse = response => response.destroy();
@@ -56,31 +72,25 @@ async function visitProjects(app, inspectState) {
   await inspectState('clone-loading', findText(app, /Connecting/));
 }
 
-async function visitCloud(app, inspectState) {
-  app.writeProject('demo', {'a.js': 'const unit = "C";\n'});
+async function visitImport(app, inspectState) {
+  const pickedDirectory = path.join(createTemporaryDirectory(), 'portfolio');
+  writeDiskFiles(pickedDirectory, {'index.html': '', 'style.css': ''});
   await app.launch();
-  await app.openMenuItem('Settings');
-  await app.getButton('Cloud').click();
-  await app.getControl('switch', 'Cloud sync').click();
-  await inspectState('cloud-turn-on', app.getDialogButton('Turn on'));
-  await app.getDialogButton('Turn on').click();
-  await expect(app.getText('Cloud sync is on')).toBeVisible();
+  await chooseDirectory(
+    app,
+    app.getButton('Import from folder'),
+    pickedDirectory,
+  );
+  await inspectState('projects-import', app.getDialogButton('Import'));
 
-  writeDiskFiles(app.dataDirectory, {
-    'CloudVersions/demo/a.js/1': 'const unit = "F";\n',
-  });
-  await inspectState('cloud-conflict', findText(app, /^Two versions of/));
-  if (app.isPhone) {
-    await app.getButton('Back').click();
-  }
-  await app.openMenuItem('Projects');
-  await app.openProject('demo');
-  await app.chooseFileAction('a (conflict).js', 'Compare');
-  await inspectState('cloud-compare', findText(app, /"F"/));
+  await suspendHostCalls(app, 'iCloud/copyFile', /style/);
+  await app.getDialogButton('Import').click();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await inspectState('projects-importing', app.getText('Importing · 1 of 2'));
 }
 
 export const WORKSPACE_SCENARIOS = {
   'first launch': visitFirstLaunch,
   projects: visitProjects,
-  cloud: visitCloud,
+  import: visitImport,
 };
