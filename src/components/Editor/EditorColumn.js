@@ -6,7 +6,6 @@ import {PreviewSplit} from 'components/MarkdownPreview/PreviewSplit';
 import {ProblemBar} from 'components/Problems/ProblemBar';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
-import {selectPanes} from 'store/layout/layoutSelectors';
 import {selectEditorHasFocus} from 'store/tabs/tabsSelectors';
 import {BottomPanel} from './BottomPanel';
 import {ContextBar} from './ContextBar';
@@ -27,8 +26,6 @@ export const EditorColumn = () => {
   const keyboard = useKeyboard();
   const hasFocus = useSelector(selectEditorHasFocus);
   const isTypingCode = keyboard.isOnScreen && hasFocus;
-  const panelId = useSelector(selectPanes).bottom;
-  const listsProblems = !isTypingCode && panelId === 'problems';
   const hidesTabs =
     keyboard.isOnScreen && height - keyboard.height < MIN_TAB_BAR_HEIGHT;
 
@@ -44,7 +41,7 @@ export const EditorColumn = () => {
           <PreviewSplit>
             <EditorSurface />
           </PreviewSplit>
-          {!listsProblems && <ProblemBar />}
+          <ProblemBar />
         </View>
         {!isTypingCode && <BottomPanel />}
       </View>
