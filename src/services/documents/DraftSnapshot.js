@@ -1,7 +1,9 @@
 import {ChangeSet} from '@codemirror/state';
 import {createId} from 'utils/createId';
 
-// Past this length of JSON, a new snapshot is stored instead of the changes.
+// Each edit and each write costs in proportion to the changes, so past these
+// limits a new snapshot is stored instead.
+const MAX_CHANGE_COUNT = 100;
 const MAX_CHANGES_LENGTH = 16 * 1024;
 
 /** What must be equal, besides the text, for changes to be stored against a snapshot. */
@@ -56,7 +58,10 @@ export class DraftSnapshot {
       ]),
     );
     const json = JSON.stringify(changes);
-    return json.length <= MAX_CHANGES_LENGTH ? json : null;
+    return changes.length <= MAX_CHANGE_COUNT &&
+      json.length <= MAX_CHANGES_LENGTH
+      ? json
+      : null;
   }
 }
 
