@@ -3,7 +3,7 @@ import {readChunks} from 'services/files/readChunks';
 import {decodeLosslessText} from 'utils/losslessText';
 
 // Decoding and processing one chunk fits in a time slice without a JIT.
-export const CHUNK_BYTES = 64 * 1024;
+export const CHUNK_BYTES = 32 * 1024;
 
 const MAX_SEQUENCE_BYTES = 4;
 
