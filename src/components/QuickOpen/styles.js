@@ -2,7 +2,7 @@ import {createStyles} from 'theme/createStyles';
 import {RADIUS, TOUCH_TARGET} from 'theme/tokens';
 
 export const useStyles = createStyles(colors => ({
-  controls: {gap: 4, paddingHorizontal: 16},
+  controls: {gap: 4, paddingHorizontal: 16, paddingBottom: 4},
   modes: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   list: {paddingHorizontal: 8},
   row: {
