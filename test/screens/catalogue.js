@@ -6,6 +6,7 @@ import {GIT_SCENARIOS} from './scenarios/git';
 import {LAUNCH_SCENARIOS} from './scenarios/launch';
 import {RUN_SCENARIOS} from './scenarios/run';
 import {SETTINGS_SCENARIOS} from './scenarios/settings';
+import {UNREADABLE_DATABASE_SCENARIOS} from './scenarios/unreadableDatabase';
 import {WORKSPACE_SCENARIOS} from './scenarios/workspace';
 
 /**
@@ -23,4 +24,5 @@ export const SCENARIOS = {
   ...GIT_SCENARIOS,
   ...ASSISTANT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...UNREADABLE_DATABASE_SCENARIOS,
 };
