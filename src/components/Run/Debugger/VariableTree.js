@@ -99,7 +99,7 @@ export const VariableTree = ({variable, depth = 0, isError = false}) => {
     <>
       <Touchable
         aria-expanded={isExpanded}
-        style={[rowStyle, styles.expandableRow]}
+        style={rowStyle}
         onPress={() => setWasExpanded(!isExpanded)}>
         <Icon
           name={isExpanded ? 'chevron-down' : 'chevron-right'}
