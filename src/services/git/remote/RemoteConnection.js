@@ -83,6 +83,19 @@ export class RemoteConnection {
     return {capabilities: Object.keys(capabilities), refs};
   }
 
+  /** Posts `data` to "git-upload-pack" or "git-receive-pack", and returns the bytes of the result. */
+  async callService(serviceName, data) {
+    const {bytes} = await this.sendRequest(`/${serviceName}`, {
+      method: 'POST',
+      headers: {
+        'content-type': `application/x-${serviceName}-request`,
+        accept: `application/x-${serviceName}-result`,
+      },
+      data,
+    });
+    return bytes;
+  }
+
   /** Returns `{headers, bytes}` of the successful response for `path` below the remote's URL. */
   async sendRequest(path, request) {
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT;) {

@@ -69,14 +69,10 @@ export async function sendPack(
   const command = formatPacket(
     `${oldOid ?? NULL_OID} ${newOid} ${ref}\0 ${sharedCapabilities.join(' ')}`,
   );
-  const {bytes} = await connection.sendRequest('/git-receive-pack', {
-    method: 'POST',
-    headers: {
-      'content-type': 'application/x-git-receive-pack-request',
-      accept: 'application/x-git-receive-pack-result',
-    },
-    data: Buffer.concat([Buffer.from(command + FLUSH_PACKET), pack]),
-  });
+  const bytes = await connection.callService(
+    'git-receive-pack',
+    Buffer.concat([Buffer.from(command + FLUSH_PACKET), pack]),
+  );
   const {report, messages} = sharedCapabilities.includes('side-band-64k')
     ? splitSideBands(bytes)
     : {report: bytes, messages: []};

@@ -64,13 +64,7 @@ function parseResponse(bytes) {
 
 /** Downloads the objects of `request.requestedOids`, and returns `{pack, shallowOids}`. */
 export async function requestPack(connection, request) {
-  const response = await connection.sendRequest('/git-upload-pack', {
-    method: 'POST',
-    headers: {
-      'content-type': 'application/x-git-upload-pack-request',
-      accept: 'application/x-git-upload-pack-result',
-    },
-    data: formatRequest(request),
-  });
-  return parseResponse(response.bytes);
+  return parseResponse(
+    await connection.callService('git-upload-pack', formatRequest(request)),
+  );
 }
