@@ -1,4 +1,5 @@
 import {throwIfCancelled} from './AppError';
+import {waitForDelay} from './waitForDelay';
 
 const TIME_SLICE_MS = 20;
 
@@ -11,7 +12,7 @@ export function createTimeSlicer(signal) {
 
   return async function yieldIfNeeded() {
     if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await waitForDelay(0);
       sliceStartTime = Date.now();
     }
     throwIfCancelled(signal);
