@@ -4,6 +4,7 @@ import {ConflictBanner} from 'components/Git/Indicators/ConflictBanner';
 import {FileLanguageDialog} from 'components/LanguagePicker/FileLanguageDialog';
 import {PreviewSplit} from 'components/MarkdownPreview/PreviewSplit';
 import {ProblemBar} from 'components/Problems/ProblemBar';
+import {useIsTypingInShortWindow} from 'hooks/useIsTypingInShortWindow';
 import {useKeyboard} from 'hooks/useKeyboard';
 import {useLayout} from 'hooks/useLayout';
 import {selectEditorHasFocus} from 'store/tabs/tabsSelectors';
@@ -24,6 +25,7 @@ export const EditorColumn = () => {
   const styles = useStyles();
   const {height, isCompact, isShort} = useLayout();
   const keyboard = useKeyboard();
+  const showsContextBar = !useIsTypingInShortWindow();
   const hasFocus = useSelector(selectEditorHasFocus);
   const isTypingCode = keyboard.isOnScreen && hasFocus;
   const hidesTabs =
@@ -31,7 +33,7 @@ export const EditorColumn = () => {
 
   return (
     <View style={styles.column}>
-      {!(isShort && keyboard.isOnScreen) && <ContextBar />}
+      {showsContextBar && <ContextBar />}
       <View style={[styles.fill, isShort && styles.row]}>
         <View style={styles.column}>
           {!hidesTabs && <TabBar />}

@@ -5,8 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState} from 'common/EmptyState/EmptyState';
 import {Header} from 'common/Header/Header';
 import {LoadingState} from 'common/Progress/LoadingState';
-import {useKeyboard} from 'hooks/useKeyboard';
-import {useLayout} from 'hooks/useLayout';
+import {useIsTypingInShortWindow} from 'hooks/useIsTypingInShortWindow';
 import {
   selectGitStatus,
   selectGitTab,
@@ -62,8 +61,7 @@ const MissingStatus = () => {
 export const GitScreen = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {isShort} = useLayout();
-  const keyboard = useKeyboard();
+  const showsBars = !useIsTypingInShortWindow();
   const status = useSelector(selectGitStatus);
   const Tab = TAB_COMPONENTS[useSelector(selectGitTab)];
 
@@ -83,7 +81,6 @@ export const GitScreen = () => {
       </>
     );
   }
-  const showsBars = !(isShort && keyboard.isOnScreen);
   return (
     <>
       {showsBars && <GitHeader status={status} />}

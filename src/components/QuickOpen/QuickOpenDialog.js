@@ -9,8 +9,7 @@ import {useChosenItem} from 'common/Overlay/useChosenItem';
 import {LoadingState} from 'common/Progress/LoadingState';
 import {SearchField} from 'common/TextField/SearchField';
 import {useHardwareShortcuts} from 'hooks/useHardwareShortcuts';
-import {useKeyboard} from 'hooks/useKeyboard';
-import {useLayout} from 'hooks/useLayout';
+import {useIsTypingInShortWindow} from 'hooks/useIsTypingInShortWindow';
 import {parseQuickQuery} from 'services/quickOpen/parseQuickQuery';
 import {QuickRow} from './QuickRow';
 import {useStyles} from './styles';
@@ -22,10 +21,8 @@ export const QuickOpenDialog = ({initialQuery, isVisible, onClose}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const listRef = useRef(null);
-  const {isShort} = useLayout();
-  const keyboard = useKeyboard();
   // Above the keyboard in a short window, the results need the row of the modes.
-  const showsModes = !(isShort && keyboard.isOnScreen);
+  const showsModes = !useIsTypingInShortWindow();
   const {chooseItem, runChosenItem} = useChosenItem(onClose);
   const [query, setQuery] = useState(initialQuery);
   const [selectedIndex, setSelectedIndex] = useState(0);

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {KeyRow} from 'common/KeyRow/KeyRow';
+import {useIsTypingInShortWindow} from 'hooks/useIsTypingInShortWindow';
 import {useDismissKeyboard, useKeyboard} from 'hooks/useKeyboard';
-import {useLayout} from 'hooks/useLayout';
 import {selectIsControlActive} from 'store/terminal/terminalSelectors';
 import {
   controlChanged,
@@ -26,7 +26,7 @@ export const TerminalKeyRow = () => {
   const isControlActive = useSelector(selectIsControlActive);
   const keyboard = useKeyboard();
   // A short window hides the header while typing, so this key is the way out.
-  const pinsHideKey = useLayout().isShort && keyboard.isOnScreen;
+  const pinsHideKey = useIsTypingInShortWindow();
   const dismissKeyboard = useDismissKeyboard();
   const createKey = (label, action) => ({
     label,

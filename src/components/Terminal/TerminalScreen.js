@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {IconButton} from 'common/Button/IconButton';
 import {Header} from 'common/Header/Header';
-import {useKeyboard} from 'hooks/useKeyboard';
-import {useLayout} from 'hooks/useLayout';
+import {useIsTypingInShortWindow} from 'hooks/useIsTypingInShortWindow';
 import {clearRequested} from 'store/terminal/terminalSlice';
 import {TerminalView} from './TerminalView';
 
@@ -21,12 +20,11 @@ export const ClearButton = () => {
 
 export const TerminalScreen = () => {
   const {t} = useTranslation();
-  const {isShort} = useLayout();
-  const keyboard = useKeyboard();
+  const showsHeader = !useIsTypingInShortWindow();
 
   return (
     <>
-      {!(isShort && keyboard.isOnScreen) && (
+      {showsHeader && (
         <Header title={t('navigation.Terminal')}>
           <ClearButton />
         </Header>
